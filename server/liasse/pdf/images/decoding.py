@@ -1,0 +1,48 @@
+"""Decodes a JPEG, PNG or HEIC into upright, opaque sRGB or grey pixels."""
+
+from PIL import Image
+
+from liasse.pdf.errors import reject_parser_errors
+from liasse.pdf.heic.container import read_heic_image
+from liasse.pdf.images.color import convert_to_8_bit, convert_to_srgb
+from liasse.pdf.images.source import open_image
+from liasse.pdf.media_types import MediaType
+
+
+def decode_image(
+    content: bytes, media_type: MediaType, max_size: tuple[int, int] | None = None
+) -> Image.Image:
+    """Return the primary frame in mode RGB or L, with no metadata.
+
+    `max_size` bounds the short side and the long side, in that order.
+    """
+    with reject_parser_errors(media_type.name):
+        image: Image.Image
+        if media_type is MediaType.HEIC:
+            # Importing PyAV loads FFmpeg, which only HEIC needs.
+            from liasse.pdf.heic.decoding import decode_heic
+
+            heic = read_heic_image(content)
+            size = fit_size(heic.displayed_size, max_size)
+            image, transposition = decode_heic(heic, heic.displayed_size[0] / size[0]), None
+        else:
+            image, transposition = open_image(content, media_type)
+            size = fit_size(image.size, max_size)
+            image.draft(None, size)
+        image.load()
+        icc_profile = image.info.get("icc_profile")
+        image = convert_to_8_bit(image)
+        if image.size != size:
+            image = image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
+        image = convert_to_srgb(image, icc_profile)
+        if transposition is not None:
+            image = image.transpose(transposition)
+        image.info = {}
+        return image
+
+
+def fit_size(size: tuple[int, int], max_size: tuple[int, int] | None) -> tuple[int, int]:
+    if max_size is None:
+        return size
+    scale = min(1, max_size[0] / min(size), max_size[1] / max(size))
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))

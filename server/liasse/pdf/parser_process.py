@@ -1,0 +1,91 @@
+"""Entry point of a `ParserPool` child: runs pickled calls read from an inherited socket."""
+
+import importlib
+import os
+import pickle
+import resource
+import socket
+import sys
+import threading
+import traceback
+from io import BufferedIOBase
+from typing import Literal
+
+MessageKind = Literal["progress", "result", "error"]
+
+# A 250-megapixel image takes 1 GB decoded, and 2 GB while it is rotated.
+MEMORY_LIMIT_BYTES = 3 * 1024**3
+# Allocators seldom return freed memory to the system, so a process is replaced after this peak.
+MAX_REUSABLE_PEAK_BYTES = 400 * 1024**2
+
+
+def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) -> None:
+    threading.Thread(target=_exit_with_parent, daemon=True).start()
+    _apply_limits(niceness)
+    # Linux carries the parent's peak over into the child.
+    max_peak_bytes = max(MAX_REUSABLE_PEAK_BYTES, _get_peak_bytes())
+    for module_name in module_names:
+        importlib.import_module(module_name)
+    stream = socket.socket(fileno=socket_descriptor).makefile("rwb")
+    while True:
+        _serve_call(stream, max_peak_bytes)
+
+
+def write_message(stream: BufferedIOBase, message: object) -> None:
+    # Pickling straight to the stream transfers large `bytes` values without copying them.
+    pickle.dump(message, stream, protocol=pickle.HIGHEST_PROTOCOL)
+    stream.flush()
+
+
+def _serve_call(stream: BufferedIOBase, max_peak_bytes: int) -> None:
+    def send_message(kind: MessageKind, value: object) -> None:
+        write_message(stream, (kind, value, _get_peak_bytes() <= max_peak_bytes))
+
+    progress_lock = threading.Lock()
+
+    def send_progress(value: int) -> None:
+        with progress_lock:
+            send_message("progress", value)
+
+    function, args, reports_progress = pickle.load(stream)
+    try:
+        result = function(*args, on_progress=send_progress) if reports_progress else function(*args)
+    except Exception as error:
+        send_message("error", _prepare_error(error))
+    else:
+        send_message("result", result)
+
+
+def _prepare_error(error: Exception) -> Exception:
+    """Return `error` with its stack as a note, in a form that survives pickling."""
+    stack = "".join(traceback.format_tb((error.__cause__ or error).__traceback__))
+    try:
+        pickle.loads(pickle.dumps(error))
+    except Exception:
+        error = RuntimeError(f"function raised an unpicklable {type(error).__name__}")
+    error.add_note(f"Stack in the parser process:\n{stack}")
+    return error
+
+
+def _apply_limits(niceness: int) -> None:
+    os.nice(niceness)
+    # A core dump would write plaintext to disk.
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    # macOS, used only for development, refuses this limit.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_DATA, (MEMORY_LIMIT_BYTES, MEMORY_LIMIT_BYTES))
+
+
+def _get_peak_bytes() -> int:
+    unit_bytes = 1 if sys.platform == "darwin" else 1024
+    return resource.getrusage(resource.RUSAGE_SELF).ru_maxrss * unit_bytes
+
+
+def _exit_with_parent() -> None:
+    # The parent never writes to this pipe: the read returns when the parent is gone.
+    os.read(sys.stdin.fileno(), 1)
+    os._exit(0)
+
+
+if __name__ == "__main__":
+    serve_calls(int(sys.argv[1]), int(sys.argv[2]), sys.argv[3:])
