@@ -1,0 +1,1 @@
+export const API_ORIGIN: string = import.meta.env.API_ORIGIN;

@@ -1,0 +1,19 @@
+import { linkEmitter } from '../standIns/links';
+import { pressNotification } from '../standIns/notifications';
+import { getDeviceState, setDeviceState } from './deviceStore';
+import type { DeviceControls } from './types';
+
+export function createControls(): DeviceControls {
+  return {
+    getState: getDeviceState,
+    setState: setDeviceState,
+    pressNotification(id) {
+      setDeviceState({ appStatus: 'active' });
+      pressNotification(id);
+    },
+    openLink(url) {
+      setDeviceState({ appStatus: 'active' });
+      linkEmitter.emit(url);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { PlatformServices } from '@liasse/core';
+
+import { version } from '../../../apps/mobile/package.json';
+import { createFakeBilling } from '../../fakeBilling';
+import { API_ORIGIN } from '../apiOrigin';
+import { getDeviceState } from '../device/deviceStore';
+import { archive } from './archive';
+import { biometrics } from './biometrics';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { cryptography } from './cryptography';
+import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
+import { fileTransfer } from './fileTransfer';
+import { haptics } from './haptics';
+import { keyValueStorage } from './keyValueStorage';
+import { lifecycle } from './lifecycle';
+import { links } from './links';
+import { locale } from './locale';
+import { network } from './network';
+import { notifications } from './notifications';
+import { PdfView } from './PdfView';
+import { scanner } from './scanner';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+import { WebView } from './WebView';
+
+export function createServices(): PlatformServices {
+  return {
+    apiOrigin: API_ORIGIN,
+    appVersion: version,
+    secureStorage,
+    keyValueStorage,
+    cryptography,
+    biometrics,
+    filePicker,
+    scanner,
+    fileStore,
+    fileTransfer,
+    archive,
+    shareSheet,
+    notifications,
+    network,
+    lifecycle,
+    locale,
+    links,
+    clipboard,
+    haptics,
+    clock,
+    views: { PdfView, WebView, DatePicker, datePickerPresentation: 'inline' },
+    billing: createFakeBilling({
+      getOutcome: () => getDeviceState().purchaseOutcome,
+      store: keyValueStorage.openStore('fake-billing'),
+    }),
+  };
+}

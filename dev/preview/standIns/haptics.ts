@@ -1,0 +1,5 @@
+import type { Haptics } from '@liasse/core';
+
+export const haptics: Haptics = {
+  playFeedback: (kind) => console.debug(`Haptic feedback: ${kind}`),
+};
