@@ -3,7 +3,7 @@
 import random
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, timedelta
 from io import BytesIO
 from typing import Literal
 
@@ -56,7 +56,8 @@ def compute_period_start(layout: Layout, issued_at: date) -> date:
     is_previous_month = (layout.period == "complete" and not is_month_end) or (
         layout.period == "payroll" and issued_at.day <= 15
     )
-    return issued_at + relativedelta(day=1, months=-1 if is_previous_month else 0)
+    month_start = issued_at.replace(day=1)
+    return (month_start - timedelta(days=1)).replace(day=1) if is_previous_month else month_start
 
 
 def build_placeholder_values(

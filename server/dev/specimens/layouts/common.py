@@ -2,8 +2,9 @@
 
 from dateutil.relativedelta import relativedelta
 
-from dev.specimens.blocks import Block, Columns, Gap, Panel, Text
+from dev.specimens.blocks import Columns, Gap, Panel, Text
 from dev.specimens.figures import Signature
+from dev.specimens.page import Block
 
 RECIPIENT = Text("*{holder}\n{address}", 10.5)
 LEGAL_NOTICE = "{issuer} · Document fictif, sans valeur légale · RCS 000 000 000"

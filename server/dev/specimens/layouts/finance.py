@@ -24,8 +24,8 @@ TAX_SIDEBAR = Panel(
         ),
         Heading("Vos contacts", 11),
         Text(
-            "*Par messagerie sécurisée\nDans votre espace particulier\n*Sur place\nService des impôts des particuliers "
-            "de Lyon, sur rendez-vous",
+            "*Par messagerie sécurisée\nDans votre espace particulier\n*Sur place\n"
+            "Service des impôts des particuliers de Lyon, sur rendez-vous",
             8,
         ),
         MatrixCode(),
@@ -49,11 +49,14 @@ TAX_NOTICE = Layout(
                         Gap(30),
                         Heading("Votre situation", underlined=True),
                         build_total_panel("*Somme qu’il vous reste à payer", "0 €"),
-                        "Les retenues à la source couvrent la totalité de votre impôt. Vous n’avez aucune démarche à effectuer.",
+                        "Les retenues à la source couvrent la totalité de votre impôt. Vous "
+                        "n’avez aucune démarche à effectuer.",
                         Panel(
                             [
                                 Fields(
-                                    "Revenu fiscal de référence|30 553 €\nNombre de parts|1,00\nTaux de prélèvement|7,50 %",
+                                    "Revenu fiscal de référence|30 553 €\n"
+                                    "Nombre de parts|1,00\n"
+                                    "Taux de prélèvement|7,50 %",
                                     size=10.5,
                                     label_ratio=0.7,
                                 )
@@ -66,16 +69,21 @@ TAX_NOTICE = Layout(
                 (1, 2),
             ),
             Table(
-                "Détail des revenus et calcul de l’impôt|Déclarant 1|Total\nSalaires|33 948|33 948\n"
-                "Déduction de 10 %|-3 395|-3 395\n*Revenu brut global||30 553\nRevenu imposable||30 553\n"
-                "Impôt sur les revenus soumis au barème||2 546\n*Total de l’impôt sur le revenu net||2 546\n"
-                "Retenue à la source prélevée en {issued[-1y]:y}||-2 546\n*Solde||0",
+                "Détail des revenus et calcul de l’impôt|Déclarant 1|Total\n"
+                "Salaires|33 948|33 948\n"
+                "Déduction de 10 %|-3 395|-3 395\n"
+                "*Revenu brut global||30 553\n"
+                "Revenu imposable||30 553\n"
+                "Impôt sur les revenus soumis au barème||2 546\n"
+                "*Total de l’impôt sur le revenu net||2 546\n"
+                "Retenue à la source prélevée en {issued[-1y]:y}||-2 546\n"
+                "*Solde||0",
                 (4, 1, 1),
                 size=9.5,
             ),
             Text(
-                "Cet avis fait suite à votre déclaration de revenus. Conservez-le : il peut vous être demandé pour "
-                "justifier de vos ressources.",
+                "Cet avis fait suite à votre déclaration de revenus. Conservez-le : il peut vous "
+                "être demandé pour justifier de vos ressources.",
                 7.5,
                 "muted",
             ),
@@ -103,11 +111,13 @@ PROPERTY_TAX_NOTICE = Layout(
                         build_total_panel(
                             "*Montant à payer\nAu plus tard le {issued[+55d]}", "{total:.0f} €"
                         ),
-                        "La taxe foncière est votée et perçue par la commune, l’intercommunalité et divers organismes.",
+                        "La taxe foncière est votée et perçue par la commune, l’intercommunalité "
+                        "et divers organismes.",
                         Panel(
                             [
-                                "*Comment payer ?\nEn ligne, par smartphone ou par prélèvement à l’échéance. Une majoration de "
-                                "10 % s’applique après la date limite de paiement."
+                                "*Comment payer ?\n"
+                                "En ligne, par smartphone ou par prélèvement à l’échéance. Une "
+                                "majoration de 10 % s’applique après la date limite de paiement."
                             ],
                             fill=None,
                             stroke="accent",
@@ -117,9 +127,11 @@ PROPERTY_TAX_NOTICE = Layout(
                 (1, 2),
             ),
             Table(
-                "Propriétés bâties|Base|Taux|Cotisation\nCommune|{total[250%]:.0f}|32,00 %|{total[80%]:.0f}\n"
+                "Propriétés bâties|Base|Taux|Cotisation\n"
+                "Commune|{total[250%]:.0f}|32,00 %|{total[80%]:.0f}\n"
                 "Intercommunalité|{total[250%]:.0f}|0,80 %|{total[2%]:.0f}\n"
-                "Ordures ménagères|{total[250%]:.0f}|6,00 %|{total[15%]:.0f}\nFrais de gestion|||{total[3%]:.0f}\n"
+                "Ordures ménagères|{total[250%]:.0f}|6,00 %|{total[15%]:.0f}\n"
+                "Frais de gestion|||{total[3%]:.0f}\n"
                 "*Montant de votre impôt|||{total:.0f}",
                 (3, 1, 1, 1),
                 size=9.5,
@@ -163,8 +175,9 @@ BANK_STATEMENT = Layout(
             Table(STATEMENT_ROWS, (0.7, 5, 1.1, 1.1), text_column_count=2, size=9),
             build_total_panel("*Nouveau solde créditeur\nau {end}"),
             Text(
-                "Sous réserve des opérations en cours d’enregistrement. Ce compte est couvert par la garantie des "
-                "dépôts. Vérifiez ce relevé et signalez toute anomalie à votre agence.",
+                "Sous réserve des opérations en cours d’enregistrement. Ce compte est couvert par "
+                "la garantie des dépôts. Vérifiez ce relevé et signalez toute anomalie à votre "
+                "agence.",
                 7.5,
                 "muted",
             ),
@@ -197,9 +210,12 @@ HEALTH_STATEMENT = Layout(
             Table(
                 "Date des soins|Nature des prestations|Payé|Taux|Versé\n"
                 "{issued[-24d]}|Consultation de médecine générale|30,00 €|70 %|21,00 €\n"
-                "|Participation forfaitaire|||-2,00 €\n{issued[-23d]}|Pharmacie|18,40 €|65 %|11,96 €\n"
-                "|Franchise médicale|||-2,00 €\n{issued[-12d]}|Analyses de biologie|42,50 €|60 %|25,50 €\n"
-                "|Participation forfaitaire|||-2,00 €\n*|Total|90,90 €||52,46 €",
+                "|Participation forfaitaire|||-2,00 €\n"
+                "{issued[-23d]}|Pharmacie|18,40 €|65 %|11,96 €\n"
+                "|Franchise médicale|||-2,00 €\n"
+                "{issued[-12d]}|Analyses de biologie|42,50 €|60 %|25,50 €\n"
+                "|Participation forfaitaire|||-2,00 €\n"
+                "*|Total|90,90 €||52,46 €",
                 (1.5, 3.6, 1, 0.8, 1),
                 text_column_count=2,
                 size=9.5,
@@ -208,16 +224,18 @@ HEALTH_STATEMENT = Layout(
             Gap(),
             Panel(
                 [
-                    "*Votre complémentaire santé\nCes informations lui ont été transmises. Vous n’avez pas à lui envoyer "
-                    "ce relevé."
+                    "*Votre complémentaire santé\n"
+                    "Ces informations lui ont été transmises. Vous n’avez pas à lui envoyer ce "
+                    "relevé."
                 ],
                 fill=None,
                 stroke="accent",
             ),
             Panel(
                 [
-                    "*Pensez à votre carte Vitale\nMettez-la à jour une fois par an, en pharmacie, pour être remboursé "
-                    "dans les meilleurs délais."
+                    "*Pensez à votre carte Vitale\n"
+                    "Mettez-la à jour une fois par an, en pharmacie, pour être remboursé dans les "
+                    "meilleurs délais."
                 ],
                 fill=None,
                 stroke="accent",

@@ -33,13 +33,17 @@ RENT_RECEIPT = Layout(
                 ]
             ),
             Text(
-                "Nous déclarons avoir reçu de {holder} la somme de {total} euros, au titre du loyer et des charges de "
-                "la période ci-dessus, et lui en donnons quittance, sous réserve de tous nos droits.",
+                "Nous déclarons avoir reçu de {holder} la somme de {total} euros, au titre du "
+                "loyer et des charges de la période ci-dessus, et lui en donnons quittance, sous "
+                "réserve de tous nos droits.",
                 10.5,
             ),
             Table(
-                "Détail du règlement|Montant\nLoyer hors charges|{total[90%]} €\nProvision pour charges|{total[10%]} €\n"
-                "*Total du terme|{total} €\nSolde restant dû|0,00 €",
+                "Détail du règlement|Montant\n"
+                "Loyer hors charges|{total[90%]} €\n"
+                "Provision pour charges|{total[10%]} €\n"
+                "*Total du terme|{total} €\n"
+                "Solde restant dû|0,00 €",
                 (4, 1),
                 size=10,
             ),
@@ -48,8 +52,9 @@ RENT_RECEIPT = Layout(
             build_signature_row("Fait à Lyon, le {issued:long}\n*Le service gestion"),
             Gap(),
             Text(
-                "Cette quittance annule tous les reçus qui auraient pu être établis en cas de paiement partiel du "
-                "présent terme. Elle est à conserver pendant trois ans (loi n° 89-462 du 6 juillet 1989).",
+                "Cette quittance annule tous les reçus qui auraient pu être établis en cas de "
+                "paiement partiel du présent terme. Elle est à conserver pendant trois ans (loi "
+                "n° 89-462 du 6 juillet 1989).",
                 7.5,
                 "muted",
             ),
@@ -71,14 +76,16 @@ HOME_INSURANCE = Layout(
             Gap(),
             Heading("Attestation d’assurance habitation", 19),
             Text(
-                "Nous attestons que {holder} a souscrit un contrat multirisque habitation pour le logement désigné "
-                "ci-dessous, occupé en qualité de locataire.",
+                "Nous attestons que {holder} a souscrit un contrat multirisque habitation pour le "
+                "logement désigné ci-dessous, occupé en qualité de locataire.",
                 10.5,
             ),
             Panel(
                 [
                     Fields(
-                        "Contrat|N° {reference}\nAdresse du risque|{address}\nLogement|Appartement de 2 pièces\n"
+                        "Contrat|N° {reference}\n"
+                        "Adresse du risque|{address}\n"
+                        "Logement|Appartement de 2 pièces\n"
                         "Période de validité|du {issued} au {expires}",
                         size=10,
                         label_ratio=0.35,
@@ -86,14 +93,18 @@ HOME_INSURANCE = Layout(
                 ]
             ),
             Table(
-                "Garanties souscrites|Plafond|Franchise\nResponsabilité civile et risques locatifs|15 000 000 €|Aucune\n"
-                "Incendie et explosion|32 000 €|135 €\nDégâts des eaux|32 000 €|135 €\nVol et vandalisme|12 000 €|135 €\n"
-                "Bris de glace|Frais réels|135 €\nCatastrophes naturelles|32 000 €|380 €",
+                "Garanties souscrites|Plafond|Franchise\n"
+                "Responsabilité civile et risques locatifs|15 000 000 €|Aucune\n"
+                "Incendie et explosion|32 000 €|135 €\n"
+                "Dégâts des eaux|32 000 €|135 €\n"
+                "Vol et vandalisme|12 000 €|135 €\n"
+                "Bris de glace|Frais réels|135 €\n"
+                "Catastrophes naturelles|32 000 €|380 €",
                 (3, 1, 1),
                 size=9.5,
             ),
-            "La présente attestation est délivrée pour servir et valoir ce que de droit. Elle n’engage l’assureur que "
-            "dans les limites du contrat auquel elle se réfère.",
+            "La présente attestation est délivrée pour servir et valoir ce que de droit. Elle "
+            "n’engage l’assureur que dans les limites du contrat auquel elle se réfère.",
             Gap(),
             build_signature_row("Fait à Niort, le {issued:long}\n*Pour l’assureur"),
         ]

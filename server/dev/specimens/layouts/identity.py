@@ -28,10 +28,13 @@ ID_CARD = Layout(
                             [Portrait(), SPECIMEN_MARK],
                             [
                                 Fields(
-                                    "NOM / Surname|{surname}\nPrénoms / Given names|{given_name}\n"
+                                    "NOM / Surname|{surname}\n"
+                                    "Prénoms / Given names|{given_name}\n"
                                     "SEXE / Sex|F|NATIONALITÉ|FRA\n"
-                                    "DATE DE NAISS. / Date of birth|{born:dd MM y}|LIEU DE NAISSANCE|NANTES\n"
-                                    "N° DU DOCUMENT|{document_number}|DATE D’EXPIR. / Expiry date|{expires:dd MM y}",
+                                    "DATE DE NAISS. / Date of birth|{born:dd MM y}|LIEU DE "
+                                    "NAISSANCE|NANTES\n"
+                                    "N° DU DOCUMENT|{document_number}|DATE D’EXPIR. / Expiry date|"
+                                    "{expires:dd MM y}",
                                     "above",
                                     12,
                                 ),
@@ -51,7 +54,8 @@ ID_CARD = Layout(
                         [
                             [
                                 Fields(
-                                    "TAILLE / Height|1,68 m|DATE DE DÉLIVRANCE / Date of issue|{issued:dd MM y}\n"
+                                    "TAILLE / Height|1,68 m|DATE DE DÉLIVRANCE / Date of issue|"
+                                    "{issued:dd MM y}\n"
                                     "ADRESSE / Address|{address}",
                                     "above",
                                     11.5,
@@ -114,10 +118,14 @@ PASSPORT = Layout(
                             [Gap(4), Portrait(), SPECIMEN_MARK],
                             [
                                 Fields(
-                                    "Type|P|Code du pays|FRA|Passeport n°|{document_number}\nNom / Surname|{surname}\n"
-                                    "Prénoms / Given names|{given_name}\nNationalité / Nationality|Française|Sexe / Sex|F\n"
-                                    "Date de naissance / Date of birth|{born:dd MM y}|Lieu de naissance|NANTES\n"
-                                    "Date de délivrance / Date of issue|{issued:dd MM y}|Autorité / Authority|Préfecture du Rhône\n"
+                                    "Type|P|Code du pays|FRA|Passeport n°|{document_number}\n"
+                                    "Nom / Surname|{surname}\n"
+                                    "Prénoms / Given names|{given_name}\n"
+                                    "Nationalité / Nationality|Française|Sexe / Sex|F\n"
+                                    "Date de naissance / Date of birth|{born:dd MM y}|Lieu de "
+                                    "naissance|NANTES\n"
+                                    "Date de délivrance / Date of issue|{issued:dd MM y}|Autorité "
+                                    "/ Authority|Préfecture du Rhône\n"
                                     "Date d’expiration / Date of expiry|{expires:dd MM y}",
                                     "above",
                                     11.5,

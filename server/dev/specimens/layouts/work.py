@@ -39,7 +39,8 @@ PAYSLIP = Layout(
             Panel(
                 [
                     Fields(
-                        "Emploi|Responsable de projet|Statut|Cadre|Matricule|00418|Date d’entrée|06/09/2021",
+                        "Emploi|Responsable de projet|Statut|Cadre|Matricule|00418|Date d’entrée|"
+                        "06/09/2021",
                         "above",
                     )
                 ]
@@ -47,13 +48,15 @@ PAYSLIP = Layout(
             Table(CONTRIBUTION_ROWS, (3.4, 1, 0.9, 1.2, 1.4)),
             build_total_panel("*Net payé\nPar virement, le {issued}", "{total[72.11%]} €"),
             Table(
-                "Congés payés|Acquis|Pris|Solde\nExercice précédent|25,00|19,00|6,00\nExercice en cours|12,48|0,00|12,48",
+                "Congés payés|Acquis|Pris|Solde\n"
+                "Exercice précédent|25,00|19,00|6,00\n"
+                "Exercice en cours|12,48|0,00|12,48",
                 (3, 1, 1, 1),
                 "ruled",
             ),
             Text(
-                "Dans votre intérêt et pour vous aider à faire valoir vos droits, conservez ce bulletin de paie sans "
-                "limitation de durée.",
+                "Dans votre intérêt et pour vous aider à faire valoir vos droits, conservez ce "
+                "bulletin de paie sans limitation de durée.",
                 7.5,
                 "muted",
             ),
@@ -67,19 +70,21 @@ PAYSLIP = Layout(
 ARTICLES = (
     (
         "Engagement",
-        "La société engage {holder} pour une durée indéterminée à compter du {issued[+21d]:long}, sous "
-        "réserve des résultats de la visite d’information et de prévention. La déclaration préalable à l’embauche a été "
-        "adressée à l’Urssaf.",
+        "La société engage {holder} pour une durée indéterminée à compter du {issued[+21d]:long}, "
+        "sous réserve des résultats de la visite d’information et de prévention. La déclaration "
+        "préalable à l’embauche a été adressée à l’Urssaf.",
     ),
     (
         "Fonctions",
-        "La personne salariée exerce les fonctions de responsable de projet, statut cadre. Elle organise "
-        "les études, suit les budgets et les calendriers, et rend compte de son activité à la direction.",
+        "La personne salariée exerce les fonctions de responsable de projet, statut cadre. Elle "
+        "organise les études, suit les budgets et les calendriers, et rend compte de son activité "
+        "à la direction.",
     ),
     (
         "Période d’essai",
-        "Le contrat ne devient définitif qu’à l’issue d’une période d’essai de quatre mois. Pendant "
-        "cette période, chaque partie peut y mettre fin en respectant le délai de prévenance légal.",
+        "Le contrat ne devient définitif qu’à l’issue d’une période d’essai de quatre mois. "
+        "Pendant cette période, chaque partie peut y mettre fin en respectant le délai de "
+        "prévenance légal.",
     ),
     (
         "Lieu de travail",
@@ -93,13 +98,13 @@ ARTICLES = (
     ),
     (
         "Rémunération",
-        "La rémunération mensuelle brute est fixée à {total} euros pour 151,67 heures. Elle est versée "
-        "à la fin de chaque mois et fait l’objet d’un examen annuel.",
+        "La rémunération mensuelle brute est fixée à {total} euros pour 151,67 heures. Elle est "
+        "versée à la fin de chaque mois et fait l’objet d’un examen annuel.",
     ),
     (
         "Congés payés",
-        "Les congés sont acquis à raison de vingt-cinq jours ouvrés par an. Leurs dates sont arrêtées "
-        "en accord avec la direction, compte tenu des nécessités du service.",
+        "Les congés sont acquis à raison de vingt-cinq jours ouvrés par an. Leurs dates sont "
+        "arrêtées en accord avec la direction, compte tenu des nécessités du service.",
     ),
     (
         "Protection sociale",
@@ -108,7 +113,8 @@ ARTICLES = (
     ),
     (
         "Absences",
-        "Toute absence doit être signalée dès que possible et justifiée dans les quarante-huit heures.",
+        "Toute absence doit être signalée dès que possible et justifiée dans les quarante-huit "
+        "heures.",
     ),
     (
         "Frais professionnels",
@@ -116,13 +122,14 @@ ARTICLES = (
     ),
     (
         "Confidentialité",
-        "La personne salariée s’engage à ne divulguer aucune information sur les projets, les clients "
-        "et les méthodes de la société, pendant l’exécution du contrat comme après sa rupture.",
+        "La personne salariée s’engage à ne divulguer aucune information sur les projets, les "
+        "clients et les méthodes de la société, pendant l’exécution du contrat comme après sa "
+        "rupture.",
     ),
     (
         "Rupture",
-        "Après la période d’essai, chaque partie peut rompre le contrat dans les conditions fixées par la loi "
-        "et la convention collective, sous réserve d’un préavis de trois mois.",
+        "Après la période d’essai, chaque partie peut rompre le contrat dans les conditions "
+        "fixées par la loi et la convention collective, sous réserve d’un préavis de trois mois.",
     ),
 )
 ARTICLE_BLOCKS = [
@@ -143,7 +150,8 @@ EMPLOYMENT_CONTRACT = Layout(
             Panel(
                 [
                     Text(
-                        "*Entre les soussignés\nLa société {issuer}, représentée par sa direction, d’une part,\n"
+                        "*Entre les soussignés\n"
+                        "La société {issuer}, représentée par sa direction, d’une part,\n"
                         "et {holder}, né(e) le {born:long}, demeurant {address}, d’autre part.",
                         11.5,
                     )
