@@ -6,9 +6,10 @@ from functools import cache
 
 _REPLACEMENTS = str.maketrans(
     {"œ": "oe", "º": "°", "€": " eur"}
-    | dict.fromkeys("'’‘`\u00b4", " ")
+    | dict.fromkeys("'’\u2018`\u00b4", " ")
     | dict.fromkeys("\u2010\u2011\u2012–—\u2212", "-")
 )
+_SPACE_OUTSIDE_CHARACTER_CLASS = re.compile(r" (?![^\[]*\])")
 
 
 def normalize_text(text: str) -> str:
@@ -21,8 +22,8 @@ def normalize_text(text: str) -> str:
 def compile_pattern(pattern: str) -> re.Pattern[str]:
     """Compile a rule's `pattern`, which matches whole words of normalized text.
 
-    A space matches any whitespace or none, since lines wrap and OCR drops spaces. `^` and `$`
-    are the edges of a cell, and `.` stays within a cell.
+    A space matches a space, a line break or nothing, since lines wrap and OCR drops spaces.
+    `^` and `$` are the edges of a cell, and `.` stays within a cell.
     """
-    body = pattern.replace(" ", r"\s?")
+    body = _SPACE_OUTSIDE_CHARACTER_CLASS.sub(r"\\s?", pattern)
     return re.compile(rf"(?<![a-z])(?:{body})(?![a-z])", re.MULTILINE)

@@ -1,34 +1,70 @@
 """Entry points: detect a PDF's type and dates from its text layer or by OCR."""
 
+import subprocess
+import time
+from collections.abc import Iterator
+from contextlib import suppress
 from datetime import date
 
 import pypdfium2
 
 from liasse.detection.engine import detect_from_pages
 from liasse.detection.layout import Page
-from liasse.detection.ocr import is_tesseract_installed, recognize_words
+from liasse.detection.ocr import MAX_IMAGE_SIZE, read_image
 from liasse.detection.result import Detection
+from liasse.detection.tesseract import is_language_installed
 from liasse.detection.text_layer import extract_words
+from liasse.documents.taxonomy import DocType
 
 MAX_PAGE_COUNT = 2
-MIN_WORD_COUNT = 12
+OCR_DPI = 200
+OCR_TIMEOUT_SECONDS = 25
+# A scan may carry a few words of text: a scanner app's mark, a watermark or a page number.
+MIN_WORD_COUNT = 25
 
 
 def is_ocr_available() -> bool:
-    return is_tesseract_installed()
+    return is_language_installed()
 
 
 def detect_from_text_layer(pdf: bytes, today: date) -> Detection | None:
     """Return None when the first pages have no usable text layer, so that OCR is needed."""
     with pypdfium2.PdfDocument(pdf) as document:
-        page_count = min(len(document), MAX_PAGE_COUNT)
-        pages = [Page(extract_words(document[index])) for index in range(page_count)]
-    if sum(len(page.words) for page in pages) < MIN_WORD_COUNT:
+        pages = [Page(extract_words(page)) for page in _iterate_first_pages(document)]
+    detection = detect_from_pages(pages, today)
+    if detection.doc_type is None and not all(_has_usable_text(page) for page in pages[:1]):
         return None
-    return detect_from_pages(pages, today)
+    return detection
 
 
 def detect_with_ocr(pdf: bytes, today: date) -> Detection:
-    with pypdfium2.PdfDocument(pdf) as document:
-        image = document[0].render(scale=200 / 72, grayscale=True).to_pil()
-        return detect_from_pages([Page(recognize_words(image))], today)
+    """Read until the type and the dates are known. On timeout, return what was read so far."""
+    deadline = time.monotonic() + OCR_TIMEOUT_SECONDS
+    detection = Detection()
+    pages: list[Page] = []
+    with pypdfium2.PdfDocument(pdf) as document, suppress(subprocess.TimeoutExpired):
+        for pdf_page in _iterate_first_pages(document):
+            scale = min(OCR_DPI / 72, MAX_IMAGE_SIZE / max(pdf_page.get_size()))
+            image = pdf_page.render(scale=scale, grayscale=True).to_pil()
+            for words in read_image(image, deadline):
+                pages.append(Page(words))
+                detection = detect_from_pages(pages, today)
+                if _is_complete(detection):
+                    return detection
+    return detection
+
+
+def _iterate_first_pages(document: pypdfium2.PdfDocument) -> Iterator[pypdfium2.PdfPage]:
+    return (document[index] for index in range(min(len(document), MAX_PAGE_COUNT)))
+
+
+def _has_usable_text(page: Page) -> bool:
+    """A font without a Unicode mapping yields symbols in place of words."""
+    words = [word.text for word in page.words if word.text.isascii() and word.text.isalpha()]
+    return len(words) >= MIN_WORD_COUNT
+
+
+def _is_complete(detection: Detection) -> bool:
+    if detection.doc_type is DocType.ID_DOCUMENT and detection.expires_at is None:
+        return False
+    return detection.issued_at is not None

@@ -1,0 +1,88 @@
+"""Extracts the dates, the period and the issuer that a rule describes."""
+
+from collections.abc import Iterable, Iterator
+from datetime import date
+
+from liasse.detection.dates import DatedPage, PrintedPeriod
+from liasse.detection.labels import find_labelled_values
+from liasse.detection.layout import Page
+from liasse.detection.patterns import compile_pattern
+from liasse.detection.rules.issuers import TRANSACTION_PREFIX
+from liasse.detection.rules.labels import NON_ISSUE_DATE
+from liasse.detection.rules.schema import Rule
+
+MAX_MONTHLY_PERIOD_DAYS = 45
+
+
+def find_issue_date(rule: Rule, pages: list[DatedPage]) -> date | None:
+    """Use the first group of labels that has a value, on the first page where it has one."""
+    candidates = [(dated.page, _exclude_non_issue_dates(dated)) for dated in pages]
+    for labels in rule.issue_labels:
+        for page, dates in candidates:
+            if values := list(find_labelled_values(page, labels, dates)):
+                return _get_unique_date(values)
+    if rule.closing_labels:
+        return _find_end_date(rule.closing_labels, pages)
+    return None
+
+
+def find_expiry_date(rule: Rule, pages: list[DatedPage]) -> date | None:
+    return _find_end_date(rule.expiry_labels, pages)
+
+
+def find_period_month(rule: Rule, pages: list[DatedPage]) -> str | None:
+    """Return the month that holds most of the labelled period."""
+    for labels in rule.period_labels:
+        for dated in pages:
+            periods = sorted(dated.ranges + dated.months, key=lambda period: period.start)
+            months = {
+                f"{period.first_day + (period.last_day - period.first_day) / 2:%Y-%m}"
+                for period in find_labelled_values(dated.page, labels, periods)
+                if period.is_legible
+                and 0 <= (period.last_day - period.first_day).days <= MAX_MONTHLY_PERIOD_DAYS
+            }
+            if months:
+                return months.pop() if len(months) == 1 else None
+    return None
+
+
+def find_income_years(rule: Rule, pages: list[Page]) -> set[int]:
+    if rule.income_year is None:
+        return set()
+    pattern = compile_pattern(rule.income_year)
+    return {int(match["year"]) for page in pages for match in pattern.finditer(page.text)}
+
+
+def find_issuer(rule: Rule, pages: list[Page]) -> str | None:
+    """Return the first known issuer in reading order, outside a statement's transactions."""
+    for page in pages:
+        mentions = [
+            (match.start(), name)
+            for name, pattern in rule.issuers.items()
+            for match in compile_pattern(pattern).finditer(page.text)
+            if not compile_pattern(TRANSACTION_PREFIX).search(page.get_prefix(match.start()))
+        ]
+        if mentions:
+            return min(mentions, key=lambda mention: mention[0])[1]
+    return None
+
+
+def _exclude_non_issue_dates(dated: DatedPage) -> list[PrintedPeriod]:
+    excluded = set(find_labelled_values(dated.page, NON_ISSUE_DATE, dated.dates))
+    return [value for value in dated.dates if value not in excluded]
+
+
+def _find_end_date(labels: Iterable[str], pages: list[DatedPage]) -> date | None:
+    return next((_get_unique_date(values) for values in _find_ends(labels, pages) if values), None)
+
+
+def _find_ends(labels: Iterable[str], pages: list[DatedPage]) -> Iterator[list[PrintedPeriod]]:
+    for label in labels:
+        for dated in pages:
+            values = sorted(dated.dates + dated.ranges, key=lambda value: value.start)
+            yield list(find_labelled_values(dated.page, [label], values))
+
+
+def _get_unique_date(values: list[PrintedPeriod]) -> date | None:
+    days = {value.last_day for value in values if value.is_legible}
+    return days.pop() if len(days) == 1 else None

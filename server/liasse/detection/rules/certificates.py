@@ -1,0 +1,107 @@
+"""Employment, school, civil-status and other certificates."""
+
+from liasse.detection.rules import issuers
+from liasse.detection.rules.labels import LETTER_DATE
+from liasse.detection.rules.schema import Rule
+from liasse.documents.taxonomy import DocType, Subtype
+
+_ATTESTS = r"attest(?:e|ons)|certifi(?:e|ons)|soussigne(?:e|s|\(e\))?"
+_CONTRACT_KIND = r"duree (?:in)?determinee|cdi|cdd"
+
+CERTIFICATE_RULES = (
+    Rule(
+        kind=Subtype.EMPLOYMENT_CONTRACT,
+        heading=(
+            r"(?:avenant au )?contrat (?:de travail|a duree (?:in)?determinee|d apprentissage"
+            r"|de professionnalisation)|promesse d embauche|lettre d engagement"
+        ),
+        cues=(
+            r"entre les soussignes|d une part|il a ete convenu",
+            r"periode d essai",
+            r"article (?:\d|premier)",
+            r"remuneration",
+            r"convention collective",
+            r"lu et approuve|deux exemplaires|double exemplaire",
+            r"employeur|salariee?",
+            _CONTRACT_KIND,
+        ),
+        counter_cues=(r"atteste|attestons|certifie|certifions", r"valoir ce que de droit"),
+        min_cue_count=2,
+        issue_labels=LETTER_DATE,
+    ),
+    Rule(
+        kind=Subtype.EMPLOYER_CERTIFICATE,
+        heading=(
+            r"attestation (?:(?:de l |d )?employeur|d emploi|de travail|de salaire|d embauche)"
+            r"|certificat de travail|attestation$"
+        ),
+        cues=(
+            _ATTESTS,
+            r"(?:est|a ete) (?:bien |actuellement )?(?:employe|salarie|embauche)(?:e|\(e\))?"
+            r"|(?:notre|nos) (?:personnel|effectifs?|entreprise|societe)",
+            r"en qualite de?|poste|fonctions?",
+            r"periode d essai|preavis|licenciement|demission",
+            r"ressources humaines|drh|gerante?|employeur",
+            _CONTRACT_KIND,
+        ),
+        min_cue_count=3,
+        issue_labels=LETTER_DATE,
+    ),
+    Rule(
+        kind=Subtype.STUDENT_CERTIFICATE,
+        heading=r"(?:certificat|attestation) (?:de scolarite|d inscription)|carte d etudiant",
+        cues=(
+            r"annee (?:universitaire|scolaire|academique)",
+            r"(?:regulierement|est) inscrit(?:e|\(e\))?|frequente",
+            r"etudiante?|eleve|ine",
+            r"universite|lycee|college|ecole|academie|institut",
+            r"licence|master|bts|classe|diplome|formation",
+        ),
+        min_cue_count=2,
+        issue_labels=LETTER_DATE,
+    ),
+    Rule(
+        kind=Subtype.BIRTH_CERTIFICATE,
+        heading=r"(?:(?:copie integrale|extrait) (?:d |de l )?)?acte de naissance"
+        r"|(?:extrait|bulletin) de naissance",
+        cues=(
+            r"officier (?:de l |d )etat[\s-]civil",
+            r"mentions? marginales?",
+            r"sexe (?:masculin|feminin)|fil(?:s|le) de",
+            r"(?:copie|extrait|certifiee?) conforme|registres?",
+            r"etat[\s-]civil|mairie",
+            r"est nee?|filiation",
+        ),
+        min_cue_count=2,
+        # The record itself is signed on the day of the birth's declaration: the copy's date leads.
+        issue_labels=(
+            (
+                r"date de delivrance|delivree?(?:\s[a-z,.-]+){0,8}? le",
+                r"conforme(?:\s[a-z,.-]+){0,10}? le",
+            ),
+            *LETTER_DATE,
+        ),
+    ),
+    # Benefits and health insurance.
+    Rule(
+        kind=DocType.CERTIFICATE,
+        heading=r"attestation|certificat",
+        cues=(
+            *issuers.PUBLIC_BODIES.values(),
+            r"allocataire|quotient familial|prestations",
+            r"attestation de (?:paiement|droits)",
+        ),
+        max_cue_score=3,
+        issue_labels=LETTER_DATE,
+        issuers=issuers.PUBLIC_BODIES,
+    ),
+    # Any other certificate that was filled in.
+    Rule(
+        kind=DocType.CERTIFICATE,
+        heading=r"attestation|certificat",
+        cues=(_ATTESTS, r"valoir ce que de droit", r"(?:fait a .{2,40}|,) le \d+\w*"),
+        min_cue_count=2,
+        max_cue_score=1,
+        issue_labels=LETTER_DATE,
+    ),
+)

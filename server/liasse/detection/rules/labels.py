@@ -1,0 +1,59 @@
+"""Labels and connecting words that many kinds of document share."""
+
+_WEEKDAY = "(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)"
+_TRANSLATION = r"(?:date|of|issue|expiry|birth|valid|until)"
+
+# These three are plain regular expressions, in which a space is a space.
+CONNECTOR = rf"(?:[\s:;.,|_=*/()\[\]>·•-]|le|du|de|d|en|au|{_WEEKDAY}|{_TRANSLATION}){{0,60}}"
+HEADING_PREFIX = r"\W*(?:(?:votre|vos|mon|ma|duplicata|copie|objet|de|-|:) ){0,3}"
+OTHER_DOCUMENT_SUFFIX = r" (?:precedent|suivant|initial|d origine|anterieur)"
+
+# Text before a label which shows that it dates an earlier or a later document.
+OTHER_DOCUMENT_PREFIX = (
+    r"(?:(?:prochaine?|precedente?|derniere?|ancien(?:ne)?)(?: (?:facture|releve|avis))?\s"
+    r"|(?:prochaine?|precedente?|sera|seront)(?:[^\S\n]\S+){0,3}[^\S\n]"
+    r"|(?:solde|reglement|paiement|rappel|report|remplace|avoir|impayee?|reste du)"
+    r"(?:[^\S\n](?:de|sur|la|votre|recu|-|:)){0,4}[^\S\n])\Z"
+)
+
+BIRTH_DATE = r"ne(?:e|\(e\))? le|nee? a .{2,30}? le|date (?:et lieu )?de naiss(?:ance|\.)?"
+
+NON_ISSUE_DATE = (
+    BIRTH_DATE,
+    r"date limite(?: de (?:paiement|reglement))?|avant le|au plus tard le|vers le|jusqu au",
+    r"prelevee?s? le|a compter du|a partir du|depuis le|embauchee? le|prendra effet le",
+)
+
+_PLACE = r"[a-z][a-z .-]{1,35}?(?: \(?\d\d?\w{0,3}\)?)?"
+_DATE_ENDS_CELL = rf"(?=\s?:? (?:{_WEEKDAY})? \d\S*(?:[^\S\n]\S+){{0,3}}$)"
+_ISSUED = r"(?:emise?|etablie?|delivree?|editee?|generee?|datee?)"
+
+ISSUE_DATE = (
+    r"date (?:d emission|d etablissement|de delivrance|d edition)(?: (?:de l a?|du) [a-z]+)?",
+    r"date (?:du|de l a?) (?:document|courrier|attestation|certificat|avis|quittance)",
+    rf"{_ISSUED}(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",
+)
+SIGNATURE_DATE = (
+    rf"(?:faite?|signee?)(?:,? en \w+ exemplaires?(?: originaux)?,?)?"
+    rf"(?: a :? {_PLACE})?(?:,? en \w+ exemplaires?(?: originaux)?)?,? le",
+    r"date de (?:la )?signature",
+)
+DATELINE = (
+    rf"^{_PLACE}, le{_DATE_ENDS_CELL}",
+    rf"^a {_PLACE}\sle{_DATE_ENDS_CELL}",
+)
+# Alone, "Date" also heads lists of payments: in a table it needs a neighbour that identifies.
+_REFERENCE_HEADER = r"(?:n°|no\b|numero|ref|facture|client|code client|echeance)"
+BARE_DATE = (
+    r"^date(?= :)|^date(?=[^\S\n]\d)",
+    rf"^date$(?=\n(?:\d|{_REFERENCE_HEADER}))|^{_REFERENCE_HEADER}.*\ndate$",
+    rf"^le{_DATE_ENDS_CELL}",
+)
+
+LETTER_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE, BARE_DATE)
+
+VALIDITY_END = (
+    r"(?:valable|valide|validite|utilisable) jusqu au",
+    r"date (?:d expiration|de fin de validite|limite de validite|limite d utilisation)|expire le",
+    r"fin de validite",
+)
