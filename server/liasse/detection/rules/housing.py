@@ -40,7 +40,7 @@ HOUSING_RULES = (
         cues=(*_RENT_CUES, r"donne quittance|avoir recu|pour acquit|annule tous les recus"),
         min_cue_count=2,
         vetoes=(
-            r"(?:ne|n) (?:\w+\s){1,6}(?:lieu de |une |de |comme )?quittance(?<!donne quittance)",
+            r"ne?\s(?:vaut|constitue|tient|est|peut|saurait)\s(?:\w+\s){0,6}quittance",
             r"assureur|code des assurances",
         ),
         issue_labels=(*LETTER_DATE, (r"quittance(?: de loyer)?(?: n° \S+)? du",)),
