@@ -10,6 +10,7 @@ from liasse.pdf.images.decoding import decode_image
 from liasse.pdf.images.encoding import encode_jpeg
 from liasse.pdf.images.pages import MAX_PAGE_PIXELS, add_image_page, build_page_xobject
 from liasse.pdf.media_types import MediaType, detect_media_type
+from liasse.pdf.normalization.copy_check import is_copyable
 from liasse.pdf.normalization.rendition import build_pdf_rendition
 from liasse.pdf.pdfium_documents import open_pdf, render_page
 from liasse.pdf.placeholders import has_real_pages
@@ -44,7 +45,8 @@ def derive_assets(content: bytes) -> DerivedAssets:
 def _derive_pdf_assets(content: bytes) -> DerivedAssets:
     with closing(open_pdf(content)) as document:
         page_count, is_bundleable = len(document), has_real_pages(document)
-        rendition = build_pdf_rendition(content, document) if is_bundleable else None
+        needs_rendition = is_bundleable and not is_copyable(content, document)
+        rendition = build_pdf_rendition(document) if needs_rendition else None
     with closing(open_pdf(rendition or content)) as document:
         first_page = render_page(document, 0, THUMBNAIL_LONG_SIDE * _THUMBNAIL_OVERSAMPLING)
     return DerivedAssets(_build_thumbnail(first_page), page_count, is_bundleable, rendition)

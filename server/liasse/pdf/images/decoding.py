@@ -8,6 +8,9 @@ from liasse.pdf.images.color import convert_to_8_bit, convert_to_srgb
 from liasse.pdf.images.source import open_image
 from liasse.pdf.media_types import MediaType
 
+# Key of `Image.info`: the source had only black and white pixels.
+IS_BILEVEL = "is_bilevel"
+
 
 def decode_image(
     content: bytes, media_type: MediaType, max_size: tuple[int, int] | None = None
@@ -32,12 +35,13 @@ def decode_image(
         image.load()
         icc_profile = image.info.get("icc_profile")
         image = convert_to_8_bit(image)
+        is_bilevel = image.mode == "L" and not any(image.histogram()[1:255])
         if image.size != size:
             image = image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
         image = convert_to_srgb(image, icc_profile)
         if transposition is not None:
             image = image.transpose(transposition)
-        image.info = {}
+        image.info = {IS_BILEVEL: is_bilevel}
         return image
 
 

@@ -4,6 +4,7 @@ from PIL import Image
 from pypdf import PageObject, PdfWriter
 from pypdf.generic import DictionaryObject, NameObject, StreamObject
 
+from liasse.pdf.images.decoding import IS_BILEVEL
 from liasse.pdf.images.encoding import build_flate_xobject, build_jpeg_xobject
 from liasse.pdf.media_types import MediaType
 from liasse.pdf.writing import add_object, build_stream
@@ -12,6 +13,8 @@ A4_SIZE = (595.276, 841.89)
 MAX_DPI = 200
 MAX_PAGE_PIXELS = (int(A4_SIZE[0] / 72 * MAX_DPI), int(A4_SIZE[1] / 72 * MAX_DPI))
 
+# Four grey levels keep the edges of a scaled-down black-and-white scan smooth.
+_BILEVEL_BIT_DEPTH = 2
 _MAX_LOSSLESS_SIZE_RATIO = 1.5
 _ALWAYS_LOSSLESS_SIZE_BYTES = 300_000
 
@@ -21,7 +24,7 @@ def build_page_xobject(image: Image.Image, media_type: MediaType) -> StreamObjec
     jpeg = build_jpeg_xobject(image)
     if media_type is not MediaType.PNG:
         return jpeg
-    lossless = build_flate_xobject(image)
+    lossless = build_flate_xobject(image, _BILEVEL_BIT_DEPTH if image.info.get(IS_BILEVEL) else 8)
     max_size = max(_ALWAYS_LOSSLESS_SIZE_BYTES, len(jpeg.get_data()) * _MAX_LOSSLESS_SIZE_RATIO)
     return lossless if len(lossless.get_data()) <= max_size else jpeg
 
