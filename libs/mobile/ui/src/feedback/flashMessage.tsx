@@ -1,0 +1,109 @@
+import { spacing } from '@liasse/design-tokens';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageComponentProps,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Action } from '../buttons/action';
+import { Button } from '../buttons/Button';
+import type { IconName } from '../icons/glyphs';
+import { IconTile } from '../icons/IconTile';
+import { Text } from '../text/Text';
+import { createThemedStyles } from '../theme/theme';
+import type { Tone } from '../theme/tones';
+import { toneIcons } from './Notice';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FlashMessageOptions {
+  message: string;
+  description?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+}
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 7000;
+
+export function showFlashMessage(options: FlashMessageOptions): void {
+  showMessage({
+    message: options.message,
+    duration: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    renderCustomContent: () => <FlashCard {...options} />,
+  });
+}
+
+export function hideFlashMessage(): void {
+  hideMessage();
+}
+
+/** Render once, after the app's content and before the lock screen. */
+export function FlashMessageHost(): ReactElement {
+  // The library's exit animation discards a message that is shown while it runs.
+  return <FlashMessage position="top" animated={false} MessageComponent={CustomContent} />;
+}
+
+function CustomContent({ message, renderCustomContent }: MessageComponentProps): ReactElement {
+  return <>{renderCustomContent?.({ message: message.message })}</>;
+}
+
+function FlashCard({
+  message,
+  description,
+  tone = 'neutral',
+  icon,
+  action,
+}: FlashMessageOptions): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  function handleActionPress(): void {
+    hideMessage();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.card, { marginTop: insets.top + spacing.xs }]}>
+      <Pressable role="alert" tabIndex={-1} onPress={hideFlashMessage} style={styles.message}>
+        <IconTile icon={icon ?? toneIcons[tone]} tone={tone} size={32} />
+        <View style={styles.text}>
+          <Text variant="small" weight="medium">
+            {message}
+          </Text>
+          {description ? (
+            <Text variant="caption" color="textMuted">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+      {action && <Button compact variant="text" label={action.label} onPress={handleActionPress} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  text: { flex: 1 },
+}));

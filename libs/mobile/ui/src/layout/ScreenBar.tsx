@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Action } from '../buttons/action';
+import { IconButton } from '../buttons/IconButton';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../icons/Icon';
+import { Heading } from '../text/Heading';
+import { Text } from '../text/Text';
+import { createThemedStyles } from '../theme/theme';
+
+export interface ScreenBarProps {
+  /** `label` names the previous screen. */
+  back?: Action & { accessibilityLabel?: string };
+  cancel?: Action;
+  barTitle?: string;
+  barActions?: ReactNode;
+  menu?: Action;
+}
+
+const MAX_FONT_SCALE = 1.4;
+
+export function ScreenBar({
+  back,
+  cancel,
+  barTitle,
+  barActions,
+  menu,
+}: ScreenBarProps): ReactElement {
+  const styles = useStyles();
+  const leadingAction = back ?? cancel;
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.side, Boolean(barTitle) && styles.sideOfTitle]}>
+        {leadingAction && (
+          <Touchable
+            aria-label={back?.accessibilityLabel ?? leadingAction.label}
+            onPress={() => leadingAction.onPress()}
+            style={[styles.leadingAction, back && styles.back]}
+          >
+            {back && <Icon name="chevron-left" size={24} />}
+            <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.shrink}>
+              {leadingAction.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {barTitle ? (
+        <Heading
+          level={1}
+          variant="body"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.shrink}
+        >
+          {barTitle}
+        </Heading>
+      ) : null}
+      <View style={[styles.trailing, Boolean(barTitle) && [styles.side, styles.sideOfTitle]]}>
+        {barActions}
+        {menu && <IconButton icon="ellipsis" {...menu} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ heights, spacing }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: heights.touchTarget },
+  side: { flex: 1, flexDirection: 'row' },
+  sideOfTitle: { minWidth: 100 },
+  trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  leadingAction: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: heights.touchTarget,
+    minWidth: heights.touchTarget,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+  },
+  back: { paddingLeft: spacing.md },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Heading } from '../text/Heading';
+import { Text } from '../text/Text';
+import { createThemedStyles } from '../theme/theme';
+
+export interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+  /** Drawn before the title, which is then smaller, as on an organization's sheet. */
+  titleLeading?: ReactNode;
+  /** Drawn after the title: icon buttons, an avatar, a ring or a pill. */
+  actions?: ReactNode;
+}
+
+const LONG_TITLE_LENGTH = 22;
+
+export function ScreenTitle({
+  title,
+  subtitle,
+  titleLeading,
+  actions,
+}: ScreenTitleProps): ReactElement {
+  const styles = useStyles();
+  const isCompact = Boolean(titleLeading) || title.length > LONG_TITLE_LENGTH;
+  return (
+    <View style={styles.row}>
+      {titleLeading}
+      <View style={styles.text}>
+        <Heading level={1} variant={isCompact ? 'headline' : 'display'} numberOfLines={3}>
+          {title}
+        </Heading>
+        {subtitle ? (
+          <Text variant={titleLeading ? 'caption' : 'small'} color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ heights, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: heights.touchTarget,
+    paddingHorizontal: spacing.gutter,
+  },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useRefreshControl, type RefreshProps } from '../layout/refreshControl';
+import { useBottomClearance } from '../layout/Screen';
+import { SectionHeader } from '../layout/Section';
+import { createThemedStyles } from '../theme/theme';
+import { flattenSections, type CardListEntry, type CardListSection } from './cardListEntries';
+
+export interface CardListProps<Item> extends RefreshProps {
+  sections: readonly CardListSection<Item>[];
+  getKey: (item: Item) => string;
+  /** Cells are recycled, so a row must not keep state that belongs to its item. */
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown when no section has an item. */
+  empty?: ReactNode;
+  onEndReached?: () => void;
+}
+
+/** A virtualized list that looks like `Section` and `Card`. Use in `<Screen scroll={false}>`. */
+export function CardList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onEndReached,
+  ...refreshProps
+}: CardListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(refreshProps);
+  const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+
+  function renderEntry({
+    item: entry,
+    index,
+  }: {
+    item: CardListEntry<Item>;
+    index: number;
+  }): ReactElement {
+    if (entry.type === 'header') {
+      const { title, count, tone, action } = entry.section;
+      return (
+        <View style={index === 0 ? styles.firstSection : styles.section}>
+          {title ? <SectionHeader title={title} count={count} tone={tone} action={action} /> : null}
+        </View>
+      );
+    }
+    return (
+      <View
+        style={[styles.cell, entry.isFirst && styles.firstCell, entry.isLast && styles.lastCell]}
+      >
+        {renderItem(entry.item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.type}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={empty ? <View style={styles.firstSection}>{empty}</View> : null}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+      // Anchoring would hide rows inserted at the top, such as a new upload.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  content: { paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  firstSection: { paddingTop: spacing.xs },
+  section: { paddingTop: spacing.md },
+  cell: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  firstCell: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

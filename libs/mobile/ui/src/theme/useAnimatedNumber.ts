@@ -1,0 +1,12 @@
+import { motion } from '@liasse/design-tokens';
+import { useEffect } from 'react';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+
+/** A shared value that eases to `target`. Reanimated skips the easing under Reduce Motion. */
+export function useAnimatedNumber(target: number): SharedValue<number> {
+  const value = useSharedValue(target);
+  useEffect(() => {
+    value.set(withTiming(target, { duration: motion.transition }));
+  }, [target, value]);
+  return value;
+}
