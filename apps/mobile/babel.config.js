@@ -1,0 +1,4 @@
+module.exports = {
+  extends: '../../babel.config.js',
+  plugins: [['transform-inline-environment-variables', { include: ['LIASSE_API_ORIGIN'] }]],
+};

@@ -1,0 +1,21 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const { readReleaseSettings } = require('./scripts/releaseSettings');
+
+const repositoryRoot = path.resolve(__dirname, '../..');
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Metro cannot resolve a file outside these directories, which keeps dev/ out of a release.
+  watchFolders: [__dirname, ...['libs', 'node_modules'].map((name) => path.join(repositoryRoot, name))],
+  // The origin is inlined, so a cached transform is valid for one origin only.
+  cacheVersion: process.env.LIASSE_API_ORIGIN ?? '',
+  transformer: {
+    getTransformOptions(entryFiles, options, getDependencies) {
+      if (!options.dev) readReleaseSettings(process.env);
+      return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependencies);
+    },
+  },
+});

@@ -1,0 +1,2 @@
+export { createNativeServices } from './createNativeServices';
+export { registerApp } from './registerApp';

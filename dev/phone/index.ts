@@ -1,0 +1,9 @@
+import { createNativeServices, registerApp } from '@liasse/mobile';
+
+import { createFakeBilling } from '../fakeBilling';
+import { getDevApiOrigin } from './devApiOrigin';
+
+const services = createNativeServices(getDevApiOrigin());
+const billing = createFakeBilling({ store: services.keyValueStorage.openStore('fake-billing') });
+
+registerApp({ ...services, billing });
