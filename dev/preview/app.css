@@ -33,15 +33,15 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 /* The status bar and the home indicator, inverted against whatever the app draws under them. */
-body::before,
-body::after {
+.status-bar::before,
+.home-indicator {
   position: fixed;
   z-index: 100000;
   mix-blend-mode: difference;
   pointer-events: none;
 }
 
-body::before {
+.status-bar::before {
   content: '9:41';
   top: 0;
   left: 36px;
@@ -49,8 +49,7 @@ body::before {
   font: 16px / var(--inset-top) Inter-SemiBold;
 }
 
-body::after {
-  content: '';
+.home-indicator {
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;

@@ -8,6 +8,8 @@
   </head>
   <body>
     <div id="root"></div>
+    <div class="status-bar" aria-hidden="true"></div>
+    <div class="home-indicator"></div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

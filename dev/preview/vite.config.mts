@@ -2,7 +2,7 @@ import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type ProxyOptions } from 'vite';
 
-import { REDIRECT_HEADER, WEB_VIEW_PROXY_PATH } from './webViewProxy.ts';
+import { REDIRECT_HEADER, WEB_VIEW_PROXY_PATH } from './webViewProxy.mts';
 
 const apiOrigin = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -26,24 +26,31 @@ const webViewProxy: ProxyOptions = {
   },
 };
 
+const workletsOptions = {
+  plugins: ['react-native-worklets/plugin'],
+  include: [
+    /\/libs\/mobile\/(ui|screens)\/.*\.tsx?$/,
+    /\/node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/,
+  ],
+  // The default excludes node_modules.
+  exclude: [],
+};
+
 export default defineConfig(({ mode }) => {
   const globals = { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') };
-  const workletsPlugin = babel({
-    plugins: ['react-native-worklets/plugin'],
-    include: [
-      /\/libs\/mobile\/(ui|screens)\/.*\.tsx?$/,
-      /\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/,
-    ],
-    exclude: /\0/,
-  });
   return {
     // One cache per port: concurrent previews would invalidate each other's dependencies.
     cacheDir: `../../node_modules/.vite/preview-${port}`,
-    plugins: [react(), workletsPlugin],
+    plugins: [react(), babel(workletsOptions)],
     define: { ...globals, 'import.meta.env.API_ORIGIN': JSON.stringify(apiOrigin) },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
-      rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define: globals } },
+      rolldownOptions: {
+        resolve: { extensions },
+        moduleTypes,
+        transform: { define: globals },
+        plugins: [babel(workletsOptions)],
+      },
     },
     build: {
       outDir: `../../build/preview-${port}`,
@@ -52,7 +59,9 @@ export default defineConfig(({ mode }) => {
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes },
+      // pdf.js requests its assets by their original names.
+      assetsInlineLimit: 0,
+      rolldownOptions: { moduleTypes, output: { assetFileNames: 'assets/[name][extname]' } },
     },
     server: {
       host: '127.0.0.1',

@@ -8,9 +8,29 @@ const CANVAS_WIDTH = 1170;
 
 GlobalWorkerOptions.workerSrc = workerUrl;
 
+// pdf.js fetches its image decoders and standard fonts by file name from two directories.
+const decoderUrls = import.meta.glob<string>('../../../node_modules/pdfjs-dist/wasm/*.wasm', {
+  query: '?url',
+  import: 'default',
+  eager: true,
+});
+const fontUrls = import.meta.glob<string>(
+  '../../../node_modules/pdfjs-dist/standard_fonts/*.{pfb,ttf}',
+  { query: '?url', import: 'default', eager: true },
+);
+
+function getDirectoryUrl(fileUrls: Record<string, string>): string {
+  const [fileUrl = ''] = Object.values(fileUrls);
+  return new URL('.', new URL(fileUrl, location.href)).href;
+}
+
 /** Draws each page of the PDF at `uri` on its own canvas. */
 export async function renderPdf(uri: string): Promise<HTMLCanvasElement[]> {
-  const loadingTask = getDocument({ data: await (await readBlob(uri)).arrayBuffer() });
+  const loadingTask = getDocument({
+    data: await (await readBlob(uri)).arrayBuffer(),
+    wasmUrl: getDirectoryUrl(decoderUrls),
+    standardFontDataUrl: getDirectoryUrl(fontUrls),
+  });
   try {
     const pdf = await loadingTask.promise;
     const canvases = [];

@@ -1,5 +1,5 @@
 import { API_ORIGIN } from '../apiOrigin';
-import { REDIRECT_HEADER, WEB_VIEW_PROXY_PATH } from '../webViewProxy';
+import { REDIRECT_HEADER, WEB_VIEW_PROXY_PATH } from '../webViewProxy.mts';
 
 export interface PageRequest {
   url: string;
