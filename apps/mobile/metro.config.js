@@ -9,7 +9,10 @@ const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
   // Metro cannot resolve a file outside these directories, which keeps dev/ out of a release.
-  watchFolders: [__dirname, ...['libs', 'node_modules'].map((name) => path.join(repositoryRoot, name))],
+  watchFolders: [
+    __dirname,
+    ...['libs', 'node_modules'].map((name) => path.join(repositoryRoot, name)),
+  ],
   // The origin is inlined, so a cached transform is valid for one origin only.
   cacheVersion: process.env.LIASSE_API_ORIGIN ?? '',
   transformer: {

@@ -140,9 +140,10 @@ function checkCodegen(platform, dependencies) {
   runNode([scriptPath, '-p', APP_DIRECTORY, '-t', platform, '-o', outputDirectory]);
 
   const generatedPaths = fs.readdirSync(outputDirectory, { recursive: true }).join('\n');
-  const libraryNames = dependencies.flatMap(
-    ({ root }) => require(path.join(root, 'package.json')).codegenConfig?.name ?? [],
-  );
+  const libraryNames = dependencies
+    .map(({ root }) => require(path.join(root, 'package.json')).codegenConfig)
+    .filter((config) => config && !config.includesGeneratedCode)
+    .map(({ name }) => name);
   const missingNames = libraryNames.filter((name) => !generatedPaths.includes(name));
   assert.deepEqual(missingNames, [], `Codegen skipped libraries on ${platform}`);
   console.log(`${platform}: codegen ran for ${libraryNames.length} libraries`);

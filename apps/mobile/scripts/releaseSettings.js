@@ -12,7 +12,9 @@ const SHA256_BASE64_PATTERN = /^[A-Za-z\d+/]{43}=$/;
 function parseOrigin(value) {
   const url = URL.canParse(value) ? new URL(value) : null;
   if (url?.protocol !== 'https:' || value !== url.origin) {
-    throw new Error(`LIASSE_API_ORIGIN must be a lower-case https:// origin with no path or trailing slash; got "${value}"`);
+    throw new Error(
+      `LIASSE_API_ORIGIN must be a lower-case https:// origin with no path or trailing slash; got "${value}"`,
+    );
   }
   if (!PUBLIC_HOST_PATTERN.test(url.hostname) || RESERVED_HOST_PATTERN.test(url.hostname)) {
     throw new Error(`LIASSE_API_ORIGIN must have a public domain name; got "${url.hostname}"`);
