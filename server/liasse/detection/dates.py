@@ -42,8 +42,7 @@ _DATE_FORMATS = tuple(
         rf"{_FULL_YEAR}[-/](?P<month>\d\d)[-/](?P<day>\d\d)",
         rf"(?P<day>\d\d?) ?(?P<separator>[/.-]) ?(?P<month>\d\d?) ?(?P=separator) ?{_YEAR}",
         rf"(?P<day>\d\d)[ .,]{{1,2}}(?P<month>\d\d)[ .,]{{1,2}}{_FULL_YEAR}",
-        rf"{_DAY}[\s/.-]?(?P<month>{MONTH_NAME})(?:\s{_FULL_YEAR.replace('year', 'wrapped_year')}"
-        rf"|[ /-]?{_YEAR})",
+        rf"{_DAY}[\s/.-]?(?P<month>{MONTH_NAME})(?:[ /-]|\n(?=\d{{4}}))?{_YEAR}",
     )
 )
 _MONTH_FORMATS = tuple(
@@ -54,7 +53,9 @@ _MONTH_FORMATS = tuple(
         rf"{_FULL_YEAR}[/-](?P<month>\d\d)(?!-\d)",
     )
 )
-_RANGE_SEPARATOR = re.compile(r"\s?(?:inclus\s)?(?:(?:jusqu\s)?au|a|-|>|→)[\s:]{0,3}")
+_RANGE_SEPARATOR = re.compile(
+    r"\s?(?:inclus\s)?(?:(?:jusqu\s)?au|a|-|>|→|fin(?: de periode)?)[\s:]{0,3}"
+)
 # The start of "du 1er au 31 janvier 2027" or "du 15/12 au 14/01/2027".
 _PARTIAL_RANGE_START = re.compile(
     rf"{_START}{_DAY}(?:[\s/.](?P<month>\d\d|{MONTH_NAME}))?\s?au\s?\Z"
@@ -129,7 +130,7 @@ def _locate(page: Page, first_day: date, last_day: date, start: int, end: int) -
 def _find_dates(page: Page, today: date) -> Iterator[PrintedPeriod]:
     for date_format in _DATE_FORMATS:
         for match in date_format.finditer(page.text):
-            year = expand_year(int(match["year"] or match["wrapped_year"]), today)
+            year = expand_year(int(match["year"]), today)
             if day := build_date(year, _parse_month(match["month"]), _parse_day(match["day"])):
                 yield _locate(page, day, day, *match.span())
 

@@ -1,6 +1,6 @@
 """Extracts the dates, the period and the issuer that a rule describes."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from datetime import date
 
 from liasse.detection.dates import DatedPage, PrintedPeriod
@@ -9,20 +9,26 @@ from liasse.detection.layout import Page
 from liasse.detection.patterns import compile_pattern
 from liasse.detection.rules.issuers import TRANSACTION_PREFIX
 from liasse.detection.rules.labels import NON_ISSUE_DATE
-from liasse.detection.rules.schema import Rule
+from liasse.detection.rules.schema import Patterns, Rule
 
 MAX_MONTHLY_PERIOD_DAYS = 45
 
 
 def find_issue_date(rule: Rule, pages: list[DatedPage]) -> date | None:
+    return (
+        find_labelled_date(rule.issue_labels, pages)
+        or _find_end_date(rule.closing_labels, pages)
+        or _find_last_balance_date(rule.balance_labels, pages)
+    )
+
+
+def find_labelled_date(label_groups: Iterable[Patterns], pages: list[DatedPage]) -> date | None:
     """Use the first group of labels that has a value, on the first page where it has one."""
     candidates = [(dated.page, _exclude_non_issue_dates(dated)) for dated in pages]
-    for labels in rule.issue_labels:
+    for labels in label_groups:
         for page, dates in candidates:
             if values := list(find_labelled_values(page, labels, dates)):
                 return _get_unique_date(values)
-    if rule.closing_labels:
-        return _find_end_date(rule.closing_labels, pages)
     return None
 
 
@@ -73,14 +79,22 @@ def _exclude_non_issue_dates(dated: DatedPage) -> list[PrintedPeriod]:
 
 
 def _find_end_date(labels: Iterable[str], pages: list[DatedPage]) -> date | None:
-    return next((_get_unique_date(values) for values in _find_ends(labels, pages) if values), None)
-
-
-def _find_ends(labels: Iterable[str], pages: list[DatedPage]) -> Iterator[list[PrintedPeriod]]:
     for label in labels:
         for dated in pages:
             values = sorted(dated.dates + dated.ranges, key=lambda value: value.start)
-            yield list(find_labelled_values(dated.page, [label], values))
+            if labelled := list(find_labelled_values(dated.page, [label], values)):
+                return _get_unique_date(labelled)
+    return None
+
+
+def _find_last_balance_date(labels: Patterns, pages: list[DatedPage]) -> date | None:
+    days = {
+        value.last_day
+        for dated in pages
+        for value in find_labelled_values(dated.page, labels, dated.dates)
+        if value.is_legible
+    }
+    return max(days) if len(days) == 2 else None
 
 
 def _get_unique_date(values: list[PrintedPeriod]) -> date | None:

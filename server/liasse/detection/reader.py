@@ -2,9 +2,9 @@
 
 import subprocess
 import time
-from collections.abc import Iterator
 from contextlib import suppress
 from datetime import date
+from itertools import islice
 
 import pypdfium2
 
@@ -16,7 +16,8 @@ from liasse.detection.tesseract import is_language_installed
 from liasse.detection.text_layer import extract_words
 from liasse.documents.taxonomy import DocType
 
-MAX_PAGE_COUNT = 2
+FIRST_PAGE_COUNT = 2
+MAX_TEXT_PAGE_COUNT = 15
 OCR_DPI = 200
 OCR_TIMEOUT_SECONDS = 25
 # A scan may carry a few words of text: a scanner app's mark, a watermark or a page number.
@@ -30,9 +31,12 @@ def is_ocr_available() -> bool:
 def detect_from_text_layer(pdf: bytes, today: date) -> Detection | None:
     """Return None when the first pages have no usable text layer, so that OCR is needed."""
     with pypdfium2.PdfDocument(pdf) as document:
-        pages = [Page(extract_words(page)) for page in _iterate_first_pages(document)]
-    detection = detect_from_pages(pages, today)
-    if detection.doc_type is None and not all(_has_usable_text(page) for page in pages[:1]):
+        page_iterator = (
+            Page(extract_words(page)) for page in islice(document, MAX_TEXT_PAGE_COUNT)
+        )
+        pages = list(islice(page_iterator, FIRST_PAGE_COUNT))
+        detection = detect_from_pages(pages, today, later_pages=page_iterator)
+    if detection.doc_type is None and not _has_usable_text(pages[0]):
         return None
     return detection
 
@@ -43,7 +47,7 @@ def detect_with_ocr(pdf: bytes, today: date) -> Detection:
     detection = Detection()
     pages: list[Page] = []
     with pypdfium2.PdfDocument(pdf) as document, suppress(subprocess.TimeoutExpired):
-        for pdf_page in _iterate_first_pages(document):
+        for pdf_page in islice(document, FIRST_PAGE_COUNT):
             scale = min(OCR_DPI / 72, MAX_IMAGE_SIZE / max(pdf_page.get_size()))
             image = pdf_page.render(scale=scale, grayscale=True).to_pil()
             for words in read_image(image, deadline):
@@ -52,10 +56,6 @@ def detect_with_ocr(pdf: bytes, today: date) -> Detection:
                 if _is_complete(detection):
                     return detection
     return detection
-
-
-def _iterate_first_pages(document: pypdfium2.PdfDocument) -> Iterator[pypdfium2.PdfPage]:
-    return (document[index] for index in range(min(len(document), MAX_PAGE_COUNT)))
 
 
 def _has_usable_text(page: Page) -> bool:
@@ -67,4 +67,4 @@ def _has_usable_text(page: Page) -> bool:
 def _is_complete(detection: Detection) -> bool:
     if detection.doc_type is DocType.ID_DOCUMENT and detection.expires_at is None:
         return False
-    return detection.issued_at is not None
+    return detection.doc_type is not None and detection.issued_at is not None

@@ -15,11 +15,12 @@ _QUALIFIER = (
     r"|numero|no|n|n°|ref\.?|[^\w\s]|(?=\S*\d)\S+|[a-z]{1,2}(?=\s\d)|"
     + "|".join([*issuers.UTILITIES.values(), *issuers.PHONE_OPERATORS.values()])
 )
-_BILL_DATE = (
+_BILL_DATE = (r"date (?:de (?:la |votre )?)?factur(?:e|ation)",)
+_BILL_REFERENCE = (
     rf"facture(?:\s(?:{_QUALIFIER})){{0,10}}? (?:du|en date du|(?:emise|etablie|datee) (?:le|du))",
-    r"date (?:de (?:la |votre )?)?factur(?:e|ation)|facturee? le",
+    r"^facturee? le|^facture n° \S+\s[-|·•]",
 )
-_ISSUE_LABELS = (_BILL_DATE, ISSUE_DATE, DATELINE, BARE_DATE)
+_ISSUE_LABELS = (_BILL_DATE, _BILL_REFERENCE, ISSUE_DATE, DATELINE, BARE_DATE)
 
 _NOT_A_BILL = (r"(?:n est|ne constitue|ne vaut|ne tient) pas (?:une |lieu de )?facture",)
 
@@ -76,7 +77,7 @@ BILL_RULES = (
         heading=_HEADING,
         cues=_PHONE_CUES,
         counter_cues=_SALE_CUES,
-        min_cue_count=2,
+        min_cue_count=3,
         vetoes=_NOT_A_BILL,
         issue_labels=_ISSUE_LABELS,
         issuers=issuers.PHONE_OPERATORS,

@@ -1,7 +1,7 @@
 """Employment, school, civil-status and other certificates."""
 
 from liasse.detection.rules import issuers
-from liasse.detection.rules.labels import LETTER_DATE
+from liasse.detection.rules.labels import DATELINE, EXPLICIT_DATE, LETTER_DATE, SIGNATURE_DATE
 from liasse.detection.rules.schema import Rule
 from liasse.documents.taxonomy import DocType, Subtype
 
@@ -27,7 +27,8 @@ CERTIFICATE_RULES = (
         ),
         counter_cues=(r"atteste|attestons|certifie|certifions", r"valoir ce que de droit"),
         min_cue_count=2,
-        issue_labels=LETTER_DATE,
+        issue_labels=(SIGNATURE_DATE, (r"date de (?:la )?signature|^signe le",), DATELINE),
+        is_dated_at_end=True,
     ),
     Rule(
         kind=Subtype.EMPLOYER_CERTIFICATE,
@@ -79,7 +80,7 @@ CERTIFICATE_RULES = (
                 r"date de delivrance|delivree?(?:\s[a-z,.-]+){0,8}? le",
                 r"conforme(?:\s[a-z,.-]+){0,10}? le",
             ),
-            *LETTER_DATE,
+            *EXPLICIT_DATE,
         ),
     ),
     # Benefits and health insurance.

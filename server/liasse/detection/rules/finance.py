@@ -145,6 +145,7 @@ FINANCE_RULES = (
             r"nouveau solde(?: crediteur| debiteur)?|solde (?:final|de cloture)",
             r"du(?=.{6,22}\sau\s)",
         ),
+        balance_labels=(r"solde(?: (?:crediteur|debiteur|precedent|initial))? au",),
         period_labels=((rf"periode|{_STATEMENT_HEADING}|^du",), (r"du|mois",)),
         issuers=issuers.BANKS,
     ),

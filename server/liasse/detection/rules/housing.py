@@ -18,8 +18,8 @@ _INSURANCE_HEADING = (
     r"|conditions particulieres|attestation"
 )
 _INSURANCE_EXPIRY = (*VALIDITY_END, r"valable|validite|periode(?: de garantie| d assurance)?")
+_HOME_POLICY = r"(?:assurance|multirisques?|contrat|attestation|formule) .{0,15}habitation|mrh"
 _HOME_CUES = (
-    r"(?:assurance|multirisques?|contrat|attestation|formule|garantie) [^\n]{0,15}habitation|mrh",
     r"risques locatifs|responsabilite (?:civile )?locative|recours des voisins",
     r"degats? des eaux",
     r"(?:logement|habitation|bien|local|lieu|residence) assuree?|(?:adresse|lieu) du risque",
@@ -31,7 +31,10 @@ _VEHICLE_CUES = (
     r"conducteur|bonus|malus|carte verte",
 )
 _SCHOOL_CUES = (r"(?:assurance|activites?) (?:extra-? )?scolaires?",)
-_INSURER_CUES = (r"assureur|societaire|souscripteur|assuree?|code des assurances",)
+_INSURER_CUES = (
+    r"assureur|societaire|souscripteur|assuree?|code des assurances|"
+    + "|".join(issuers.INSURERS.values()),
+)
 
 HOUSING_RULES = (
     Rule(
@@ -40,7 +43,8 @@ HOUSING_RULES = (
         cues=(*_RENT_CUES, r"donne quittance|avoir recu|pour acquit|annule tous les recus"),
         min_cue_count=2,
         vetoes=(
-            r"ne?\s(?:vaut|constitue|tient|est|peut|saurait)\s(?:\w+\s){0,6}quittance",
+            r"ne?\s(?:vaut|constitue|tient|est|peut|saurait)\s(?:\w+\s){0,6}quittance"
+            r"(?!\s(?:pour|des)\s)",
             r"assureur|code des assurances",
         ),
         issue_labels=(*LETTER_DATE, (r"quittance(?: de loyer)?(?: n° \S+)? du",)),
@@ -66,8 +70,15 @@ HOUSING_RULES = (
     Rule(
         kind=Subtype.HOME_INSURANCE,
         heading=_INSURANCE_HEADING,
-        cues=(*_HOME_CUES, *_INSURER_CUES, r"habitation|residence principale", r"incendie"),
+        cues=(
+            _HOME_POLICY,
+            *_HOME_CUES,
+            *_INSURER_CUES,
+            r"habitation|residence principale",
+            r"incendie",
+        ),
         counter_cues=(*_VEHICLE_CUES, *_SCHOOL_CUES, r"loyers?", r"caf|allocations?"),
+        vetoes=(r"^attestation (?:d assurance )?(?:scolaire|auto|automobile)",),
         min_cue_count=2,
         issue_labels=LETTER_DATE,
         expiry_labels=_INSURANCE_EXPIRY,

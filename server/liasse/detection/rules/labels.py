@@ -12,35 +12,44 @@ OTHER_DOCUMENT_SUFFIX = r" (?:precedent|suivant|initial|d origine|anterieur)"
 OTHER_DOCUMENT_PREFIX = (
     r"(?:(?:prochaine?|precedente?|derniere?|ancien(?:ne)?)(?: (?:facture|releve|avis))?\s"
     r"|(?:prochaine?|precedente?|sera|seront)(?:[^\S\n]\S+){0,3}[^\S\n]"
-    r"|(?:solde|reglement|paiement|rappel|report|remplace|avoir|impayee?|reste du)"
-    r"(?:[^\S\n](?:de|sur|la|votre|recu|-|:)){0,4}[^\S\n])\Z"
+    r")\Z"
 )
 
-BIRTH_DATE = r"ne(?:e|\(e\))? le|nee? a .{2,30}? le|date (?:et lieu )?de naiss(?:ance|\.)?"
+BIRTH_DATE = (
+    r"ne(?:e|\(e\))?(?: a\s.{2,30}?)? le|date (?:et lieu )?de naiss(?:ance|\.)?|date of birth"
+)
 
 NON_ISSUE_DATE = (
     BIRTH_DATE,
     r"date limite(?: de (?:paiement|reglement))?|avant le|au plus tard le|vers le|jusqu au",
     r"prelevee?s? le|a compter du|a partir du|depuis le|embauchee? le|prendra effet le",
+    r"(?:mariee?|pacs|divorcee?|decedee?|dresse|enregistre|reconnue?)\s.{0,45}?le",
+    r"(?:solde|reglement|paiement|rappel|report|remplace|avoir|impayee?)"
+    r"(?:[^\S\n](?:de|sur|la|votre|recu|-|:)){0,4}[^\S\n]facture(?: n° \S+)? du",
 )
 
-_PLACE = r"[a-z][a-z .-]{1,35}?(?: \(?\d\d?\w{0,3}\)?)?"
+_PLACE = r"[a-z][a-z .-]{1,35}?(?: \(?\d\d?\w{0,3}\)?)?(?: cedex)?"
+_LARGE_CITIES = (
+    r"paris|marseille|lyon|toulouse|nice|nantes|montpellier|strasbourg|bordeaux|lille|rennes"
+    r"|reims|toulon|grenoble|dijon|angers|nimes|tours|rouen|niort|metz|nancy|orleans|caen"
+)
+_NOT_A_PAYMENT = r"(?!.*(?:paye|regle|recu\b|virement|cheque|preleve|releve|eur\b))"
 _DATE_ENDS_CELL = rf"(?=\s?:? (?:{_WEEKDAY})? \d\S*(?:[^\S\n]\S+){{0,3}}$)"
-_ISSUED = r"(?:emise?|etablie?|delivree?|editee?|generee?|datee?)"
+_COPIES = r"(?:,? en \w+ exemplaires?(?: originaux)?,?)?"
 
 ISSUE_DATE = (
-    r"date (?:d emission|d etablissement|de delivrance|d edition)(?: (?:de l a?|du) [a-z]+)?",
+    r"date (?:d emission|d etablissement|d edition)(?: (?:de l a?|du) [a-z]+)?",
     r"date (?:du|de l a?) (?:document|courrier|attestation|certificat|avis|quittance)",
-    rf"{_ISSUED}(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",
+    rf"(?:emise?|etablie?|editee?|generee?)(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",
 )
+DELIVERY_DATE = (rf"date de delivrance|delivree?(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",)
 SIGNATURE_DATE = (
-    rf"(?:faite?|signee?)(?:,? en \w+ exemplaires?(?: originaux)?,?)?"
-    rf"(?: a :? {_PLACE})?(?:,? en \w+ exemplaires?(?: originaux)?)?,? le",
-    r"date de (?:la )?signature",
+    rf"(?:faite?|ce que de droit[,.]?){_COPIES}(?: a :? {_PLACE})?{_COPIES},? le",
+    r"signee? electroniquement le",
 )
 DATELINE = (
-    rf"^{_PLACE}, le{_DATE_ENDS_CELL}",
-    rf"^a {_PLACE}\sle{_DATE_ENDS_CELL}",
+    rf"^{_NOT_A_PAYMENT}{_PLACE}, le{_DATE_ENDS_CELL}",
+    rf"^(?:a\s{_NOT_A_PAYMENT}{_PLACE}|{_LARGE_CITIES})\sle{_DATE_ENDS_CELL}",
 )
 # Alone, "Date" also heads lists of payments: in a table it needs a neighbour that identifies.
 _REFERENCE_HEADER = r"(?:n°|no\b|numero|ref|facture|client|code client|echeance)"
@@ -50,7 +59,9 @@ BARE_DATE = (
     rf"^le{_DATE_ENDS_CELL}",
 )
 
-LETTER_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE, BARE_DATE)
+# What is safe to read from a document of unknown type.
+EXPLICIT_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE)
+LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, BARE_DATE)
 
 VALIDITY_END = (
     r"(?:valable|valide|validite|utilisable) jusqu au",

@@ -30,6 +30,10 @@ class Rule:
     expiry_labels: Patterns = ()
     # The same, for a statement that is dated by its closing when no issue label has a value.
     closing_labels: Patterns = ()
+    # Labels both the opening and the closing balance. The later date is the last resort.
+    balance_labels: Patterns = ()
+    # Whether the date may be on a later page, beside the signatures.
+    is_dated_at_end: bool = False
     # Captures `year`, which must precede the year of the issue date.
     income_year: str | None = None
     issuers: Mapping[str, str] = field(default_factory=dict)
