@@ -1,0 +1,98 @@
+"""Celery's worker and beat, started without Celery's command line."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import structlog
+from celery import Celery
+
+from liasse.jobs.broker import Broker
+from liasse.jobs.job import Job, QueueName
+from liasse.jobs.registry import HANDLERS
+from liasse.pdf.parser_pool import ParserPool
+from liasse.services import Services
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class WorkerProfile:
+    thread_count: int
+    parser_count: int
+    parser_niceness: int = 0
+    parser_modules: tuple[str, ...] = ()
+
+    def create_parser_pool(self) -> ParserPool:
+        return ParserPool(self.parser_count, niceness=self.parser_niceness)
+
+
+WORKER_PROFILES = {
+    QueueName.BUNDLES: WorkerProfile(
+        thread_count=2, parser_count=2, parser_modules=("liasse.pdf.bundle.builder",)
+    ),
+    QueueName.PROCESSING: WorkerProfile(
+        thread_count=2,
+        parser_count=2,
+        parser_modules=("liasse.pdf.derivation", "liasse.detection.reader"),
+    ),
+    QueueName.OCR: WorkerProfile(thread_count=2, parser_count=2, parser_niceness=10),
+    QueueName.GENERAL: WorkerProfile(thread_count=8, parser_count=2, parser_niceness=5),
+}
+
+
+def create_worker(services: Services, broker: Broker) -> Celery:
+    celery = broker.create_celery()
+    celery.conf.update(
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
+        # The thread pool acknowledges late, and a full prefetch window would stall a burst.
+        worker_prefetch_multiplier=256,
+    )
+    for job, handler in HANDLERS.items():
+        celery.task(name=job.name, shared=False)(_bind_handler(services, job, handler))
+    return celery
+
+
+def _bind_handler(
+    services: Services, job: Job, handler: Callable[..., None]
+) -> Callable[..., None]:
+    def run_job(*record_ids: str) -> None:
+        try:
+            handler(services, *record_ids)
+        except Exception:
+            logger.exception("job_failed", job=job.name)
+
+    return run_job
+
+
+def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> None:
+    profile = WORKER_PROFILES[queue_name]
+    if profile.parser_modules:
+        services.parser_pool.warm_up(profile.parser_modules)
+    # Threads suffice: CPU-bound work runs in the parser pool's processes.
+    create_worker(services, broker).Worker(
+        hostname=f"{queue_name}@%h",
+        queues=[queue_name.value],
+        pool_cls="threads",
+        concurrency=profile.thread_count,
+        quiet=True,
+        without_gossip=True,
+        without_heartbeat=True,
+        without_mingle=True,
+    ).start()
+
+
+def run_beat(broker: Broker) -> None:
+    celery = broker.create_celery()
+    celery.conf.worker_hijack_root_logger = False
+    celery.conf.beat_schedule = {
+        job.name: {
+            "task": job.name,
+            "schedule": job.interval,
+            "options": {"queue": job.queue_name.value, "expires": job.interval.total_seconds()},
+        }
+        for job in HANDLERS
+        if job.interval
+    }
+    celery.Beat(scheduler="celery.beat:Scheduler", quiet=True, redirect_stdouts=False).run()

@@ -1,0 +1,83 @@
+"""Base classes and field types of the API's request and response bodies."""
+
+import re
+import unicodedata
+from datetime import UTC, date, datetime
+from typing import Annotated, Any, Generic, TypeVar
+
+from email_validator import validate_email
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+from liasse.errors import ErrorCode
+
+ItemT = TypeVar("ItemT")
+
+MAX_LINE_LENGTH = 200
+
+_SEPARATOR_RUN = re.compile(r"[\s\x00-\x1f\x7f]+")
+_MIN_YEAR = 1900
+_MAX_YEAR = 2200
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+    details: dict[str, Any]
+
+
+def normalize_line(text: str) -> str:
+    """Compose accents, and collapse whitespace and control characters to single spaces."""
+    return _SEPARATOR_RUN.sub(" ", unicodedata.normalize("NFC", text)).strip()
+
+
+def _normalize_raw_line(value: object) -> object:
+    return normalize_line(value) if isinstance(value, str) else value
+
+
+def _normalize_email(value: str) -> str:
+    return validate_email(value.strip(), check_deliverability=False).normalized.lower()
+
+
+def _check_year(value: date) -> date:
+    if not _MIN_YEAR <= value.year <= _MAX_YEAR:
+        raise ValueError(f"year must be between {_MIN_YEAR} and {_MAX_YEAR}")
+    return value
+
+
+def _convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+RecordId = Annotated[
+    str, StringConstraints(pattern=r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$")
+]
+Line = Annotated[str, Field(max_length=MAX_LINE_LENGTH), BeforeValidator(_normalize_raw_line)]
+RequiredLine = Annotated[
+    str, Field(min_length=1, max_length=MAX_LINE_LENGTH), BeforeValidator(_normalize_raw_line)
+]
+EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(_normalize_email)]
+CalendarDate = Annotated[date, AfterValidator(_check_year)]
+Instant = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]

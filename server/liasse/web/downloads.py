@@ -1,0 +1,28 @@
+import re
+import unicodedata
+from typing import Any
+from urllib.parse import quote
+
+_RESERVED_CHARACTERS = re.compile(r'[\x00-\x1f\x7f<>:"/\\|?*\u202a-\u202e\u2066-\u2069]')
+# File systems allow 255 bytes; the rest is room for an extension and a " (2)" suffix.
+_MAX_STEM_SIZE_BYTES = 200
+
+BINARY_RESPONSE: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"*/*": {"schema": {"type": "string", "format": "binary"}}}}
+}
+
+
+def build_file_name(title: str, extension: str) -> str:
+    """Return a name for `title` that is valid on every common file system."""
+    stem = _RESERVED_CHARACTERS.sub("-", title.removesuffix(extension))
+    stem = stem.encode()[:_MAX_STEM_SIZE_BYTES].decode(errors="ignore").strip(" .")
+    return (stem or "document") + extension
+
+
+def build_content_disposition(file_name: str, *, is_inline: bool = False) -> str:
+    """RFC 6266: `filename*` holds the exact name, and `filename` an ASCII approximation."""
+    ascii_name = unicodedata.normalize("NFKD", file_name).encode("ascii", "ignore").decode()
+    ascii_name = _RESERVED_CHARACTERS.sub("-", ascii_name)
+    disposition = "inline" if is_inline else "attachment"
+    encoded_name = quote(file_name, safe="")
+    return f"{disposition}; filename=\"{ascii_name}\"; filename*=UTF-8''{encoded_name}"
