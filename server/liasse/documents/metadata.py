@@ -1,0 +1,84 @@
+"""Writes a document's descriptive fields, from the user or from detection."""
+
+from typing import Any
+
+from liasse.accounts.models import User
+from liasse.connections.models import Connection
+from liasse.database.ownership import get_owned_record
+from liasse.database.transaction import Transaction
+from liasse.detection.result import Detection
+from liasse.detection.titles import build_title
+from liasse.documents.models import DetectableField, Document
+from liasse.documents.schemas import DocumentUpdate
+from liasse.documents.taxonomy import DOC_TYPE_BY_SUBTYPE, DocType
+from liasse.encryption.cipher import Cipher
+from liasse.errors import InvalidFieldError
+
+
+def validate_update(transaction: Transaction, user: User, update: DocumentUpdate) -> None:
+    if update.issued_at and update.issued_at > transaction.today:
+        message = f"issuedAt {update.issued_at} is after today, {transaction.today}."
+        raise InvalidFieldError("issuedAt", "date_in_future", message)
+    if update.subtype and update.doc_type not in (None, DOC_TYPE_BY_SUBTYPE[update.subtype]):
+        message = f"subtype {update.subtype} does not belong to docType {update.doc_type}."
+        raise InvalidFieldError("subtype", "subtype_mismatch", message)
+    if update.connection_id:
+        get_owned_record(transaction, user, Connection, update.connection_id)
+
+
+def apply_update(
+    transaction: Transaction, user: User, document: Document, update: DocumentUpdate
+) -> None:
+    validate_update(transaction, user, update)
+    values = update.model_dump(include=set(DocumentUpdate.model_fields), exclude_unset=True)
+    if update.title is None:
+        values.pop("title", None)
+    if update.subtype:
+        values["doc_type"] = DOC_TYPE_BY_SUBTYPE[update.subtype]
+    elif "doc_type" in values:
+        values["doc_type"] = update.doc_type or DocType.OTHER
+        if document.subtype and DOC_TYPE_BY_SUBTYPE[document.subtype] is not values["doc_type"]:
+            values["subtype"] = None
+    _write_values(transaction.get_cipher(user), document, values)
+    fields = _select_detectable_fields(values)
+    document.user_fields = sorted({*document.user_fields, *fields})
+    document.detected_fields = sorted({*document.detected_fields} - fields)
+
+
+def apply_detection(
+    transaction: Transaction, user: User, document: Document, detection: Detection
+) -> None:
+    """Fill the fields that the user has not set."""
+    is_type_compatible = (
+        DetectableField.DOC_TYPE not in document.user_fields
+        or detection.doc_type is document.doc_type
+    )
+    candidates = {
+        DetectableField.TITLE: build_title(detection, user.language.value),
+        DetectableField.DOC_TYPE: detection.doc_type,
+        DetectableField.SUBTYPE: detection.subtype if is_type_compatible else None,
+        DetectableField.ISSUED_AT: detection.issued_at,
+        DetectableField.PERIOD_MONTH: detection.period_month,
+        DetectableField.EXPIRES_AT: detection.expires_at,
+    }
+    values = {
+        field.name.lower(): value
+        for field, value in candidates.items()
+        if value is not None and field not in document.user_fields
+    }
+    cipher = transaction.get_cipher(user)
+    _write_values(cipher, document, values)
+    document.detected_fields = sorted(_select_detectable_fields(values))
+    document.encrypted_issuer = cipher.encrypt_optional_text(detection.issuer)
+
+
+def _write_values(cipher: Cipher, document: Document, values: dict[str, Any]) -> None:
+    for name, value in values.items():
+        if name in ("title", "folder"):
+            setattr(document, f"encrypted_{name}", cipher.encrypt_optional_text(value))
+        else:
+            setattr(document, name, value)
+
+
+def _select_detectable_fields(values: dict[str, Any]) -> set[str]:
+    return {field.value for field in DetectableField if field.name.lower() in values}
