@@ -1,0 +1,50 @@
+from dataclasses import dataclass
+from pathlib import Path
+
+from sqlalchemy import Engine
+
+from dev.stand_ins.clock import AdjustableClock
+from dev.stand_ins.messages import MessageRecorder
+from dev.stand_ins.object_store import DirectoryObjectStore
+from liasse.encryption.keyring import Keyring
+from liasse.events.bus import EventBus
+from liasse.jobs.job import JobQueue
+from liasse.pdf.parser_pool import ParserPool
+from liasse.services import Services
+
+_MASTER_KEY = b"development-master-key-32-bytes!"
+_TOKEN_SECRET = "development-token-secret-never-used-in-production"
+
+
+@dataclass(frozen=True, kw_only=True, repr=False)
+class DevServices(Services):
+    """Narrows the stand-ins' types, so that the /dev routes and tests can drive them."""
+
+    object_store: DirectoryObjectStore
+    mail_sender: MessageRecorder
+    clock: AdjustableClock
+
+
+def create_dev_services(
+    *,
+    public_url: str,
+    data_directory: Path,
+    engine: Engine,
+    job_queue: JobQueue,
+    event_bus: EventBus,
+    parser_pool: ParserPool,
+) -> DevServices:
+    recorder = MessageRecorder(data_directory / "messages")
+    return DevServices(
+        public_url=public_url,
+        token_secret=_TOKEN_SECRET,
+        engine=engine,
+        keyring=Keyring({"dev": _MASTER_KEY}, "dev"),
+        object_store=DirectoryObjectStore(data_directory / "objects"),
+        job_queue=job_queue,
+        event_bus=event_bus,
+        parser_pool=parser_pool,
+        mail_sender=recorder,
+        sms_sender=recorder,
+        clock=AdjustableClock(data_directory / "clock"),
+    )

@@ -1,0 +1,3 @@
+from liasse.jobs.job import JobHandlers
+
+HANDLERS: JobHandlers = {}

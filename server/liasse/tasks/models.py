@@ -1,0 +1,34 @@
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liasse.database.base import Base, OwnerId, PrimaryId
+
+DEFAULT_REMINDER_LEAD = timedelta(days=3)
+
+
+class TaskKind(StrEnum):
+    TASK = "task"
+    DEADLINE = "deadline"
+    APPOINTMENT = "appointment"
+
+
+class Task(Base):
+    __tablename__ = "tasks"
+
+    id: Mapped[PrimaryId]
+    user_id: Mapped[OwnerId]
+    connection_id: Mapped[str | None] = mapped_column(
+        ForeignKey("connections.id", ondelete="SET NULL")
+    )
+    procedure_id: Mapped[str | None] = mapped_column(
+        ForeignKey("procedures.id", ondelete="CASCADE")
+    )
+    encrypted_title: Mapped[bytes]
+    kind: Mapped[TaskKind]
+    due_at: Mapped[datetime | None]
+    remind_at: Mapped[datetime | None]
+    done: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]

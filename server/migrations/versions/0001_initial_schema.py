@@ -1,0 +1,369 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    # Tables inherit this. Ids, tokens and addresses must compare byte for byte.
+    op.execute("ALTER DATABASE CHARACTER SET utf8mb4 COLLATE utf8mb4_bin")
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.String(length=64), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("password_hash", sa.String(length=255), nullable=False),
+        sa.Column("encrypted_full_name", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("fr", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("master_key_id", sa.String(length=40), nullable=False),
+        sa.Column("wrapped_key", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "trial", "premium", name="plan", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("trial_ends_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("is_reminder_notification_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_document_notification_enabled", sa.Boolean(), nullable=False),
+        sa.Column("storage_used_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("document_count", sa.Integer(), nullable=False),
+        sa.Column("document_revision", sa.BigInteger(), nullable=False),
+        sa.Column("verified_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "sign_in_failed",
+                "signed_out",
+                "session_revoked",
+                "password_changed",
+                "account_updated",
+                "plan_changed",
+                "data_exported",
+                "document_added",
+                "document_collected",
+                "document_viewed",
+                "document_downloaded",
+                "document_updated",
+                "document_deleted",
+                "procedure_started",
+                "procedure_updated",
+                "procedure_deleted",
+                "bundle_built",
+                "share_created",
+                "share_viewed",
+                "share_downloaded",
+                "share_code_rejected",
+                "share_revoked",
+                "organization_connected",
+                "organization_disconnected",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(length=36), nullable=True),
+        sa.Column("encrypted_target_name", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_id"), "audit_entries", ["user_id", "id"], unique=False
+    )
+    op.create_table(
+        "connections",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("org_id", sa.String(length=64), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+    )
+    op.create_table(
+        "document_deletions",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("revision", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("document_id", sa.String(length=36), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_document_deletions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "revision", name=op.f("pk_document_deletions")),
+    )
+    op.create_table(
+        "link_tokens",
+        sa.Column("token_hash", sa.String(length=64), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "verify_email",
+                "reset_password",
+                "event_ticket",
+                name="tokenpurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_link_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_link_tokens")),
+    )
+    op.create_index(op.f("ix_link_tokens_expires_at"), "link_tokens", ["expires_at"], unique=False)
+    op.create_table(
+        "outgoing_messages",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "sms", name="messagechannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "sent", "failed", name="deliverystate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("encrypted_content", sa.LargeBinary(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_messages")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_messages_next_attempt_at"),
+        "outgoing_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "procedures",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_procedures_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("current_token_id", sa.String(length=36), nullable=False),
+        sa.Column("previous_token_id", sa.String(length=36), nullable=True),
+        sa.Column("rotated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_rotated_at"), "user_sessions", ["rotated_at"], unique=False
+    )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("connection_id", sa.String(length=36), nullable=True),
+        sa.Column("encrypted_title", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_folder", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_issuer", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "doc_type",
+            sa.Enum(
+                "payslip",
+                "phone_bill",
+                "certificate",
+                "tax",
+                "proof_of_address",
+                "id_document",
+                "bank_statement",
+                "other",
+                name="doctype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "subtype",
+            sa.Enum(
+                "id_card",
+                "passport",
+                "residence_permit",
+                "driving_licence",
+                "utility_bill",
+                "rent_receipt",
+                "home_insurance",
+                "income_tax_notice",
+                "property_tax_notice",
+                "fiscal_stamp",
+                "employment_contract",
+                "employer_certificate",
+                "student_certificate",
+                "birth_certificate",
+                name="subtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("issued_at", sa.Date(), nullable=True),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("period_month", sa.String(length=7), nullable=True),
+        sa.Column("user_fields", sa.JSON(), nullable=False),
+        sa.Column("detected_fields", sa.JSON(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "collected",
+                "upload",
+                "scan",
+                "bundle",
+                name="documentsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "mime",
+            sa.Enum(
+                "application/pdf",
+                "image/jpeg",
+                "image/png",
+                "image/heic",
+                name="mediatype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("storage_path", sa.String(length=80), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("is_bundleable", sa.Boolean(), nullable=False),
+        sa.Column("is_password_required", sa.Boolean(), nullable=False),
+        sa.Column("has_unlocked_copy", sa.Boolean(), nullable=False),
+        sa.Column("has_rendition", sa.Boolean(), nullable=False),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column(
+            "processing_state",
+            sa.Enum(
+                "pending", "ready", "failed", name="processingstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("processing_queued_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_documents_connection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_documents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+        sa.UniqueConstraint("storage_path", name=op.f("uq_documents_storage_path")),
+        sa.UniqueConstraint("user_id", "sha256", name=op.f("uq_documents_user_id_sha256")),
+    )
+    op.create_index(
+        op.f("ix_documents_processing_queued_at"),
+        "documents",
+        ["processing_queued_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_created_at"),
+        "documents",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_doc_type_subtype_issued_at_created_at"),
+        "documents",
+        ["user_id", "doc_type", "subtype", "issued_at", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_user_id_revision"), "documents", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("connection_id", sa.String(length=36), nullable=True),
+        sa.Column("procedure_id", sa.String(length=36), nullable=True),
+        sa.Column("encrypted_title", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "task", "deadline", "appointment", name="taskkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("remind_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_tasks_connection_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"],
+            ["procedures.id"],
+            name=op.f("fk_tasks_procedure_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tasks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
