@@ -1,0 +1,164 @@
+"""Assembles a bundle. Equal requests give equal bytes."""
+
+from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+
+from pypdf import PageObject, PdfReader, PdfWriter
+from pypdf.annotations import Link
+from pypdf.generic import NameObject, TextStringObject
+
+from liasse.pdf.bundle.cover import ContentsEntry, CoverLink, draw_cover
+from liasse.pdf.bundle.images import ReducibleImage, find_reducible_images
+from liasse.pdf.bundle.letter import LETTER_SECTION_TITLE, LETTER_TITLE, draw_letter
+from liasse.pdf.bundle.pages import copy_drawing
+from liasse.pdf.bundle.raster import rasterize_page
+from liasse.pdf.bundle.request import Bundle, BundleRequest, BundleSource, attribute_errors_to
+from liasse.pdf.bundle.size_limit import write_within_limit
+from liasse.pdf.bundle.watermark import (
+    BURNT_STYLE,
+    OVERLAY_STYLE,
+    Watermark,
+    WatermarkStyle,
+    apply_watermark,
+    draw_watermark,
+)
+from liasse.pdf.writing import create_writer
+
+# Images, fonts and forms may carry these too, at any depth below a page.
+_METADATA_KEYS = ("/Metadata", "/PieceInfo", "/AF", "/LastModified", "/StructParent")
+_COPIED_PERCENT = 40
+_PASS_PERCENTS = (65, 85, 95)
+_BURN_THREAD_COUNT = 2
+
+
+def build_bundle(
+    request: BundleRequest,
+    contents: dict[str, bytes],
+    on_progress: Callable[[int], None] = lambda _percent: None,
+) -> Bundle:
+    """Raise `SourceUnusableError` or `BundleTooLargeError` rather than leave anything out.
+
+    `contents` maps each document id to its rendition, or to its original if it needs none. It is
+    emptied as the sources are copied, so that no source is in memory twice.
+    """
+    writer = create_writer()
+    entries = [
+        ContentsEntry(source.section_title, source.title, source.page_count)
+        for source in request.sources
+    ]
+    if request.power_of_attorney:
+        entries.insert(0, ContentsEntry(LETTER_SECTION_TITLE, LETTER_TITLE, 1))
+    links: Sequence[CoverLink] = ()
+    if request.has_cover_page:
+        cover = draw_cover(request, entries)
+        _append_pages(writer, _read_pages(BytesIO(cover.content), watermark=None))
+        links = cover.links
+    first_entry_index = len(writer.pages)
+    overlay = _prepare_watermark(request, OVERLAY_STYLE)
+    if request.power_of_attorney:
+        letter = draw_letter(request.power_of_attorney, request.built_on)
+        _append_pages(writer, _read_pages(BytesIO(letter), overlay))
+    images = _append_sources(writer, request, contents, overlay, on_progress)
+    _add_navigation(writer, entries, first_entry_index, links)
+    writer.metadata = {"/Title": request.title, "/Producer": "Liasse"}
+    writer.root_object[NameObject("/Lang")] = TextStringObject("fr-FR")
+
+    percents = iter(_PASS_PERCENTS)
+    content = write_within_limit(
+        writer,
+        images,
+        request.max_size_bytes,
+        on_pass=lambda: on_progress(next(percents, _PASS_PERCENTS[-1])),
+    )
+    return Bundle(content, len(writer.pages))
+
+
+def _prepare_watermark(request: BundleRequest, style: WatermarkStyle) -> Watermark | None:
+    if not request.watermark_text:
+        return None
+    return draw_watermark(request.watermark_text, request.built_on, style)
+
+
+def _append_sources(
+    writer: PdfWriter,
+    request: BundleRequest,
+    contents: dict[str, bytes],
+    overlay: Watermark | None,
+    on_progress: Callable[[int], None],
+) -> list[ReducibleImage]:
+    images = []
+    page_index = len(writer.pages)
+    # pdfium and Pillow release the GIL, so identity pages render while the others are copied.
+    with ThreadPoolExecutor(_BURN_THREAD_COUNT) as executor:
+        burns = {
+            source: executor.submit(
+                _burn_source,
+                source,
+                contents.pop(source.document_id),
+                _prepare_watermark(request, BURNT_STYLE),
+            )
+            for source in request.sources
+            if source.is_identity and overlay
+        }
+        for index, source in enumerate(request.sources):
+            if source not in burns:
+                images += _copy_source(writer, source, contents.pop(source.document_id), overlay)
+                on_progress(_COPIED_PERCENT * (index + 1) // len(request.sources))
+    for source in request.sources:
+        if source in burns:
+            pages = [
+                writer.insert_page(page, page_index + offset)
+                for offset, page in enumerate(burns[source].result())
+            ]
+            images += find_reducible_images(source.document_id, pages, content=None)
+        page_index += source.page_count
+    return images
+
+
+def _copy_source(
+    writer: PdfWriter, source: BundleSource, content: bytes, overlay: Watermark | None
+) -> list[ReducibleImage]:
+    # `writer` keeps a reference to the reader, so only closing the stream releases `content`.
+    with attribute_errors_to(source.document_id), BytesIO(content) as stream:
+        pages = _append_pages(writer, _read_source(source, stream, overlay))
+        return find_reducible_images(source.document_id, pages, content)
+
+
+def _burn_source(
+    source: BundleSource, content: bytes, watermark: Watermark | None
+) -> list[PageObject]:
+    with attribute_errors_to(source.document_id):
+        return [rasterize_page(page) for page in _read_source(source, BytesIO(content), watermark)]
+
+
+def _read_source(
+    source: BundleSource, stream: BytesIO, watermark: Watermark | None
+) -> list[PageObject]:
+    pages = _read_pages(stream, watermark)
+    if len(pages) != source.page_count:
+        raise ValueError(f"read {len(pages)} pages, but page_count={source.page_count}")
+    return pages
+
+
+def _read_pages(stream: BytesIO, watermark: Watermark | None) -> list[PageObject]:
+    pages = [copy_drawing(page) for page in PdfReader(stream).pages]
+    if watermark:
+        for page in pages:
+            apply_watermark(page, watermark)
+    return pages
+
+
+def _append_pages(writer: PdfWriter, pages: Sequence[PageObject]) -> list[PageObject]:
+    return [writer.add_page(page, excluded_keys=_METADATA_KEYS) for page in pages]
+
+
+def _add_navigation(
+    writer: PdfWriter, entries: Sequence[ContentsEntry], page_index: int, links: Sequence[CoverLink]
+) -> None:
+    for entry in entries:
+        writer.add_outline_item(f"{entry.section_title} – {entry.title}", page_index)
+        page_index += entry.page_count
+    for link in links:
+        annotation = Link(rect=link.rectangle, target_page_index=link.target_page_index)
+        writer.add_annotation(link.cover_page_index, annotation)

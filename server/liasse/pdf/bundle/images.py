@@ -1,0 +1,193 @@
+"""Finds the images of a bundle that can be reduced, and re-encodes them."""
+
+import math
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from io import BytesIO
+
+import av
+import pypdfium2 as pdfium
+from PIL import Image
+from pypdf import PageObject
+from pypdf.generic import DictionaryObject, NameObject, PdfObject, StreamObject
+
+from liasse.pdf.bundle.pages import (
+    PageGeometry,
+    create_dictionary,
+    create_image_page,
+    create_stream,
+    get_dictionary,
+    get_encoded_data,
+    select_entries,
+)
+from liasse.pdf.bundle.raster import PDFIUM_LOCK, render_pixels
+from liasse.pdf.images.encoding import build_jpeg_xobject
+
+_MIN_REDUCIBLE_BYTES = 16_000
+_PIXEL_FORMAT_BY_MODE = {"RGB": "rgb24", "L": "gray"}
+_SAMPLE_KEYS = ("/Width", "/Height", "/BitsPerComponent", "/ColorSpace", "/Decode")
+_ENCODING_KEYS = ("/Filter", "/DecodeParms")
+
+PixelSize = tuple[int, int]
+
+
+@dataclass(frozen=True)
+class Encoding:
+    data: bytes
+    entries: dict[str, PdfObject]
+
+
+@dataclass(frozen=True)
+class ReducibleImage:
+    document_id: str
+    stream: StreamObject
+    original: Encoding
+    size: PixelSize
+    # The lowest resolution at which the image is drawn.
+    dpi: float
+
+    def encode(self, max_dpi: float, quality: int) -> Encoding:
+        """Return the original encoding where re-encoding would not be smaller."""
+        ratio = min(1, max_dpi / self.dpi)
+        size = (math.ceil(self.size[0] * ratio), math.ceil(self.size[1] * ratio))
+        jpeg_mode = self._find_plain_jpeg_mode()
+        image = self._decode_jpeg(jpeg_mode, size) if jpeg_mode else self._render(size)
+        jpeg = build_jpeg_xobject(image, quality)
+        if len(jpeg.get_data()) >= len(self.original.data):
+            return self.original
+        entries = select_entries(jpeg, *_SAMPLE_KEYS, *_ENCODING_KEYS)
+        if jpeg_mode:
+            # The samples keep their meaning, so the colour space and /Decode still apply.
+            entries |= select_entries(
+                create_dictionary(self.original.entries), "/ColorSpace", "/Decode"
+            )
+        return Encoding(jpeg.get_data(), entries)
+
+    def store(self, encoding: Encoding) -> None:
+        for key in (*_SAMPLE_KEYS, *_ENCODING_KEYS):
+            self.stream.pop(key, None)
+        self.stream.update(create_dictionary(encoding.entries))
+        StreamObject.set_data(self.stream, encoding.data)
+
+    def _find_plain_jpeg_mode(self) -> str | None:
+        entries = create_dictionary(self.original.entries)
+        if (
+            entries.get("/Filter") not in ("/DCTDecode", ["/DCTDecode"])
+            or "/ColorSpace" not in entries
+            or "/ColorTransform" in get_dictionary(entries, "/DecodeParms")
+        ):
+            return None
+        mode = Image.open(BytesIO(self.original.data), formats=["JPEG"]).mode
+        return mode if mode in _PIXEL_FORMAT_BY_MODE else None
+
+    def _decode_jpeg(self, mode: str, size: PixelSize) -> Image.Image:
+        """FFmpeg scales the subsampled planes: a third of Pillow's time and memory."""
+        decoder = av.CodecContext.create("mjpeg", "r")
+        decoder.thread_count = 1
+        frame = decoder.decode(av.Packet(self.original.data))[0]
+        scaled = frame.reformat(*size, interpolation="AREA", threads=1)
+        plane = scaled.reformat(format=_PIXEL_FORMAT_BY_MODE[mode], threads=1).planes[0]
+        return Image.frombytes(mode, size, memoryview(plane), "raw", mode, plane.line_size)
+
+    def _render(self, size: PixelSize) -> Image.Image:
+        """pdfium decodes every filter and colour space, and far faster than pypdf."""
+        entries = {"/Subtype": NameObject("/Image"), **self.original.entries}
+        return render_pixels(
+            create_image_page(create_stream(self.original.data, entries), *size), 1
+        )
+
+
+def find_reducible_images(
+    document_id: str, pages: Sequence[PageObject], content: bytes | None
+) -> list[ReducibleImage]:
+    """`content` is the PDF that `pages` were copied from; None if each page is a single image."""
+    streams: dict[int, StreamObject] = {}
+    dpi_by_size: dict[PixelSize, float] = {}
+    page_indexes = []
+    for page_index, page in enumerate(pages):
+        page_streams = list(filter(_is_reducible, _list_images(page, set())))
+        streams.update((id(stream), stream) for stream in page_streams)
+        if page_streams:
+            page_indexes.append(page_index)
+    if not streams:
+        return []
+    placements = (
+        _measure_placements(content, pages, page_indexes)
+        if content
+        else _measure_full_pages(pages, page_indexes)
+    )
+    for size, dpi in placements:
+        dpi_by_size[size] = min(dpi, dpi_by_size.get(size, math.inf))
+    return [
+        ReducibleImage(
+            document_id,
+            stream,
+            Encoding(
+                get_encoded_data(stream), select_entries(stream, *_SAMPLE_KEYS, *_ENCODING_KEYS)
+            ),
+            size,
+            dpi_by_size[size],
+        )
+        for stream in streams.values()
+        if (size := _get_pixel_size(stream)) in dpi_by_size
+    ]
+
+
+def _list_images(owner: DictionaryObject, visited_ids: set[int]) -> Iterator[StreamObject]:
+    for reference in get_dictionary(get_dictionary(owner, "/Resources"), "/XObject").values():
+        stream = reference.get_object()
+        if not isinstance(stream, StreamObject) or id(stream) in visited_ids:
+            continue
+        visited_ids.add(id(stream))
+        if stream.get("/Subtype") == "/Image":
+            yield stream
+        else:
+            yield from _list_images(stream, visited_ids)
+
+
+def _is_reducible(stream: StreamObject) -> bool:
+    """Bilevel scans are smaller than a JPEG; colour-key and matte masks need exact samples."""
+    return (
+        len(get_encoded_data(stream)) >= _MIN_REDUCIBLE_BYTES
+        and stream.get("/BitsPerComponent") != 1
+        and not getattr(stream.get("/ImageMask"), "value", False)
+        and not isinstance(stream.get("/Mask"), list)
+        and "/Matte" not in get_dictionary(stream, "/SMask")
+    )
+
+
+def _measure_placements(
+    content: bytes, pages: Sequence[PageObject], page_indexes: Sequence[int]
+) -> list[tuple[PixelSize, float]]:
+    placements = []
+    with PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
+        for page_index in page_indexes:
+            page = document[page_index]
+            for image in page.get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE]):
+                matrix, container = image.get_matrix(), image.container
+                while container:
+                    matrix, container = matrix.multiply(container.get_matrix()), container.container
+                drawn_size = (math.hypot(matrix.a, matrix.b), math.hypot(matrix.c, matrix.d))
+                if all(drawn_size):
+                    size = image.get_px_size()
+                    dpi = _compute_dpi(size, drawn_size) / float(pages[page_index].user_unit)
+                    placements.append((size, dpi))
+            page.close()
+    return placements
+
+
+def _measure_full_pages(
+    pages: Sequence[PageObject], page_indexes: Sequence[int]
+) -> Iterator[tuple[PixelSize, float]]:
+    for page_index in page_indexes:
+        page = pages[page_index]
+        size = _get_pixel_size(next(_list_images(page, set())))
+        yield size, _compute_dpi(size, PageGeometry.from_page(page).displayed_size)
+
+
+def _compute_dpi(size: PixelSize, drawn_size: tuple[float, float]) -> float:
+    return 72 * min(size[0] / drawn_size[0], size[1] / drawn_size[1])
+
+
+def _get_pixel_size(stream: StreamObject) -> PixelSize:
+    return int(str(stream["/Width"])), int(str(stream["/Height"]))
