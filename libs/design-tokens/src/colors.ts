@@ -36,7 +36,7 @@ const dark: Colors = {
   ...light,
   background: '#070b16',
   surface: '#111829',
-  surfaceRaised: '#2c3852',
+  surfaceRaised: '#29344d',
   text: '#e8ecf4',
   textMuted: '#94a1b7',
   divider: '#222d43',

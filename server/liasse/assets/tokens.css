@@ -72,7 +72,7 @@
   :root {
     --color-background: #070b16;
     --color-surface: #111829;
-    --color-surface-raised: #2c3852;
+    --color-surface-raised: #29344d;
     --color-text: #e8ecf4;
     --color-text-muted: #94a1b7;
     --color-divider: #222d43;

@@ -8,8 +8,7 @@ import { createThemedStyles, useTheme } from '../theme/theme';
 import type { ButtonAction } from './action';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant =
-  'primary' | 'secondary' | 'text' | 'destructive' | 'destructiveText' | 'onBrand';
+export type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive' | 'destructiveText';
 
 const variantColors: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
@@ -17,7 +16,6 @@ const variantColors: Record<ButtonVariant, { foreground: ColorName; background?:
   text: { foreground: 'primary' },
   destructive: { foreground: 'onError', background: 'error' },
   destructiveText: { foreground: 'error' },
-  onBrand: { foreground: 'brand', background: 'onBrand' },
 };
 
 export interface ButtonProps extends ButtonAction {

@@ -28,6 +28,8 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const playHaptic = useHaptics();
   const isLargeText = useIsLargeText();
+  // Four labels, or large text, fit only when each segment starts from its label's width.
+  const flexBasis = options.length > 3 || isLargeText ? 'auto' : 0;
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -48,11 +50,7 @@ export function SegmentedControl<Value>({
               onChange(option.value);
             }}
             hitSlop={{ top: 6, bottom: 6 }}
-            style={[
-              styles.segment,
-              { minWidth: `${Math.floor(80 / options.length)}%` },
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <Text variant="control" color={isSelected ? 'text' : 'textMuted'} align="center">
               {option.label}

@@ -6,6 +6,7 @@ import FlashMessage, {
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '../buttons/action';
@@ -15,6 +16,7 @@ import { IconTile } from '../icons/IconTile';
 import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/theme';
 import type { Tone } from '../theme/tones';
+import { useAnimatedNumber } from '../theme/useAnimatedNumber';
 import { toneIcons } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -60,6 +62,8 @@ function FlashCard({
 }: FlashMessageOptions): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const offset = useAnimatedNumber(0, -spacing.xxl);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useAnnouncement(message);
 
   function handleActionPress(): void {
@@ -68,7 +72,7 @@ function FlashCard({
   }
 
   return (
-    <View style={[styles.card, { marginTop: insets.top + spacing.xs }]}>
+    <Animated.View style={[styles.card, { marginTop: insets.top + spacing.xs }, slideStyle]}>
       <Pressable role="alert" tabIndex={-1} onPress={hideFlashMessage} style={styles.message}>
         <IconTile icon={icon ?? toneIcons[tone]} tone={tone} size={32} />
         <View style={styles.text}>
@@ -83,7 +87,7 @@ function FlashCard({
         </View>
       </Pressable>
       {action && <Button compact variant="text" label={action.label} onPress={handleActionPress} />}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -45,7 +45,17 @@ export function Screen(props: ScreenProps): ReactElement {
     bodyInset + spacing.lg + (floatingAction ? FLOATING_ACTION_SIZE + spacing.lg : 0);
 
   const titleBlock = (
-    <View style={title ? [styles.title, hasBar && styles.titleUnderBar] : undefined}>
+    <View
+      style={
+        title
+          ? [
+              styles.title,
+              hasBar && styles.titleUnderBar,
+              Boolean(props.titleLeading) && styles.titleWithLeading,
+            ]
+          : undefined
+      }
+    >
       {title ? <ScreenTitle {...props} title={title} /> : null}
     </View>
   );
@@ -100,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   title: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   titleUnderBar: { paddingTop: 0 },
+  titleWithLeading: { paddingBottom: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

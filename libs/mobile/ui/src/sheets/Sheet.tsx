@@ -1,5 +1,13 @@
 import { motion } from '@liasse/design-tokens';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { SheetOverlay } from './SheetOverlay';
@@ -29,11 +37,20 @@ export interface SheetProps extends SheetBaseProps {
  * call hooks such as `useNavigation`, `useRoute` or `useFormContext` in the screen, not in them.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
-  const { visible } = props;
+  // Portals that mount in the same commit as their host are stacked in reverse order.
+  const isAfterFirstCommit = useDeferredValue(true, false);
+  const visible = props.visible && isAfterFirstCommit;
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) {
     setIsMounted(true);
   }
+
+  // A KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
 
   const isClosing = isMounted && !visible;
   useEffect(() => {

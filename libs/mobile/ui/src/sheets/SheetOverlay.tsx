@@ -26,6 +26,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
@@ -74,6 +75,7 @@ export function SheetOverlay({
   }, [visible, openFraction]);
 
   useAndroidBackPress(isOnTop, requestClose);
+  useAnnouncement(isOnTop ? title : undefined);
 
   const panGesture = usePanGesture({
     enabled: dismissible,
