@@ -115,7 +115,8 @@ function checkBundle(platform, dependencies) {
   runNode(getBundleArguments(platform, bundlePath));
 
   const bundleText = fs.readFileSync(bundlePath, 'utf8');
-  const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sections } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sections.flatMap(({ map }) => map.sources);
   const accountsJson = fs.readFileSync(path.join(REPOSITORY_ROOT, 'dev/accounts.json'), 'utf8');
   assert.ok(sources.includes(path.join(APP_DIRECTORY, 'src/main.ts')), 'Expected absolute sources');
   assert.deepEqual(findDevSources(sources, REPOSITORY_ROOT), [], 'The bundle has files from dev/');

@@ -1,9 +1,4 @@
-import type {
-  KeyValueStore,
-  LocalNotification,
-  NotificationPermission,
-  Notifications,
-} from '@liasse/core';
+import type { LocalNotification, NotificationPermission, Notifications } from '@liasse/core';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -14,6 +9,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import type { InstallationStore } from '../storage/installationStore';
 import { listenForPresses } from './pressEvents';
 
 const PERMISSION_REQUESTED_KEY = 'isNotificationPermissionRequested';
@@ -49,7 +45,7 @@ function escapeAndroidHtml(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
-export function createNotifications(installationStore: KeyValueStore): Notifications {
+export function createNotifications(installationStore: InstallationStore): Notifications {
   function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
     const permission = PERMISSION_BY_STATUS[authorizationStatus];
     // Android reports DENIED for a permission that was never requested.

@@ -1,4 +1,4 @@
-import type { KeyValueStore, SecureStorage } from '@liasse/core';
+import type { SecureStorage } from '@liasse/core';
 import {
   ACCESSIBLE,
   getAllGenericPasswordServices,
@@ -8,10 +8,12 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
+import type { InstallationStore } from './installationStore';
+
 const KEYCHAIN_CLEARED_KEY = 'isKeychainCleared';
 
 /** The iOS keychain survives an uninstall and `installationStore` does not. */
-async function clearPreviousInstallation(installationStore: KeyValueStore): Promise<void> {
+async function clearPreviousInstallation(installationStore: InstallationStore): Promise<void> {
   if (installationStore.getString(KEYCHAIN_CLEARED_KEY) !== undefined) return;
   for (const service of await getAllGenericPasswordServices()) {
     await resetGenericPassword({ service });
@@ -19,7 +21,7 @@ async function clearPreviousInstallation(installationStore: KeyValueStore): Prom
   installationStore.setString(KEYCHAIN_CLEARED_KEY, 'true');
 }
 
-export function createSecureStorage(installationStore: KeyValueStore): SecureStorage {
+export function createSecureStorage(installationStore: InstallationStore): SecureStorage {
   let initialization: Promise<void> | undefined;
 
   function initializeKeychain(): Promise<void> {

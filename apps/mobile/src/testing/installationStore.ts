@@ -1,6 +1,6 @@
-import type { KeyValueStore } from '@liasse/core';
-import { createFakeDevice } from '@liasse/core/testing';
+import type { InstallationStore } from '../storage/installationStore';
 
-export function createInstallationStore(): KeyValueStore {
-  return createFakeDevice().services.keyValueStorage.openStore('installation');
+export function createInstallationStore(): InstallationStore {
+  const flags = new Map<string, string>();
+  return { getString: flags.get.bind(flags), setString: flags.set.bind(flags) };
 }
