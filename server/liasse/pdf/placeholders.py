@@ -23,7 +23,9 @@ def _is_dynamic_xfa_form(document: pdfium.PdfDocument) -> bool:
         # Some dynamic forms lack /NeedsRendering, which pdfium goes by.
         page = document[0]
         has_fields = pdfium_raw.FPDFPage_GetAnnotCount(page) > 0
-        return not has_fields and bool(_PLACEHOLDER_TEXT.search(page.get_textpage().get_text_range()))
+        return not has_fields and bool(
+            _PLACEHOLDER_TEXT.search(page.get_textpage().get_text_range())
+        )
     return bool(form_type == pdfium_raw.FORMTYPE_XFA_FULL)
 
 

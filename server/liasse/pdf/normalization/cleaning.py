@@ -83,7 +83,9 @@ def _repair_flate_data(stream: StreamObject) -> bool:
     with suppress(zlib.error):
         # A failing call discards its output, so small steps recover the most.
         for offset in range(2, len(encoded), 16):
-            parts.append(compressor.compress(decompressor.decompress(encoded[offset : offset + 16])))
+            parts.append(
+                compressor.compress(decompressor.decompress(encoded[offset : offset + 16]))
+            )
     set_encoded_data(stream, b"".join(parts) + compressor.flush())
     return True
 
