@@ -1,0 +1,429 @@
+/**
+ * Generated from server/openapi.json by `npx orval`. Do not edit.
+ */
+import type {
+  Account,
+  AccountUpdate,
+  CheckHealth200,
+  Document,
+  DocumentChanges,
+  DocumentPage,
+  DocumentUnlock,
+  DocumentUpdate,
+  EmailRequest,
+  EventTicket,
+  ListDocumentChangesParams,
+  ListDocumentsParams,
+  PasswordConfirmation,
+  RefreshRequest,
+  SignInRequest,
+  SignUpRequest,
+  TokenPair,
+  UploadDocumentBody,
+  VerificationRequest,
+} from './api.schemas';
+
+import { sendRequest } from '../httpClient';
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+/**
+ * @summary Check Health
+ */
+export const checkHealth = (options?: SecondParameter<typeof sendRequest<CheckHealth200>>) => {
+  return sendRequest<CheckHealth200>({ url: `/health`, method: 'GET' }, options);
+};
+
+/**
+ * @summary Sign Up
+ */
+export const signUp = (
+  signUpRequest: SignUpRequest,
+  options?: SecondParameter<typeof sendRequest<unknown>>,
+) => {
+  return sendRequest<unknown>(
+    {
+      url: `/auth/signup`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: signUpRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Resend Verification
+ */
+export const resendVerification = (
+  emailRequest: EmailRequest,
+  options?: SecondParameter<typeof sendRequest<unknown>>,
+) => {
+  return sendRequest<unknown>(
+    {
+      url: `/auth/resend-verification`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: emailRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Verify Email
+ */
+export const verifyEmail = (
+  verificationRequest: VerificationRequest,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>(
+    {
+      url: `/auth/verify`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: verificationRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Sign In
+ */
+export const signIn = (
+  signInRequest: SignInRequest,
+  options?: SecondParameter<typeof sendRequest<TokenPair>>,
+) => {
+  return sendRequest<TokenPair>(
+    {
+      url: `/auth/login`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: signInRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Refresh Session
+ */
+export const refreshSession = (
+  refreshRequest: RefreshRequest,
+  options?: SecondParameter<typeof sendRequest<TokenPair>>,
+) => {
+  return sendRequest<TokenPair>(
+    {
+      url: `/auth/refresh`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: refreshRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Sign Out
+ */
+export const signOut = (
+  refreshRequest: RefreshRequest,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>(
+    {
+      url: `/auth/logout`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: refreshRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Request Password Reset
+ */
+export const requestPasswordReset = (
+  emailRequest: EmailRequest,
+  options?: SecondParameter<typeof sendRequest<unknown>>,
+) => {
+  return sendRequest<unknown>(
+    {
+      url: `/auth/forgot-password`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: emailRequest,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Get Account
+ */
+export const getAccount = (options?: SecondParameter<typeof sendRequest<Account>>) => {
+  return sendRequest<Account>({ url: `/account`, method: 'GET' }, options);
+};
+
+/**
+ * @summary Update Account
+ */
+export const updateAccount = (
+  accountUpdate: AccountUpdate,
+  options?: SecondParameter<typeof sendRequest<Account>>,
+) => {
+  return sendRequest<Account>(
+    {
+      url: `/account`,
+      method: 'PATCH',
+      headers: { 'Content-Type': 'application/json' },
+      data: accountUpdate,
+    },
+    options,
+  );
+};
+
+/**
+ * A wrong password gives 403 `account_password_incorrect`; the session stays open.
+ * @summary Verify Password
+ */
+export const verifyPassword = (
+  passwordConfirmation: PasswordConfirmation,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>(
+    {
+      url: `/account/verify-password`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: passwordConfirmation,
+    },
+    options,
+  );
+};
+
+/**
+ * Store one file, or with `source=scan` one PDF made of the `file` parts, 50 MB in all.
+ * @summary Upload Document
+ */
+export const uploadDocument = (
+  uploadDocumentBody: UploadDocumentBody,
+  options?: SecondParameter<typeof sendRequest<Document>>,
+) => {
+  const formData = new FormData();
+  uploadDocumentBody.file.forEach((value) => formData.append(`file`, value));
+  if (uploadDocumentBody.title !== undefined && uploadDocumentBody.title !== null) {
+    formData.append(`title`, uploadDocumentBody.title);
+  }
+  if (uploadDocumentBody.folder !== undefined && uploadDocumentBody.folder !== null) {
+    formData.append(`folder`, uploadDocumentBody.folder);
+  }
+  if (uploadDocumentBody.connectionId !== undefined && uploadDocumentBody.connectionId !== null) {
+    formData.append(`connectionId`, uploadDocumentBody.connectionId);
+  }
+  if (uploadDocumentBody.docType !== undefined && uploadDocumentBody.docType !== null) {
+    formData.append(`docType`, uploadDocumentBody.docType);
+  }
+  if (uploadDocumentBody.subtype !== undefined && uploadDocumentBody.subtype !== null) {
+    formData.append(`subtype`, uploadDocumentBody.subtype);
+  }
+  if (uploadDocumentBody.issuedAt !== undefined && uploadDocumentBody.issuedAt !== null) {
+    formData.append(`issuedAt`, uploadDocumentBody.issuedAt);
+  }
+  if (uploadDocumentBody.expiresAt !== undefined && uploadDocumentBody.expiresAt !== null) {
+    formData.append(`expiresAt`, uploadDocumentBody.expiresAt);
+  }
+  if (uploadDocumentBody.periodMonth !== undefined && uploadDocumentBody.periodMonth !== null) {
+    formData.append(`periodMonth`, uploadDocumentBody.periodMonth);
+  }
+  if (uploadDocumentBody.id !== undefined && uploadDocumentBody.id !== null) {
+    formData.append(`id`, uploadDocumentBody.id);
+  }
+  if (uploadDocumentBody.source !== undefined) {
+    formData.append(`source`, uploadDocumentBody.source);
+  }
+  if (uploadDocumentBody.password !== undefined && uploadDocumentBody.password !== null) {
+    formData.append(`password`, uploadDocumentBody.password);
+  }
+  if (uploadDocumentBody.sha256 !== undefined && uploadDocumentBody.sha256 !== null) {
+    formData.append(`sha256`, uploadDocumentBody.sha256);
+  }
+  if (uploadDocumentBody.rotations !== undefined && uploadDocumentBody.rotations !== null) {
+    formData.append(`rotations`, uploadDocumentBody.rotations);
+  }
+
+  return sendRequest<Document>(
+    {
+      url: `/documents`,
+      method: 'POST',
+      headers: { 'Content-Type': 'multipart/form-data' },
+      data: formData,
+    },
+    options,
+  );
+};
+
+/**
+ * Most recently added first.
+ * @summary List Documents
+ */
+export const listDocuments = (
+  params?: ListDocumentsParams,
+  options?: SecondParameter<typeof sendRequest<DocumentPage>>,
+) => {
+  return sendRequest<DocumentPage>({ url: `/documents`, method: 'GET', params }, options);
+};
+
+/**
+ * On `conflict`, drop the cached documents and start again from revision 0.
+ * @summary List Document Changes
+ */
+export const listDocumentChanges = (
+  params?: ListDocumentChangesParams,
+  options?: SecondParameter<typeof sendRequest<DocumentChanges>>,
+) => {
+  return sendRequest<DocumentChanges>({ url: `/document-changes`, method: 'GET', params }, options);
+};
+
+/**
+ * @summary Get Document
+ */
+export const getDocument = (
+  documentId: string,
+  options?: SecondParameter<typeof sendRequest<Document>>,
+) => {
+  return sendRequest<Document>({ url: `/documents/${documentId}`, method: 'GET' }, options);
+};
+
+/**
+ * @summary Update Document
+ */
+export const updateDocument = (
+  documentId: string,
+  documentUpdate: DocumentUpdate,
+  options?: SecondParameter<typeof sendRequest<Document>>,
+) => {
+  return sendRequest<Document>(
+    {
+      url: `/documents/${documentId}`,
+      method: 'PATCH',
+      headers: { 'Content-Type': 'application/json' },
+      data: documentUpdate,
+    },
+    options,
+  );
+};
+
+/**
+ * @summary Delete Document
+ */
+export const deleteDocument = (
+  documentId: string,
+  options?: SecondParameter<typeof sendRequest<void>>,
+) => {
+  return sendRequest<void>({ url: `/documents/${documentId}`, method: 'DELETE' }, options);
+};
+
+/**
+ * For a collected document with `isPasswordRequired`.
+ * @summary Unlock Document
+ */
+export const unlockDocument = (
+  documentId: string,
+  documentUnlock: DocumentUnlock,
+  options?: SecondParameter<typeof sendRequest<Document>>,
+) => {
+  return sendRequest<Document>(
+    {
+      url: `/documents/${documentId}/unlock`,
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      data: documentUnlock,
+    },
+    options,
+  );
+};
+
+/**
+ * The original, byte for byte.
+ * @summary Get Document Content
+ */
+export const getDocumentContent = (
+  documentId: string,
+  options?: SecondParameter<typeof sendRequest<Blob>>,
+) => {
+  return sendRequest<Blob>(
+    { url: `/documents/${documentId}/content`, method: 'GET', responseType: 'blob' },
+    options,
+  );
+};
+
+/**
+ * A PDF that opens without a password, whatever the original's format.
+ * @summary Get Document Preview
+ */
+export const getDocumentPreview = (
+  documentId: string,
+  options?: SecondParameter<typeof sendRequest<Blob>>,
+) => {
+  return sendRequest<Blob>(
+    { url: `/documents/${documentId}/preview`, method: 'GET', responseType: 'blob' },
+    options,
+  );
+};
+
+/**
+ * A JPEG of the first page, once `hasThumbnail` is true.
+ * @summary Get Document Thumbnail
+ */
+export const getDocumentThumbnail = (
+  documentId: string,
+  options?: SecondParameter<typeof sendRequest<Blob>>,
+) => {
+  return sendRequest<Blob>(
+    { url: `/documents/${documentId}/thumbnail`, method: 'GET', responseType: 'blob' },
+    options,
+  );
+};
+
+/**
+ * Return a single-use ticket for the WebSocket at `/events?ticket=`.
+ *
+ * Each message is `{"topic": name}`, where the name is `account`, `documents`, `procedures`,
+ * `tasks`, `shares` or `connections`.
+ * @summary Create Event Ticket
+ */
+export const createEventTicket = (options?: SecondParameter<typeof sendRequest<EventTicket>>) => {
+  return sendRequest<EventTicket>({ url: `/events/tickets`, method: 'POST' }, options);
+};
+
+export type CheckHealthResult = NonNullable<Awaited<ReturnType<typeof checkHealth>>>;
+export type SignUpResult = NonNullable<Awaited<ReturnType<typeof signUp>>>;
+export type ResendVerificationResult = NonNullable<Awaited<ReturnType<typeof resendVerification>>>;
+export type VerifyEmailResult = NonNullable<Awaited<ReturnType<typeof verifyEmail>>>;
+export type SignInResult = NonNullable<Awaited<ReturnType<typeof signIn>>>;
+export type RefreshSessionResult = NonNullable<Awaited<ReturnType<typeof refreshSession>>>;
+export type SignOutResult = NonNullable<Awaited<ReturnType<typeof signOut>>>;
+export type RequestPasswordResetResult = NonNullable<
+  Awaited<ReturnType<typeof requestPasswordReset>>
+>;
+export type GetAccountResult = NonNullable<Awaited<ReturnType<typeof getAccount>>>;
+export type UpdateAccountResult = NonNullable<Awaited<ReturnType<typeof updateAccount>>>;
+export type VerifyPasswordResult = NonNullable<Awaited<ReturnType<typeof verifyPassword>>>;
+export type UploadDocumentResult = NonNullable<Awaited<ReturnType<typeof uploadDocument>>>;
+export type ListDocumentsResult = NonNullable<Awaited<ReturnType<typeof listDocuments>>>;
+export type ListDocumentChangesResult = NonNullable<
+  Awaited<ReturnType<typeof listDocumentChanges>>
+>;
+export type GetDocumentResult = NonNullable<Awaited<ReturnType<typeof getDocument>>>;
+export type UpdateDocumentResult = NonNullable<Awaited<ReturnType<typeof updateDocument>>>;
+export type DeleteDocumentResult = NonNullable<Awaited<ReturnType<typeof deleteDocument>>>;
+export type UnlockDocumentResult = NonNullable<Awaited<ReturnType<typeof unlockDocument>>>;
+export type GetDocumentContentResult = NonNullable<Awaited<ReturnType<typeof getDocumentContent>>>;
+export type GetDocumentPreviewResult = NonNullable<Awaited<ReturnType<typeof getDocumentPreview>>>;
+export type GetDocumentThumbnailResult = NonNullable<
+  Awaited<ReturnType<typeof getDocumentThumbnail>>
+>;
+export type CreateEventTicketResult = NonNullable<Awaited<ReturnType<typeof createEventTicket>>>;

@@ -1,0 +1,3 @@
+export * from './generated/api';
+export * from './generated/api.schemas';
+export { httpClient } from './httpClient';

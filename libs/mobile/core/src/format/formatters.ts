@@ -1,0 +1,102 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo } from 'react';
+import { useLanguage, type Language } from '../i18n/i18n';
+import type { Clock } from '../platform';
+import { useCurrentTime, usePlatform } from '../runtime/hooks';
+import { getParisDate, parseCalendarDate, type CalendarDate } from './calendarDate';
+
+const DATE_PATTERNS = {
+  medium: 'd MMM yyyy',
+  long: 'd MMMM yyyy',
+  dayMonth: 'd MMM',
+  weekday: 'EEE d MMM',
+  monthYear: 'MMMM yyyy',
+  month: 'MMM',
+  day: 'd',
+};
+
+const CONVENTIONS = {
+  en: {
+    locale: enGB,
+    sizeUnits: ['B', 'kB', 'MB', 'GB', 'TB'],
+    adjacentDays: ['yesterday', 'today', 'tomorrow'],
+    justNow: 'just now',
+  },
+  fr: {
+    locale: fr,
+    sizeUnits: ['o', 'ko', 'Mo', 'Go', 'To'],
+    adjacentDays: ['hier', 'aujourd’hui', 'demain'],
+    justNow: 'à l’instant',
+  },
+} satisfies Record<Language, unknown>;
+
+/** A calendar date or month is shown as written; an instant is shown in the phone's time zone. */
+type DateInput = string | number | Date;
+
+export interface Formatters {
+  formatDate(date: DateInput, style?: keyof typeof DATE_PATTERNS): string;
+  formatTime(instant: DateInput): string;
+  formatDateTime(instant: DateInput): string;
+  /** "just now", "5 minutes ago", "in 2 hours". */
+  formatRelativeTime(instant: DateInput): string;
+  /** "today", "tomorrow", "in 3 days", counted from today in Paris. */
+  formatRelativeDay(date: CalendarDate): string;
+  /** Decimal units: "1.2 GB", "1,2 Go". */
+  formatSize(byteCount: number): string;
+}
+
+function parseDate(date: DateInput): Date {
+  return typeof date === 'string' ? parseISO(date) : new Date(date);
+}
+
+export function createFormatters(language: Language, clock: Clock): Formatters {
+  const { locale, sizeUnits, adjacentDays, justNow } = CONVENTIONS[language];
+  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+
+  return {
+    formatDate: (date, style = 'medium') =>
+      format(parseDate(date), DATE_PATTERNS[style], { locale }),
+    formatTime: (instant) => format(parseDate(instant), 'HH:mm'),
+    formatDateTime: (instant) => format(parseDate(instant), 'd MMM yyyy, HH:mm', { locale }),
+    formatRelativeTime(instant) {
+      const date = parseDate(instant);
+      if (Math.abs(date.getTime() - clock.getTime()) < 60_000) return justNow;
+      return formatDistanceStrict(date, clock.getTime(), { locale, addSuffix: true });
+    },
+    formatRelativeDay(calendarDate) {
+      const date = parseCalendarDate(calendarDate);
+      const today = parseCalendarDate(getParisDate(clock.getTime()));
+      const dayCount = differenceInCalendarDays(date, today);
+      const unit = Math.abs(dayCount) < 60 ? 'day' : undefined;
+      return (
+        adjacentDays[dayCount + 1] ??
+        formatDistanceStrict(date, today, { locale, unit, addSuffix: true })
+      );
+    },
+    formatSize(byteCount) {
+      let value = byteCount;
+      let unitIndex = 0;
+      while (Math.round(value) >= 1000 && unitIndex < sizeUnits.length - 1) {
+        value /= 1000;
+        unitIndex += 1;
+      }
+      const roundedValue = value >= 100 ? Math.round(value) : value;
+      return `${numberFormat.format(roundedValue)}\u00a0${sizeUnits[unitIndex]}`;
+    },
+  };
+}
+
+export function useFormatters(): Formatters {
+  const language = useLanguage();
+  const { clock } = usePlatform();
+  return useMemo(() => createFormatters(language, clock), [language, clock]);
+}
+
+export function useToday(): CalendarDate {
+  return getParisDate(useCurrentTime());
+}

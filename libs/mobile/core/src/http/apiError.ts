@@ -1,0 +1,48 @@
+import { ErrorCode } from '@liasse/api-client';
+import { z } from 'zod';
+
+type ClientErrorCode = 'network' | 'timeout' | 'cancelled' | 'server_unavailable' | 'unexpected';
+export type AppErrorCode = ErrorCode | ClientErrorCode;
+
+const errorBodySchema = z.object({
+  code: z.enum(ErrorCode),
+  details: z.record(z.string(), z.unknown()).catch({}),
+});
+
+/** The only error that an API call or a file transfer rejects with. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: AppErrorCode,
+    /** Null when no response arrived. */
+    readonly status: number | null = null,
+    readonly details: Record<string, unknown> = {},
+  ) {
+    super(`Request failed with code=${code}, status=${status}`);
+  }
+}
+
+function parseErrorBody(body: string): z.infer<typeof errorBodySchema> | null {
+  try {
+    return errorBodySchema.parse(JSON.parse(body));
+  } catch {
+    // A proxy's HTML page, or a code that is newer than this build.
+    return null;
+  }
+}
+
+export function createResponseError(status: number, body: string): ApiError {
+  const parsedBody = parseErrorBody(body);
+  if (parsedBody) return new ApiError(parsedBody.code, status, parsedBody.details);
+  return new ApiError(status >= 500 ? 'server_unavailable' : 'unexpected', status);
+}
+
+export function getErrorCode(error: unknown): AppErrorCode {
+  return error instanceof ApiError ? error.code : 'unexpected';
+}
+
+/** True when the same request may succeed later with no change by the user. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  if (error.status === null) return error.code === 'network' || error.code === 'timeout';
+  return error.status >= 500 || error.status === 408 || error.status === 429;
+}

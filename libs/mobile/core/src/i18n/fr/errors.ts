@@ -1,0 +1,41 @@
+import type { errors as en } from '../en/errors';
+
+export const errors: typeof en = {
+  network: 'Liasse est injoignable. Vérifiez votre connexion et réessayez.',
+  timeout: 'Liasse met trop de temps à répondre. Réessayez.',
+  cancelled: 'Le transfert a été annulé.',
+  server_unavailable: 'Liasse est indisponible pour le moment. Réessayez dans quelques minutes.',
+  unexpected: 'Une erreur est survenue. Réessayez.',
+
+  token_invalid: 'Ce lien a expiré ou a déjà été utilisé.',
+  unauthorized: 'Votre session a pris fin. Reconnectez-vous.',
+  invalid_credentials: 'L’e-mail ou le mot de passe est incorrect.',
+  email_not_verified: 'Confirmez d’abord votre adresse e-mail avec le lien reçu.',
+  account_password_incorrect: 'Ce mot de passe est incorrect.',
+
+  quota_connections: 'L’offre gratuite collecte auprès de 5 organismes, en plus des partenaires.',
+  quota_banks: 'L’offre gratuite permet de suivre 1 banque.',
+  quota_storage: 'Votre coffre est plein. Supprimez des documents ou passez à Premium.',
+
+  file_too_large: 'Ce fichier dépasse 50 Mo.',
+  file_type_unsupported: 'Ce format n’est pas accepté. Utilisez un PDF, JPEG, PNG ou HEIC.',
+  file_empty: 'Ce fichier est vide.',
+  file_unreadable: 'Ce fichier est endommagé ou incomplet.',
+  page_limit_exceeded: 'Ce document compte trop de pages.',
+  pixel_limit_exceeded: 'Les dimensions de cette image sont trop grandes.',
+  checksum_mismatch: 'Le fichier a été altéré pendant l’envoi. Renvoyez-le.',
+  password_required: 'Ce PDF est protégé par un mot de passe.',
+  password_incorrect: 'Ce mot de passe n’ouvre pas le PDF.',
+
+  procedure_not_ready: 'Il manque encore des pièces obligatoires.',
+  document_forbidden: 'Ce document ne peut pas faire partie de ce dossier.',
+
+  not_found: 'Cet élément n’existe plus.',
+  conflict: 'Cet élément a changé entre-temps. Réessayez.',
+  validation_failed: 'Certaines informations ne sont pas valides. Vérifiez-les et réessayez.',
+  request_too_large: 'Cet envoi est trop volumineux.',
+  rate_limited: 'Trop de tentatives. Patientez quelques minutes et réessayez.',
+  method_not_allowed: 'Mettez Liasse à jour pour continuer.',
+  internal_error: 'Une erreur est survenue de notre côté. Réessayez.',
+  service_unavailable: 'Liasse est indisponible pour le moment. Réessayez dans quelques minutes.',
+};

@@ -1,0 +1,25 @@
+import { auth } from './auth';
+import { common } from './common';
+import { documents } from './documents';
+import { errors } from './errors';
+import { home } from './home';
+import { lock } from './lock';
+import { organizations } from './organizations';
+import { procedures } from './procedures';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { shares } from './shares';
+
+export const fr = {
+  auth,
+  common,
+  documents,
+  errors,
+  home,
+  lock,
+  organizations,
+  procedures,
+  reminders,
+  settings,
+  shares,
+};

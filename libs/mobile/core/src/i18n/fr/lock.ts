@@ -1,0 +1,33 @@
+import type { lock as en } from '../en/lock';
+
+export const lock: typeof en = {
+  enterPin: 'Saisissez votre code',
+  enterCurrentPin: 'Saisissez votre code actuel',
+  choosePin: 'Choisissez un code',
+  chooseNewPin: 'Choisissez un nouveau code',
+  choosePinHint: '6 chiffres pour ouvrir Liasse sur ce téléphone.',
+  confirmPin: 'Confirmez votre code',
+  confirmPinHint: 'Saisissez à nouveau les 6 chiffres.',
+  mismatch: 'Les deux codes sont différents. Recommencez.',
+  startOver: 'Recommencer',
+  changePin: 'Changer de code',
+  pinChanged: 'Votre code a été modifié.',
+  deleteDigit: 'Effacer le dernier chiffre',
+  digitCount: 'Chiffres saisis : {{enteredCount}} sur {{length}}',
+  wrongPin_one: 'Code incorrect. Encore {{count}} essai avant la déconnexion.',
+  wrongPin_other: 'Code incorrect. Encore {{count}} essais.',
+  delayed: 'Trop de codes erronés. Réessayez dans {{duration}}.',
+  forgotPin: 'Code oublié ?',
+  forgotPinMessage: 'Saisissez le mot de passe de {{email}} pour choisir un nouveau code.',
+  biometrics: {
+    face_id: 'Face ID',
+    touch_id: 'Touch ID',
+    generic: 'la biométrie',
+    unlock: 'Déverrouiller avec {{name}}',
+    prompt: 'Déverrouiller Liasse',
+    offerTitle: 'Déverrouiller avec {{name}} ?',
+    offerMessage: 'Ouvrez votre coffre sans rien saisir. Votre code reste utilisable.',
+    enable: 'Utiliser {{name}}',
+    failed: 'Cela n’a pas fonctionné. Réessayez, ou activez l’option plus tard dans les réglages.',
+  },
+};

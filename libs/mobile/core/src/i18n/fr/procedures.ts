@@ -1,0 +1,3 @@
+import type { procedures as en } from '../en/procedures';
+
+export const procedures: typeof en = {};

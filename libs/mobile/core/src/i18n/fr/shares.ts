@@ -1,0 +1,3 @@
+import type { shares as en } from '../en/shares';
+
+export const shares: typeof en = {};

@@ -1,0 +1,48 @@
+import { startSignedInRuntime } from '../testing';
+import { subscribeToLiveUpdates } from './liveUpdates';
+
+async function startLiveUpdates() {
+  jest.useFakeTimers();
+  const createSocket = jest.fn(
+    (_url: string) => ({ close: jest.fn() }) as Record<string, jest.Mock>,
+  );
+  Object.assign(globalThis, { WebSocket: createSocket });
+  const { runtime } = await startSignedInRuntime({
+    stubs: { 'POST /events/tickets': { ticket: 'abc' } },
+  });
+  const { queryClient } = runtime.account.getValue()!;
+  const unsubscribe = subscribeToLiveUpdates('https://api.test', queryClient);
+  await jest.advanceTimersByTimeAsync(0);
+  return { createSocket, socket: createSocket.mock.results[0]?.value, queryClient, unsubscribe };
+}
+
+it('invalidates only the announced topic', async () => {
+  const { socket, queryClient } = await startLiveUpdates();
+  queryClient.setQueryData(['tasks', 'list'], []);
+  queryClient.setQueryData(['shares'], []);
+
+  socket.onmessage({ data: '{"topic":"tasks"}' });
+  await jest.runOnlyPendingTimersAsync();
+
+  expect(queryClient.getQueryState(['tasks', 'list'])?.isInvalidated).toBe(true);
+  expect(queryClient.getQueryState(['shares'])?.isInvalidated).toBe(false);
+});
+
+it('reconnects after the socket closes', async () => {
+  const { socket, createSocket } = await startLiveUpdates();
+
+  socket.onclose();
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(createSocket).toHaveBeenNthCalledWith(2, 'wss://api.test/events?ticket=abc');
+});
+
+it('does not reconnect once unsubscribed', async () => {
+  const { socket, createSocket, unsubscribe } = await startLiveUpdates();
+
+  unsubscribe();
+  socket.onclose();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(createSocket).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,59 @@
+import { createEventTicket } from '@liasse/api-client';
+import type { QueryClient } from '@tanstack/react-query';
+import { getBackoffMs } from '../backoff';
+import type { Unsubscribe } from '../platform';
+import { invalidateTopics, isTopic, TOPICS, type Topic } from './topics';
+
+/** A sync sends one event per document; events within this window cause one refetch. */
+const BATCH_WINDOW_MS = 150;
+
+/** Refetches the topics that the server announces, and reconnects until unsubscribed. */
+export function subscribeToLiveUpdates(apiOrigin: string, queryClient: QueryClient): Unsubscribe {
+  const changedTopics = new Set<Topic>();
+  let socket: WebSocket | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isSubscribed = true;
+
+  function flushTopics(): void {
+    if (isSubscribed) void invalidateTopics(queryClient, [...changedTopics]);
+    changedTopics.clear();
+  }
+
+  function addChangedTopic(topic: Topic): void {
+    if (changedTopics.size === 0) setTimeout(flushTopics, BATCH_WINDOW_MS);
+    changedTopics.add(topic);
+  }
+
+  function scheduleReconnect(): void {
+    failureCount += 1;
+    if (isSubscribed) reconnectTimer = setTimeout(connectSocket, getBackoffMs(failureCount));
+  }
+
+  function openSocket({ ticket }: { ticket: string }): void {
+    if (!isSubscribed) return;
+    const socketOrigin = apiOrigin.replace(/^http/, 'ws');
+    socket = new WebSocket(`${socketOrigin}/events?ticket=${encodeURIComponent(ticket)}`);
+    socket.onopen = () => {
+      failureCount = 0;
+      // The server does not replay the events sent while the socket was closed.
+      TOPICS.forEach(addChangedTopic);
+    };
+    socket.onmessage = (event) => {
+      const { topic } = JSON.parse(String(event.data)) as { topic: unknown };
+      if (isTopic(topic)) addChangedTopic(topic);
+    };
+    socket.onclose = scheduleReconnect;
+  }
+
+  function connectSocket(): void {
+    createEventTicket().then(openSocket).catch(scheduleReconnect);
+  }
+
+  connectSocket();
+  return () => {
+    isSubscribed = false;
+    clearTimeout(reconnectTimer);
+    socket?.close();
+  };
+}

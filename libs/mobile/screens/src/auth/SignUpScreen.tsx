@@ -1,0 +1,67 @@
+import { useTranslation } from '@liasse/core';
+import { signUpSchema, useSignUp } from '@liasse/features';
+import { Screen, Stack, Text } from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { ErrorNotice } from '../shared/ErrorNotice';
+import { FormEmailField, FormPasswordField, FormTextField, useZodForm } from '../shared/form';
+import { OnlineButton } from '../shared/onlineOnly';
+import { useBackAction } from '../shared/useBackAction';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import type { AuthScreenProps } from './routes';
+
+export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useZodForm(signUpSchema, { fullName: '', email: '', password: '' });
+  const signUp = useSignUp();
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty && !signUp.isSuccess);
+
+  const submitForm = form.handleSubmit(({ fullName, ...credentials }) =>
+    signUp.mutate(
+      { fullName, ...credentials },
+      { onSuccess: () => navigation.navigate('CheckEmail', credentials) },
+    ),
+  );
+
+  return (
+    <Screen title={t('auth.signUp.title')} back={useBackAction()}>
+      <Stack gap="lg">
+        <Text color="textMuted">{t('auth.signUp.message')}</Text>
+        <FormTextField
+          control={form.control}
+          name="fullName"
+          label={t('auth.signUp.fullName')}
+          hint={t('auth.signUp.fullNameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <FormEmailField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormPasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.signUp.passwordHint')}
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={() => void submitForm()}
+        />
+        <ErrorNotice error={signUp.error} />
+        <OnlineButton
+          label={t('auth.signUp.submit')}
+          busy={signUp.isPending}
+          onPress={submitForm}
+        />
+      </Stack>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from '@liasse/core';
+import { ConfirmSheet } from '@liasse/ui';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/types';
+
+interface DiscardGuard {
+  /** Render it in the screen. */
+  discardSheet: ReactElement;
+  /** Call it after a save, before navigating away. */
+  allowLeaving: () => void;
+}
+
+/** Asks before a screen with unsaved input is closed by a button, a swipe or Android's back. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLeavingAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function discardChanges(): void {
+    setBlockedAction(undefined);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return {
+    allowLeaving: () => {
+      isLeavingAllowed.current = true;
+    },
+    discardSheet: (
+      <ConfirmSheet
+        visible={blockedAction !== undefined}
+        onClose={() => setBlockedAction(undefined)}
+        title={t('common.form.discardTitle')}
+        message={t('common.form.discardMessage')}
+        confirm={{ label: t('common.discard'), onPress: discardChanges }}
+        cancelLabel={t('common.form.keepEditing')}
+        closeLabel={t('common.close')}
+      />
+    ),
+  };
+}

@@ -1,0 +1,51 @@
+import { startSignedInRuntime } from '@liasse/core/testing';
+import type { TestRuntime, TestRuntimeOptions } from '@liasse/core/testing';
+import { FlashMessageHost, SheetHost } from '@liasse/ui';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import type { ParamListBase, Route } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { AppProviders } from '../app/AppProviders';
+import type { RootParams } from '../navigation/types';
+
+const Stack = createNativeStackNavigator();
+const renderNothing = (): null => null;
+
+interface RenderOptions extends TestRuntimeOptions {
+  params?: object;
+  /** The routes that the screen may open. They render nothing. */
+  destinations?: (keyof RootParams)[];
+}
+
+interface RenderedScreen extends TestRuntime {
+  /** The route is named `Subject` at first, and `Previous` after going back. */
+  getCurrentRoute: () => Route<string> | undefined;
+}
+
+/** Renders one screen, signed in and unlocked, on the real runtime and a fake device and API. */
+export async function renderScreen(
+  component: ComponentType<never>,
+  { params, destinations = [], ...options }: RenderOptions = {},
+): Promise<RenderedScreen> {
+  const testRuntime = await startSignedInRuntime(options);
+  const navigation = createNavigationContainerRef<ParamListBase>();
+  const initialState = { index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] };
+
+  await render(
+    <AppProviders runtime={testRuntime.runtime}>
+      <NavigationContainer ref={navigation} initialState={initialState}>
+        <SheetHost>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Subject" component={component as ComponentType} />
+            {['Previous', ...destinations].map((name) => (
+              <Stack.Screen key={name} name={name} component={renderNothing} />
+            ))}
+          </Stack.Navigator>
+        </SheetHost>
+      </NavigationContainer>
+      <FlashMessageHost />
+    </AppProviders>,
+  );
+  return { ...testRuntime, getCurrentRoute: () => navigation.getCurrentRoute() };
+}
