@@ -14,7 +14,7 @@ import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/glyphs';
 import { IconTile } from '../icons/IconTile';
 import { Text } from '../text/Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsLargeText } from '../theme/theme';
 import type { Tone } from '../theme/tones';
 import { useAnimatedNumber } from '../theme/useAnimatedNumber';
 import { toneIcons } from './Notice';
@@ -62,6 +62,7 @@ function FlashCard({
 }: FlashMessageOptions): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const offset = useAnimatedNumber(0, -spacing.xxl);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useAnnouncement(message);
@@ -74,7 +75,7 @@ function FlashCard({
   return (
     <Animated.View style={[styles.card, { marginTop: insets.top + spacing.xs }, slideStyle]}>
       <Pressable role="alert" tabIndex={-1} onPress={hideFlashMessage} style={styles.message}>
-        <IconTile icon={icon ?? toneIcons[tone]} tone={tone} size={32} />
+        {!isLargeText && <IconTile icon={icon ?? toneIcons[tone]} tone={tone} size={32} />}
         <View style={styles.text}>
           <Text variant="small" weight="medium">
             {message}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsLargeText } from '../theme/theme';
 
 export interface ScreenTitleProps {
   title: string;
@@ -24,31 +24,43 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   const styles = useStyles();
   const isCompact = Boolean(titleLeading) || title.length > LONG_TITLE_LENGTH;
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle ? (
+    <Text variant={titleLeading ? 'caption' : 'small'} color="textMuted">
+      {subtitle}
+    </Text>
+  ) : null;
   return (
-    <View style={styles.row}>
-      {titleLeading}
-      <View style={styles.text}>
-        <Heading level={1} variant={isCompact ? 'headline' : 'display'} numberOfLines={3}>
-          {title}
-        </Heading>
-        {subtitle ? (
-          <Text variant={titleLeading ? 'caption' : 'small'} color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
+    <View style={styles.block}>
+      <View style={styles.row}>
+        {!isLargeText && titleLeading}
+        <View style={styles.text}>
+          <Heading
+            level={1}
+            variant={isCompact ? 'headline' : 'display'}
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+          {!isLargeText && subtitleText}
+        </View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {isLargeText && subtitleText}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ heights, spacing }) => ({
+  block: { paddingHorizontal: spacing.gutter },
+  // The descenders of Plus Jakarta Sans extend below the line box.
+  title: { paddingBottom: spacing.xs, marginBottom: -spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: heights.touchTarget,
-    paddingHorizontal: spacing.gutter,
   },
   text: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -21,7 +21,7 @@ export interface ListRowProps {
   /** A string, or strings mixed with nested `Text` elements. */
   subtitle?: ReactNode;
   subtitleTone?: Tone;
-  /** Shorthand for a grey `IconTile` as `leading`. */
+  /** Shorthand for a grey `IconTile` as `leading`; omitted at large text sizes. */
   icon?: IconName;
   leading?: ReactNode;
   /** Muted text before the chevron. */
@@ -124,7 +124,7 @@ function RowContent(props: ListRowProps): ReactElement {
   ) : null;
   return (
     <>
-      {leading ?? (icon && <IconTile icon={icon} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} />)}
       <View style={styles.text}>
         <Text
           weight="medium"
