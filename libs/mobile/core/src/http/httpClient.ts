@@ -28,7 +28,7 @@ export function configureHttpClient(
 
   httpClient.defaults.baseURL = apiOrigin;
   httpClient.defaults.timeout = REQUEST_TIMEOUT_MS;
-  httpClient.defaults.transitional = { clarifyTimeoutError: true };
+  httpClient.defaults.transitional = { ...axios.defaults.transitional, clarifyTimeoutError: true };
   httpClient.defaults.adapter = (config) => {
     if (config.url?.startsWith('/auth/') || config.headers.has('Authorization')) {
       return sendRequest(config);
