@@ -39,7 +39,9 @@ export const baseConfig: PlaywrightTestConfig = {
   webServer: [
     {
       name: 'server',
-      command: '.venv/bin/python -m dev --reset --no-seed',
+      // The filter keeps the request log out of the test report.
+      command: '.venv/bin/python -m dev --reset --no-seed 2>&1 | grep -vF --line-buffered "[info "',
+      stdout: 'pipe',
       cwd: path.join(REPOSITORY_DIRECTORY, 'server'),
       env: { API_PORT: `${API_PORT}`, DATABASE_URL: getDatabaseUrl(), DATA_DIRECTORY },
       url: `${API_ORIGIN}/health`,
