@@ -9,7 +9,7 @@ import threading
 from collections.abc import Callable, Iterable
 from contextlib import suppress
 from queue import LifoQueue
-from typing import Any, TypeVar, TypeVarTuple, overload
+from typing import TypeVar, cast
 
 from liasse.pdf import parser_process
 from liasse.pdf.errors import ParserFailedError
@@ -19,7 +19,6 @@ __all__ = ["DEFAULT_TIMEOUT_SECONDS", "ParserFailedError", "ParserPool"]
 DEFAULT_TIMEOUT_SECONDS = 60.0
 
 Result = TypeVar("Result")
-Arguments = TypeVarTuple("Arguments")
 ProgressCallback = Callable[[int], None]
 
 
@@ -51,11 +50,11 @@ class _ChildProcess:
 
     def call_function(
         self,
-        function: Callable[..., Any],
+        function: Callable[..., Result],
         args: tuple[object, ...],
         timeout_seconds: float,
         on_progress: ProgressCallback | None,
-    ) -> Any:
+    ) -> Result:
         self._is_reusable = False
         timed_out = threading.Event()
 
@@ -94,7 +93,7 @@ class _ChildProcess:
         self._is_reusable = is_reusable and not timed_out.is_set()
         if kind == "error":
             raise value
-        return value
+        return cast("Result", value)
 
     def stop(self) -> None:
         self._process.kill()
@@ -117,30 +116,13 @@ class ParserPool:
         for _ in range(process_count):
             self._slots.put(None)
 
-    @overload
-    def run(
-        self,
-        function: Callable[[*Arguments], Result],
-        *args: *Arguments,
-        timeout_seconds: float = ...,
-    ) -> Result: ...
-
-    @overload
     def run(
         self,
         function: Callable[..., Result],
         *args: object,
-        timeout_seconds: float = ...,
-        on_progress: ProgressCallback | None,
-    ) -> Result: ...
-
-    def run(
-        self,
-        function: Callable[..., Any],
-        *args: Any,
         timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
         on_progress: ProgressCallback | None = None,
-    ) -> Any:
+    ) -> Result:
         """Return `function(*args)`, computed in a child. `function` must be importable.
 
         `timeout_seconds` starts once a process is free. If `on_progress` is given, `function`

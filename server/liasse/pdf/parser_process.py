@@ -24,11 +24,16 @@ def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) 
     _apply_limits(niceness)
     # Linux carries the parent's peak over into the child.
     max_peak_bytes = max(MAX_REUSABLE_PEAK_BYTES, _get_peak_bytes())
-    for module_name in module_names:
-        importlib.import_module(module_name)
     stream = socket.socket(fileno=socket_descriptor).makefile("rwb")
-    while True:
-        _serve_call(stream, max_peak_bytes)
+    try:
+        for module_name in module_names:
+            importlib.import_module(module_name)
+        while True:
+            _serve_call(stream, max_peak_bytes)
+    except Exception as error:
+        # A failed import or an unpicklable value would otherwise look like a crash.
+        write_message(stream, ("error", _prepare_error(error), False))
+        os._exit(1)
 
 
 def write_message(stream: BufferedIOBase, message: object) -> None:

@@ -22,7 +22,8 @@ def open_pdf(content: bytes, password: str | None = None) -> pdfium.PdfDocument:
         try:
             document = pdfium.PdfDocument(content[find_pdf_header(content) :], password=candidate)
         except pdfium.PdfiumError as error:
-            if error.err_code != pdfium_raw.FPDF_ERR_PASSWORD:
+            # For a PDF with no pages, the code is left over from an earlier file.
+            if error.err_code != pdfium_raw.FPDF_ERR_PASSWORD or b"/Encrypt" not in content:
                 raise build_unreadable_error(f"pdfium error code={error.err_code}") from error
         else:
             check_page_count(len(document))

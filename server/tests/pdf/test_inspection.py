@@ -76,6 +76,14 @@ def test_user_password_is_asked_for():
         inspect_file(encrypt_pdf(PDF, user_password="secret"))
 
 
+def test_pdf_without_pages_is_unreadable_even_after_a_password_failure():
+    with pytest.raises(FileRejectedError):
+        inspect_file(encrypt_pdf(PDF, user_password="secret"))
+
+    with pytest.raises(FileRejectedError, match=RejectionReason.FILE_UNREADABLE):
+        inspect_file(create_raw_pdf().replace(b"[3 0 R] /Count 1", b"[     ] /Count 0"))
+
+
 def test_wrong_password_is_refused():
     with pytest.raises(FileRejectedError, match=RejectionReason.PASSWORD_INCORRECT):
         inspect_file(encrypt_pdf(PDF, user_password="secret"), "guess")

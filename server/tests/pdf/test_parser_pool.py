@@ -68,6 +68,13 @@ def test_other_exceptions_propagate(pool):
         pool.run(divmod, 1, 0)
 
 
+def test_failed_warm_up_import_is_reported(pool):
+    pool.warm_up(["liasse.pdf.absent"])
+
+    with pytest.raises(ModuleNotFoundError):
+        pool.run(abs, -1)
+
+
 def test_progress_reaches_the_caller(pool):
     steps = []
 

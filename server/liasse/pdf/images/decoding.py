@@ -1,5 +1,7 @@
 """Decodes a JPEG, PNG or HEIC into upright, opaque sRGB or grey pixels."""
 
+from math import ceil
+
 from PIL import Image
 
 from liasse.pdf.errors import reject_parser_errors
@@ -10,6 +12,9 @@ from liasse.pdf.media_types import MediaType
 
 # Key of `Image.info`: the source had only black and white pixels.
 IS_BILEVEL = "is_bilevel"
+# Decoders halve an image almost for free. Accepting slightly less than `max_size` lets a
+# 12-megapixel photo skip resampling, which takes longer than decoding.
+_MIN_DECODED_SCALE = 0.9
 
 
 def decode_image(
@@ -26,16 +31,16 @@ def decode_image(
             from liasse.pdf.heic.decoding import decode_heic
 
             heic = read_heic_image(content)
-            size = fit_size(heic.displayed_size, max_size)
-            image, transposition = decode_heic(heic, heic.displayed_size[0] / size[0]), None
+            min_width, _ = _get_min_decoded_size(heic.displayed_size, max_size)
+            image, transposition = decode_heic(heic, heic.displayed_size[0] / min_width), None
         else:
             image, transposition = open_image(content, media_type)
-            size = fit_size(image.size, max_size)
-            image.draft(None, size)
+            image.draft(None, _get_min_decoded_size(image.size, max_size))
         image.load()
         icc_profile = image.info.get("icc_profile")
         image = convert_to_8_bit(image)
         is_bilevel = image.mode == "L" and not any(image.histogram()[1:255])
+        size = _fit_size(image.size, max_size)
         if image.size != size:
             image = image.resize(size, Image.Resampling.LANCZOS, reducing_gap=2)
         image = convert_to_srgb(image, icc_profile)
@@ -45,7 +50,14 @@ def decode_image(
         return image
 
 
-def fit_size(size: tuple[int, int], max_size: tuple[int, int] | None) -> tuple[int, int]:
+def _get_min_decoded_size(
+    size: tuple[int, int], max_size: tuple[int, int] | None
+) -> tuple[int, int]:
+    width, height = _fit_size(size, max_size)
+    return ceil(width * _MIN_DECODED_SCALE), ceil(height * _MIN_DECODED_SCALE)
+
+
+def _fit_size(size: tuple[int, int], max_size: tuple[int, int] | None) -> tuple[int, int]:
     if max_size is None:
         return size
     scale = min(1, max_size[0] / min(size), max_size[1] / max(size))

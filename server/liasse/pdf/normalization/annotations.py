@@ -5,7 +5,10 @@ from dataclasses import dataclass
 from pypdf import Transformation
 from pypdf.generic import DictionaryObject, NameObject, StreamObject
 
-from liasse.pdf.normalization.fallback_appearances import build_fallback_appearance
+from liasse.pdf.normalization.fallback_appearances import (
+    build_fallback_appearance,
+    has_missing_characters,
+)
 from liasse.pdf.normalization.layers import Layers
 from liasse.pdf.normalization.objects import (
     Rectangle,
@@ -48,7 +51,7 @@ def place_appearance(
     if rectangle is None:
         return None
     form = _select_appearance(annotation)
-    if form is None:
+    if form is None or has_missing_characters(annotation, form):
         form = build_fallback_appearance(annotation, rectangle)
     bounding_box = None if form is None else _get_transformed_bounding_box(form)
     if form is None or bounding_box is None:

@@ -8,6 +8,7 @@ from pypdf.generic import DictionaryObject, StreamObject
 from liasse.pdf.images.jpeg_segments import strip_jpeg_metadata
 from liasse.pdf.media_types import JPEG_SIGNATURE
 from liasse.pdf.normalization.objects import (
+    erase_xobject,
     get_encoded_data,
     get_entry,
     get_list,
@@ -15,8 +16,15 @@ from liasse.pdf.normalization.objects import (
 )
 
 # XMP, editors' private data, associated files, and paths or copies of an image's source.
-_METADATA_KEYS = ("/Metadata", "/PieceInfo", "/AF", "/OPI", "/Alternates", "/PTEX.InfoDict")
-_SOURCE_PATH_KEY = "/PTEX.FileName"
+_METADATA_KEYS = (
+    "/Metadata",
+    "/PieceInfo",
+    "/AF",
+    "/OPI",
+    "/Alternates",
+    "/PTEX.InfoDict",
+    "/PTEX.FileName",
+)
 # Objects through which a page's resources would bring the rest of the document along.
 _DOCUMENT_LEVEL_TYPES = ("/Catalog", "/Pages", "/Page", "/Annot", "/Sig", "/Filespec")
 _JPEG_END_MARKER = b"\xff\xd9"
@@ -30,7 +38,7 @@ def clean_object(dictionary: DictionaryObject) -> bool:
     if get_entry(dictionary, "/Type") in _DOCUMENT_LEVEL_TYPES:
         removed_keys = list(dictionary)
     else:
-        removed_keys = [key for key in (*_METADATA_KEYS, _SOURCE_PATH_KEY) if key in dictionary]
+        removed_keys = [key for key in _METADATA_KEYS if key in dictionary]
     for key in removed_keys:
         del dictionary[key]
     is_stream_changed = isinstance(dictionary, StreamObject) and _clean_stream(dictionary)
@@ -45,21 +53,25 @@ def _clean_stream(stream: StreamObject) -> bool:
     if filters[-1] not in ("/DCTDecode", "/JPXDecode"):
         return is_repaired
     image = stream.get_data().rstrip(b"\r\n")
-    stripped = _strip_image_metadata(image)
+    is_jpeg = filters[-1] == "/DCTDecode"
+    if is_jpeg and JPEG_SIGNATURE not in image:
+        # Viewers draw nothing for it, and validators refuse the file.
+        erase_xobject(stream)
+        return True
+    stripped = _clean_jpeg(image) if is_jpeg else _strip_jpeg_2000_metadata(image)
     if stripped != image:
         set_encoded_data(stream, stripped, str(filters[-1]) if len(filters) > 1 else None)
     return is_repaired or stripped != image
 
 
-def _strip_image_metadata(image: bytes) -> bytes:
-    if image.startswith(JPEG_SIGNATURE):
-        return strip_jpeg_metadata(image).removesuffix(_JPEG_END_MARKER) + _JPEG_END_MARKER
-    if image.startswith(_JPEG_2000_SIGNATURE):
-        return _strip_jpeg_2000_metadata(image)
-    return image
+def _clean_jpeg(image: bytes) -> bytes:
+    jpeg = strip_jpeg_metadata(image[image.index(JPEG_SIGNATURE) :])
+    return jpeg.removesuffix(_JPEG_END_MARKER) + _JPEG_END_MARKER
 
 
 def _strip_jpeg_2000_metadata(image: bytes) -> bytes:
+    if not image.startswith(_JPEG_2000_SIGNATURE):
+        return image
     boxes: list[bytes] = []
     offset = 0
     while offset < len(image):

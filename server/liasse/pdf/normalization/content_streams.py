@@ -31,7 +31,8 @@ def _build_operand_pattern() -> bytes:
     )
     operand = scalar
     for _ in range(_MAX_NESTING_DEPTH):
-        operand = scalar + rb"|(?:\[|<<)(?:" + operand + rb")*+(?:\]|>>)"
+        # Viewers ignore an operator inside an array, so it must not invalidate the array.
+        operand = rb"%s|(?:\[|<<)(?:%s|%s++)*+(?:\]|>>)" % (scalar, operand, _REGULAR)
     return operand
 
 

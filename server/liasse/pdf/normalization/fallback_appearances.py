@@ -4,17 +4,19 @@ import re
 from functools import cache
 from importlib.resources import files
 from io import BytesIO
+from itertools import pairwise
 
-from pypdf import PdfReader
+from pypdf import PageObject, PdfReader
 from pypdf.generic import DictionaryObject, NameObject, RectangleObject, StreamObject
 from reportlab.lib.utils import simpleSplit
-from reportlab.pdfbase.pdfmetrics import registerFont, stringWidth
+from reportlab.pdfbase.pdfmetrics import getFont, registerFont, stringWidth
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
 
 from liasse.pdf.normalization.content_streams import read_page_content
 from liasse.pdf.normalization.objects import (
     Rectangle,
+    build_dictionary,
     get_dictionary,
     get_entry,
     get_field_entry,
@@ -29,7 +31,24 @@ _LINE_HEIGHT, _CAP_HEIGHT, _PADDING = 1.15, 0.73, 2
 _MULTILINE_FLAG, _PASSWORD_FLAG, _COMB_FLAG = 1 << 12, 1 << 13, 1 << 24
 
 
-def get_annotation_text(annotation: DictionaryObject) -> str:
+def has_missing_characters(annotation: DictionaryObject, form: StreamObject) -> bool:
+    """Return whether `form` omits characters of the field's value that the fallback can draw.
+
+    An appearance that pdfium generates drops what the form's fonts cannot encode.
+    """
+    if get_field_entry(annotation, "/FT") != "/Tx":
+        return False
+    text = _get_text(annotation)
+    characters = set(text) - set(text.encode("cp1252", "ignore").decode("cp1252"))
+    glyphs = getFont(_register_font()).face.charToGlyph if characters else {}
+    if not characters or any(ord(character) not in glyphs for character in characters):
+        return False
+    page = PageObject()
+    page.update(build_dictionary(Contents=form, Resources=get_dictionary(form, "/Resources")))
+    return not characters <= set(page.extract_text())
+
+
+def _get_text(annotation: DictionaryObject) -> str:
     """Return the text of a text box or a form field, or "" for any other annotation."""
     is_field = get_field_entry(annotation, "/FT") in ("/Tx", "/Ch")
     if get_entry(annotation, "/Subtype") == "/FreeText":
@@ -44,7 +63,7 @@ def get_annotation_text(annotation: DictionaryObject) -> str:
 def build_fallback_appearance(
     annotation: DictionaryObject, rectangle: Rectangle
 ) -> StreamObject | None:
-    text = get_annotation_text(annotation)
+    text = _get_text(annotation)
     is_line = get_entry(annotation, "/Subtype") in ("/Line", "/PolyLine", "/Polygon")
     if not text and not is_line:
         return None
@@ -79,7 +98,7 @@ def _draw_lines(canvas: Canvas, annotation: DictionaryObject) -> None:
     if len(color := get_numbers(annotation, "/C")) == 3:
         canvas.setStrokeColorRGB(*color)
     canvas.setLineWidth(get_number(get_dictionary(annotation, "/BS"), "/W", default=1))
-    canvas.lines([(*start, *end) for start, end in zip(points, points[1:], strict=False)])
+    canvas.lines([(*start, *end) for start, end in pairwise(points)])
 
 
 def _draw_text(

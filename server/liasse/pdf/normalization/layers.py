@@ -11,8 +11,6 @@ from pypdf.generic import (
     ArrayObject,
     DictionaryObject,
     NameObject,
-    PdfObject,
-    RectangleObject,
     StreamObject,
 )
 
@@ -21,7 +19,13 @@ from liasse.pdf.normalization.content_streams import (
     parse_operations,
     serialize_operations,
 )
-from liasse.pdf.normalization.objects import get_dictionary, get_entry, get_list, set_encoded_data
+from liasse.pdf.normalization.objects import (
+    erase_xobject,
+    get_dictionary,
+    get_entry,
+    get_list,
+    set_encoded_data,
+)
 
 _LAYER_OPERANDS = re.compile(rb"/OC\s*(/\S+)\s*\Z")
 _PATH_PAINTING_OPERATORS = {b"S", b"s", b"f", b"F", b"f*", b"B", b"B*", b"b", b"b*"}
@@ -38,7 +42,7 @@ class Layers:
             visible_ids = {id(group) for group in get_list(configuration, "/ON")}
             self._hidden_ids |= {id(group) for group in get_list(properties, "/OCGs")} - visible_ids
 
-    def is_visible(self, layer: PdfObject | None) -> bool:
+    def is_visible(self, layer: object) -> bool:
         """`layer` is a group, a membership dictionary or a visibility expression."""
         if isinstance(layer, ArrayObject) and layer:
             states = [self.is_visible(operand.get_object()) for operand in layer[1:]]
@@ -81,10 +85,7 @@ class Layers:
         if self.is_empty:
             return
         if not self.is_visible(get_entry(xobject, "/OC")):
-            xobject.clear()
-            xobject[NameObject("/Subtype")] = NameObject("/Form")
-            xobject[NameObject("/BBox")] = RectangleObject((0, 0, 1, 1))
-            set_encoded_data(xobject, zlib.compress(b""), "/FlateDecode")
+            erase_xobject(xobject)
         elif get_entry(xobject, "/Subtype") == "/Form":
             resources = get_dictionary(xobject, "/Resources") or page_resources
             operations = self.filter_operations(parse_operations(xobject.get_data()), resources)

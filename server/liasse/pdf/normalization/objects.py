@@ -1,5 +1,6 @@
 """Reads PDF objects the way viewers do: an entry of the wrong type counts as absent."""
 
+import zlib
 from collections.abc import Iterable, Iterator
 
 from pypdf.generic import (
@@ -8,6 +9,7 @@ from pypdf.generic import (
     NameObject,
     NullObject,
     PdfObject,
+    RectangleObject,
     StreamObject,
 )
 
@@ -16,7 +18,7 @@ Rectangle = tuple[float, float, float, float]
 _MAX_FIELD_DEPTH = 32
 
 
-def get_entry(dictionary: DictionaryObject, key: str) -> PdfObject | None:
+def get_entry(dictionary: DictionaryObject, key: str) -> object:
     value = dictionary.get(key)
     resolved = value.get_object() if isinstance(value, PdfObject) else None
     return None if isinstance(resolved, NullObject) else resolved
@@ -30,7 +32,7 @@ def get_dictionary(dictionary: DictionaryObject, *keys: str) -> DictionaryObject
     return dictionary
 
 
-def get_list(dictionary: DictionaryObject, key: str) -> list[PdfObject | None]:
+def get_list(dictionary: DictionaryObject, key: str) -> list[object]:
     """Return the resolved elements of an entry that is an array or a single value."""
     value = get_entry(dictionary, key)
     if isinstance(value, ArrayObject):
@@ -55,7 +57,7 @@ def get_rectangle(dictionary: DictionaryObject, key: str) -> Rectangle | None:
     return (left, bottom, right, top) if left < right and bottom < top else None
 
 
-def get_field_entry(widget: DictionaryObject, key: str) -> PdfObject | None:
+def get_field_entry(widget: DictionaryObject, key: str) -> object:
     """Return an entry of a form field, which may be inherited from its ancestors."""
     for _ in range(_MAX_FIELD_DEPTH):
         if not widget or key in widget:
@@ -69,7 +71,7 @@ def build_dictionary(**entries: PdfObject) -> DictionaryObject:
 
 
 def iterate_dictionaries(
-    roots: Iterable[PdfObject | None], visited_ids: set[int]
+    roots: Iterable[object], visited_ids: set[int]
 ) -> Iterator[DictionaryObject]:
     """Yield each dictionary and stream reachable from `roots` and not in `visited_ids`.
 
@@ -101,3 +103,12 @@ def set_encoded_data(stream: StreamObject, encoded: bytes, filter_name: str | No
     if filter_name:
         stream[NameObject("/Filter")] = NameObject(filter_name)
         stream.pop("/DecodeParms", None)
+
+
+def erase_xobject(xobject: StreamObject) -> None:
+    """Turn `xobject` into an empty form, so that the operations that draw it stay valid."""
+    xobject.clear()
+    xobject.update(
+        build_dictionary(Subtype=NameObject("/Form"), BBox=RectangleObject((0, 0, 1, 1)))
+    )
+    set_encoded_data(xobject, zlib.compress(b""), "/FlateDecode")

@@ -9,7 +9,7 @@ from io import BytesIO
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
 from pypdf import PageObject, PdfReader, PdfWriter
-from pypdf.generic import DictionaryObject, NameObject, RectangleObject, StreamObject
+from pypdf.generic import DictionaryObject, FloatObject, NameObject, RectangleObject, StreamObject
 
 from liasse.pdf.errors import build_unreadable_error
 from liasse.pdf.normalization.annotations import (
@@ -30,6 +30,7 @@ from liasse.pdf.normalization.objects import (
     build_dictionary,
     get_dictionary,
     get_list,
+    get_number,
     iterate_dictionaries,
 )
 from liasse.pdf.pdfium_documents import save_decrypted
@@ -90,6 +91,8 @@ class _PageCopier:
         page.rotation = geometry.rotation
         if group := get_dictionary(source, "/Group"):
             page[NameObject("/Group")] = group.clone(self._writer)
+        if user_unit := get_number(source, "/UserUnit"):
+            page[NameObject("/UserUnit")] = FloatObject(user_unit)
         resources = DictionaryObject(source_resources.clone(self._writer))
         page[NameObject("/Resources")] = resources
         if appearances:
