@@ -1,3 +1,4 @@
+import type { Runtime } from '@liasse/core';
 import { startSignedInRuntime } from '@liasse/core/testing';
 import type { TestRuntime, TestRuntimeOptions } from '@liasse/core/testing';
 import { FlashMessageHost, SheetHost } from '@liasse/ui';
@@ -5,7 +6,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import type { ParamListBase, Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { AppProviders } from '../app/AppProviders';
 import type { RootParams } from '../navigation/types';
 
@@ -23,6 +24,11 @@ interface RenderedScreen extends TestRuntime {
   getCurrentRoute: () => Route<string> | undefined;
 }
 
+/** Renders `element` under the app's providers, with no navigator. */
+export async function renderWithRuntime(runtime: Runtime, element: ReactElement): Promise<void> {
+  await render(<AppProviders runtime={runtime}>{element}</AppProviders>);
+}
+
 /** Renders one screen, signed in and unlocked, on the real runtime and a fake device and API. */
 export async function renderScreen(
   component: ComponentType<never>,
@@ -32,8 +38,9 @@ export async function renderScreen(
   const navigation = createNavigationContainerRef<ParamListBase>();
   const initialState = { index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] };
 
-  await render(
-    <AppProviders runtime={testRuntime.runtime}>
+  await renderWithRuntime(
+    testRuntime.runtime,
+    <>
       <NavigationContainer ref={navigation} initialState={initialState}>
         <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -45,7 +52,7 @@ export async function renderScreen(
         </SheetHost>
       </NavigationContainer>
       <FlashMessageHost />
-    </AppProviders>,
+    </>,
   );
   return { ...testRuntime, getCurrentRoute: () => navigation.getCurrentRoute() };
 }

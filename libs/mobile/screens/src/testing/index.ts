@@ -1,0 +1,3 @@
+export * from '@liasse/core/testing';
+export * from './renderScreen';
+export * from './userActions';
