@@ -1,14 +1,13 @@
 from typing import Protocol, TypeVar
 
-from sqlalchemy.orm import Mapped
-
 from liasse.accounts.models import User
 from liasse.database.transaction import Transaction
 from liasse.errors import NotFoundError
 
 
 class OwnedRecord(Protocol):
-    user_id: Mapped[str]
+    @property
+    def user_id(self) -> object: ...
 
 
 RecordT = TypeVar("RecordT", bound=OwnedRecord)

@@ -1,0 +1,41 @@
+import unicodedata
+from datetime import timedelta
+
+from tests.support.assertions import get_error
+
+
+def test_address_ignores_case_and_surrounding_spaces(user, sign_in):
+    assert sign_in("Camille@Example.com ").status_code == 200
+
+
+def test_unknown_address_and_wrong_password_get_the_same_response(user, sign_in):
+    unknown, wrong = sign_in("nobody@example.com"), sign_in(user.email, "wrong")
+
+    assert unknown.json() == wrong.json()
+    assert get_error(wrong) == (401, "invalid_credentials")
+
+
+def test_password_matches_in_either_unicode_form(client, sign_up, sign_in, read_token):
+    sign_up(password="été à la plage")
+    client.post("/auth/verify", json={"token": read_token()})
+
+    assert sign_in(password=unicodedata.normalize("NFD", "été à la plage")).status_code == 200
+
+
+def test_ten_wrong_passwords_block_the_address(user, sign_in):
+    for _ in range(10):
+        sign_in(user.email, "wrong")
+
+    assert get_error(sign_in(user.email)) == (429, "rate_limited")
+
+
+def test_block_ends_after_15_minutes(services, user, sign_in):
+    for _ in range(11):
+        sign_in(user.email, "wrong")
+    services.clock.advance_by(timedelta(minutes=15))
+
+    assert sign_in(user.email).status_code == 200
+
+
+def test_successful_sign_ins_do_not_count_toward_the_block(user, sign_in):
+    assert {sign_in(user.email).status_code for _ in range(11)} == {200}

@@ -1,0 +1,139 @@
+import hashlib
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from liasse.clock import get_paris_date
+from tests.support.assertions import get_error
+from tests.support.concurrency import run_concurrently
+from tests.support.files import create_image, create_text_pdf
+
+
+def test_original_downloads_byte_for_byte(user):
+    content = create_text_pdf()
+    document = user.add_document(content)
+
+    assert user.get(f"/documents/{document['id']}/content").content == content
+
+
+def test_response_carries_the_sha256(user):
+    content = create_text_pdf()
+
+    assert user.upload_file(content).json()["sha256"] == hashlib.sha256(content).hexdigest()
+
+
+def test_media_type_comes_from_the_content(user):
+    assert user.upload_file(create_image("PNG"), "photo.pdf").json()["mime"] == "image/png"
+
+
+def test_title_defaults_to_the_file_name(user):
+    assert user.upload_file(file_name="Quittance août.PDF").json()["title"] == "Quittance août"
+
+
+def test_empty_fields_count_as_omitted(user):
+    assert user.upload_file(issuedAt="", docType="", title="").status_code == 201
+
+
+def test_subtype_implies_its_type(user):
+    assert user.upload_file(subtype="passport").json()["docType"] == "id_document"
+
+
+def test_duplicate_returns_the_existing_document(user):
+    content = create_text_pdf()
+    first, second = user.upload_file(content), user.upload_file(content)
+
+    assert (second.status_code, second.json()["id"]) == (200, first.json()["id"])
+
+
+def test_deduplication_is_per_user(user, other_user):
+    content = create_text_pdf()
+    user.upload_file(content)
+
+    assert other_user.upload_file(content).status_code == 201
+
+
+def test_concurrent_retries_store_one_readable_document(user, services):
+    content, document_id = create_text_pdf(), str(uuid4())
+
+    run_concurrently(lambda _: user.upload_file(content, id=document_id), range(5))
+
+    assert len(list(services.object_store.list_objects())) == 1
+    assert user.get(f"/documents/{document_id}/content").content == content
+
+
+def test_id_of_another_document_is_a_conflict(user, other_user):
+    document_id = other_user.upload_file().json()["id"]
+
+    assert get_error(user.upload_file(id=document_id)) == (409, "conflict")
+
+
+@pytest.mark.parametrize(
+    ("create_content", "expected_error"),
+    [
+        (lambda: b"", (422, "file_empty")),
+        (lambda: create_text_pdf()[:700], (422, "file_unreadable")),
+        (lambda: b"<html>Error</html>", (415, "file_type_unsupported")),
+        (lambda: create_text_pdf().ljust(50_000_001), (413, "file_too_large")),
+        (lambda: create_text_pdf(password="secret"), (422, "password_required")),
+    ],
+    ids=["empty", "truncated", "unsupported", "oversized", "locked"],
+)
+def test_refused_file_gets_its_code_and_stores_nothing(
+    user, services, create_content, expected_error
+):
+    assert get_error(user.upload_file(create_content())) == expected_error
+    assert list(services.object_store.list_objects()) == []
+
+
+def test_file_of_exactly_50_mb_is_accepted(user):
+    assert user.upload_file(create_text_pdf().ljust(50_000_000, b"\n")).status_code == 201
+
+
+def test_wrong_file_password_is_refused(user):
+    response = user.upload_file(create_text_pdf(password="secret"), password="other")
+
+    assert get_error(response) == (422, "password_incorrect")
+
+
+def test_checksum_mismatch_is_refused(user):
+    assert get_error(user.upload_file(sha256="0" * 64)) == (422, "checksum_mismatch")
+
+
+def test_future_issue_date_is_refused(user, services):
+    tomorrow = get_paris_date(services.clock.get_now()) + timedelta(days=1)
+
+    response = user.upload_file(issuedAt=tomorrow.isoformat())
+
+    assert response.json()["details"]["fields"] == [
+        {"name": "issuedAt", "reason": "date_in_future"}
+    ]
+
+
+def test_body_without_its_closing_boundary_is_refused(user):
+    head = b'--x\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n'
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+
+    response = user.post("/documents", headers=headers, content=head + create_text_pdf())
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+def test_token_is_checked_before_the_body(client):
+    response = client.post("/documents", headers={"Authorization": "Bearer x"}, content=b"junk")
+
+    assert get_error(response) == (401, "unauthorized")
+
+
+def test_scan_pages_become_one_pdf(user):
+    pages = [("file", ("page.jpg", create_image(color=color))) for color in ("red", "tan", "blue")]
+
+    scan = user.post("/documents", files=pages, data={"source": "scan"}).json()
+
+    assert (scan["mime"], scan["pageCount"], scan["source"]) == ("application/pdf", 3, "scan")
+
+
+def test_several_files_are_refused_unless_they_are_a_scan(user):
+    files = [("file", ("a.pdf", create_text_pdf())), ("file", ("b.pdf", create_text_pdf()))]
+
+    assert get_error(user.post("/documents", files=files)) == (422, "validation_failed")

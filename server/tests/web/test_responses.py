@@ -1,0 +1,54 @@
+from dataclasses import replace
+
+import pytest
+
+from liasse.database.engine import create_database_engine
+from liasse.languages import Language, negotiate_language
+from liasse.web.downloads import build_file_name
+from tests.support.assertions import get_error
+
+
+def test_health_is_200_when_the_database_answers(client):
+    assert client.get("/health").status_code == 200
+
+
+def test_health_is_503_when_the_database_does_not(client, app, services, database_url):
+    engine = create_database_engine(database_url.set(database="liasse_missing_database"))
+    app.state.services = replace(services, engine=engine)
+
+    assert get_error(client.get("/health")) == (503, "service_unavailable")
+
+
+def test_unknown_route_has_the_error_body(client):
+    assert client.get("/unknown").json().keys() == {"code", "message", "details"}
+
+
+def test_oversized_json_body_is_refused(client):
+    response = client.post("/auth/login", json={"email": "a" * 1_000_000})
+
+    assert get_error(response) == (413, "request_too_large")
+
+
+def test_responses_are_not_cacheable(user):
+    assert user.get("/account").headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize(
+    ("header", "expected"),
+    [
+        ("en-GB,en;q=0.9,fr;q=0.8", Language.EN),
+        ("de, en;q=0.5, fr-CA;q=0.7", Language.FR),
+        ("de,en;q=0.1", Language.EN),
+        ("", Language.FR),
+    ],
+)
+def test_language_follows_the_highest_quality(header, expected):
+    assert negotiate_language(header) is expected
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [("../a", "-a.pdf"), ("...", "document.pdf"), ("é" * 200, "é" * 100 + ".pdf")],
+)
+def test_file_name_is_safe(title, expected):
+    assert build_file_name(title, ".pdf") == expected
