@@ -11,7 +11,7 @@ import { AppProviders } from '../app/AppProviders';
 import type { RootParams } from '../navigation/types';
 
 const Stack = createNativeStackNavigator();
-const renderNothing = (): null => null;
+const EmptyScreen = (): null => null;
 
 interface RenderOptions extends TestRuntimeOptions {
   params?: object;
@@ -46,7 +46,7 @@ export async function renderScreen(
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Subject" component={component as ComponentType} />
             {['Previous', ...destinations].map((name) => (
-              <Stack.Screen key={name} name={name} component={renderNothing} />
+              <Stack.Screen key={name} name={name} component={EmptyScreen} />
             ))}
           </Stack.Navigator>
         </SheetHost>
