@@ -5,6 +5,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import select
 
 from dev.seed.documents import seed_documents
+from dev.seed.procedures import seed_procedures
 from dev.settings import REPOSITORY_DIRECTORY
 from dev.stand_ins.in_process import DeferredJobQueue
 from liasse.accounts.locking import lock_user
@@ -19,7 +20,7 @@ from liasse.services import Services
 Scenario = Literal["empty", "demo"]
 
 # Each step takes a transaction and the locked user. Its jobs finish before the next step starts.
-_DEMO_STEPS = (seed_documents,)
+_DEMO_STEPS = (seed_documents, seed_procedures)
 
 
 class Login(ApiModel):

@@ -179,16 +179,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "procedures",
-        sa.Column("id", sa.String(length=36), nullable=False),
-        sa.Column("user_id", sa.String(length=36), nullable=False),
-        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_procedures_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
-    )
-    op.create_table(
         "user_sessions",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),
@@ -318,6 +308,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_documents_usability",
+        "documents",
+        ["user_id", "is_bundleable", "processing_state", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_documents_user_id_created_at"),
         "documents",
         ["user_id", "created_at"],
@@ -331,6 +327,98 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_documents_user_id_revision"), "documents", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "procedures",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "template_code",
+            sa.Enum(
+                "id_card_renewal",
+                "passport_renewal",
+                "power_of_attorney",
+                "rental_file",
+                "loan_file",
+                name="templatecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_label", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_form", sa.LargeBinary(), nullable=True),
+        sa.Column("picks", sa.JSON(), nullable=False),
+        sa.Column("extra_doc_ids", sa.JSON(), nullable=False),
+        sa.Column("skipped_codes", sa.JSON(), nullable=False),
+        sa.Column("completed_steps", sa.JSON(), nullable=False),
+        sa.Column("bundle_doc_id", sa.String(length=36), nullable=True),
+        sa.Column("encrypted_bundle_recipe", sa.LargeBinary(), nullable=True),
+        sa.Column("frozen_checklist", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bundle_doc_id"],
+            ["documents.id"],
+            name=op.f("fk_procedures_bundle_doc_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_procedures_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
+    )
+    op.create_table(
+        "bundle_jobs",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("procedure_id", sa.String(length=36), nullable=False),
+        sa.Column("encrypted_options", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "running",
+                "succeeded",
+                "failed",
+                name="bundlejobstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "document_not_bundleable",
+                "bundle_too_large",
+                "quota_storage",
+                "procedure_not_ready",
+                "internal_error",
+                name="bundleerrorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("failed_doc_id", sa.String(length=36), nullable=True),
+        sa.Column("smallest_size_bytes", sa.Integer(), nullable=True),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"],
+            ["procedures.id"],
+            name=op.f("fk_bundle_jobs_procedure_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bundle_jobs")),
+        sa.UniqueConstraint("procedure_id", name=op.f("uq_bundle_jobs_procedure_id")),
+    )
+    op.create_index(
+        op.f("ix_bundle_jobs_state_updated_at"),
+        "bundle_jobs",
+        ["state", "updated_at"],
+        unique=False,
     )
     op.create_table(
         "tasks",

@@ -97,7 +97,8 @@ def test_the_cover_gives_the_date_title_name_and_page_numbers():
     )
 
     assert extract_texts(bundle)[0].startswith(
-        "11 JANVIER 2027 Dossier de location Camille Martin SOMMAIRE PAGE Pièces Titre 0 2 Titre 1 4"
+        "11 JANVIER 2027 Dossier de location Camille Martin "
+        "SOMMAIRE PAGE Pièces Titre 0 2 Titre 1 4"
     )
 
 

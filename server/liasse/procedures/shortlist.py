@@ -1,0 +1,96 @@
+"""Loads the documents that can affect a match, so that its cost does not grow with the safe."""
+
+from collections.abc import Collection
+from functools import cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, CompoundSelect, Select, bindparam, false, select, true, union
+
+from liasse.database.transaction import Transaction
+from liasse.documents.models import Document, DocumentSource, ProcessingState
+from liasse.procedures.checklist import Candidate
+from liasse.procedures.rules import DocumentKind, Requirement, TemplateCode
+from liasse.procedures.schemas import MAX_BUNDLE_DOCUMENT_COUNT
+from liasse.procedures.templates import TEMPLATES
+
+# The newest ID may have expired before an older one.
+_IDENTITY_ROW_LIMIT = 25
+_UNUSABLE_ROW_LIMIT = 50
+_UNDATED_ROW_LIMIT = 3
+
+
+def load_candidates(
+    transaction: Transaction,
+    user_id: str,
+    template_codes: Collection[TemplateCode],
+    chosen_doc_ids: Collection[str],
+) -> list[Candidate]:
+    rows = transaction.session.connection().execute(
+        _build_query(frozenset(template_codes)),
+        {"user_id": user_id, "chosen_doc_ids": list(chosen_doc_ids)},
+    )
+    return [
+        Candidate(
+            id=row.id,
+            kind=DocumentKind(row.doc_type, row.subtype),
+            created_at=row.created_at,
+            issued_at=row.issued_at,
+            expires_at=row.expires_at,
+            period_month=row.period_month,
+            is_bundle=row.source is DocumentSource.BUNDLE,
+            is_bundleable=row.is_bundleable,
+            is_processing=row.processing_state is ProcessingState.PENDING,
+        )
+        for row in rows
+    ]
+
+
+@cache
+def _build_query(template_codes: frozenset[TemplateCode]) -> CompoundSelect[*tuple[Any, ...]]:
+    """Each branch reads a few rows from the end of an index range."""
+    row_limits: dict[DocumentKind, int] = {}
+    for code in sorted(template_codes):
+        for requirement in TEMPLATES[code].requirements:
+            for kind in requirement.accepted_kinds:
+                row_limits[kind] = max(row_limits.get(kind, 0), _get_row_limit(requirement))
+    is_bundleable = Document.is_bundleable == true()
+    is_ready = Document.processing_state == ProcessingState.READY
+    is_pending = Document.processing_state == ProcessingState.PENDING
+    latest_upload = (Document.created_at.desc(), Document.id.desc())
+    branches = [_select_documents(Document.id.in_(bindparam("chosen_doc_ids", expanding=True)))]
+    for conditions in ([Document.is_bundleable == false()], [is_bundleable, is_pending]):
+        unusable = _select_documents(*conditions).order_by(*latest_upload)
+        branches.append(unusable.limit(_UNUSABLE_ROW_LIMIT))
+    for kind, row_limit in row_limits.items():
+        usable = _select_documents(
+            Document.doc_type == kind.doc_type,
+            Document.subtype == kind.subtype,
+            is_bundleable,
+            is_ready,
+            Document.source != DocumentSource.BUNDLE,
+        ).order_by(Document.issued_at.desc(), *latest_upload)
+        branches.append(usable.limit(row_limit))
+        branches.append(usable.where(Document.issued_at.is_(None)).limit(_UNDATED_ROW_LIMIT))
+    return union(*branches)
+
+
+def _get_row_limit(requirement: Requirement) -> int:
+    if requirement.series:
+        return MAX_BUNDLE_DOCUMENT_COUNT
+    return 1 if requirement.max_years_expired is None else _IDENTITY_ROW_LIMIT
+
+
+def _select_documents(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    columns = (
+        Document.id,
+        Document.doc_type,
+        Document.subtype,
+        Document.issued_at,
+        Document.expires_at,
+        Document.period_month,
+        Document.source,
+        Document.is_bundleable,
+        Document.processing_state,
+        Document.created_at,
+    )
+    return select(*columns).where(Document.user_id == bindparam("user_id"), *conditions)
