@@ -47,6 +47,39 @@ def test_form_value_is_drawn_even_without_need_appearances():
     assert extract_copied_text(create_field_pdf(create_text_field("Camille"))) == "Camille"
 
 
+@pytest.mark.parametrize(
+    ("form", "expected"), [("/NeedAppearances true", "Camille"), ("", "Previous")]
+)
+def test_stale_appearance_is_redrawn_only_if_the_form_asks_for_it(form, expected):
+    field = f"{create_text_field('Camille')} /AP << /N 7 0 R >>"
+    content = create_field_pdf(
+        field, create_appearance(create_text_operations("Previous")), form=form
+    )
+
+    assert extract_copied_text(content) == expected
+
+
+def test_current_appearance_is_kept_when_the_form_asks_for_redrawing():
+    field = f"{create_text_field('Camille')} /AP << /N 7 0 R >>"
+    appearance = create_appearance(f"{create_text_operations('Camille')} 0 0 80 30 re f")
+    content = create_field_pdf(field, appearance, form="/NeedAppearances true")
+
+    assert render_pdf(derive_and_copy_pages(content)).getpixel((90, 85)) == BLACK
+
+
+def test_choice_field_shows_the_label_of_its_value():
+    content = create_field_pdf("/FT /Ch /V (FR) /Opt [[(BE) (Belgique)] [(FR) (France)]]")
+
+    assert extract_copied_text(content) == "France"
+
+
+@pytest.mark.parametrize(("value", "expected"), [("/Yes", True), ("/Off", False)])
+def test_check_box_without_an_appearance_stream_is_marked_when_on(value, expected):
+    page = render_pdf(derive_and_copy_pages(create_field_pdf(f"/FT /Btn /V {value}")))
+
+    assert bool(ImageChops.invert(page).getbbox()) is expected
+
+
 def test_field_that_lost_its_acroform_is_drawn():
     widget = f"/Subtype /Widget {FIELD_RECTANGLE} {create_text_field('Camille')}"
 

@@ -5,16 +5,12 @@ from dataclasses import dataclass
 from pypdf import Transformation
 from pypdf.generic import DictionaryObject, NameObject, StreamObject
 
-from liasse.pdf.normalization.fallback_appearances import (
-    build_fallback_appearance,
-    has_missing_characters,
-)
+from liasse.pdf.normalization.fields import get_appearance_state
 from liasse.pdf.normalization.layers import Layers
 from liasse.pdf.normalization.objects import (
     Rectangle,
     get_dictionary,
     get_entry,
-    get_field_entry,
     get_list,
     get_number,
     get_numbers,
@@ -48,13 +44,9 @@ def place_appearance(
 ) -> PlacedAppearance | None:
     """`form_resources` are the AcroForm's defaults, for an appearance that has none."""
     rectangle = get_rectangle(annotation, "/Rect")
-    if rectangle is None:
-        return None
-    form = _select_appearance(annotation)
-    if form is None or has_missing_characters(annotation, form):
-        form = build_fallback_appearance(annotation, rectangle)
+    form = select_appearance(annotation)
     bounding_box = None if form is None else _get_transformed_bounding_box(form)
-    if form is None or bounding_box is None:
+    if rectangle is None or form is None or bounding_box is None:
         return None
     form[NameObject("/Subtype")] = NameObject("/Form")
     form.setdefault(NameObject("/Resources"), form_resources)
@@ -73,11 +65,10 @@ def place_appearance(
     return PlacedAppearance(form, transformation, get_entry(annotation, "/Subtype") == "/Highlight")
 
 
-def _select_appearance(annotation: DictionaryObject) -> StreamObject | None:
+def select_appearance(annotation: DictionaryObject) -> StreamObject | None:
     appearance = get_entry(get_dictionary(annotation, "/AP"), "/N")
     if isinstance(appearance, DictionaryObject) and not isinstance(appearance, StreamObject):
-        state = get_entry(annotation, "/AS") or get_field_entry(annotation, "/V") or "/Off"
-        appearance = get_entry(appearance, str(state))
+        appearance = get_entry(appearance, get_appearance_state(annotation))
     return appearance if isinstance(appearance, StreamObject) else None
 
 

@@ -15,8 +15,6 @@ from pypdf.generic import (
 
 Rectangle = tuple[float, float, float, float]
 
-_MAX_FIELD_DEPTH = 32
-
 
 def get_entry(dictionary: DictionaryObject, key: str) -> object:
     value = dictionary.get(key)
@@ -55,15 +53,6 @@ def get_rectangle(dictionary: DictionaryObject, key: str) -> Rectangle | None:
         return None
     (left, right), (bottom, top) = sorted(numbers[0::2]), sorted(numbers[1::2])
     return (left, bottom, right, top) if left < right and bottom < top else None
-
-
-def get_field_entry(widget: DictionaryObject, key: str) -> object:
-    """Return an entry of a form field, which may be inherited from its ancestors."""
-    for _ in range(_MAX_FIELD_DEPTH):
-        if not widget or key in widget:
-            break
-        widget = get_dictionary(widget, "/Parent")
-    return get_entry(widget, key)
 
 
 def build_dictionary(**entries: PdfObject) -> DictionaryObject:

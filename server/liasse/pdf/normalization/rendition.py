@@ -1,13 +1,13 @@
 """Builds the normalized PDF that replaces an original whose pages cannot be copied.
 
-pdfium decrypts, repairs and generates missing appearances. pypdf then writes new pages that
-hold only what is drawn, so that scripts, attachments and signatures are left behind.
+pdfium decrypts and repairs the file. pypdf then writes new pages that hold only what is drawn,
+so that scripts, attachments and signatures are left behind.
 """
 
 from io import BytesIO
+from itertools import chain
 
 import pypdfium2 as pdfium
-import pypdfium2.raw as pdfium_raw
 from pypdf import PageObject, PdfReader, PdfWriter
 from pypdf.generic import DictionaryObject, FloatObject, NameObject, RectangleObject, StreamObject
 
@@ -26,6 +26,10 @@ from liasse.pdf.normalization.content_streams import (
 )
 from liasse.pdf.normalization.geometry import read_geometry
 from liasse.pdf.normalization.layers import Layers
+from liasse.pdf.normalization.missing_appearances import (
+    add_missing_appearances,
+    generate_pdfium_appearances,
+)
 from liasse.pdf.normalization.objects import (
     build_dictionary,
     get_dictionary,
@@ -40,45 +44,34 @@ _MULTIPLY_STATE_NAME = "/LiasseMultiply"
 
 
 def build_pdf_rendition(document: pdfium.PdfDocument) -> bytes:
-    _generate_appearances(document)
+    generate_pdfium_appearances(document)
     reader = PdfReader(BytesIO(save_decrypted(document)))
     if len(reader.pages) != len(document):
         raise build_unreadable_error(f"page tree has {len(reader.pages)} of {len(document)} pages")
+    layers, form = Layers(reader.root_object), get_dictionary(reader.root_object, "/AcroForm")
+    page_annotations = [list_visible_annotations(page, layers) for page in reader.pages]
+    add_missing_appearances(list(chain.from_iterable(page_annotations)), form)
     writer = create_writer()
-    copier = _PageCopier(reader, writer)
-    for page in reader.pages:
-        copier.copy_page(page)
+    copier = _PageCopier(writer, layers, get_dictionary(form, "/DR"))
+    for page, annotations in zip(reader.pages, page_annotations, strict=True):
+        copier.copy_page(page, annotations)
     return serialize_pdf(writer)
 
 
-def _generate_appearances(document: pdfium.PdfDocument) -> None:
-    """pdfium stores the appearances that it generates to display a page in the document."""
-    document.init_forms()
-    bitmap = pdfium.PdfBitmap.new_native(1, 1, pdfium_raw.FPDFBitmap_BGRx)
-    for page in document:
-        if pdfium_raw.FPDFPage_GetAnnotCount(page):
-            # The page is placed outside the bitmap, so nothing is rasterized.
-            pdfium_raw.FPDF_RenderPageBitmap(bitmap, page, 9, 9, 1, 1, 0, pdfium_raw.FPDF_ANNOT)
-        page.close()
-
-
 class _PageCopier:
-    def __init__(self, reader: PdfReader, writer: PdfWriter) -> None:
+    def __init__(self, writer: PdfWriter, layers: Layers, form_resources: DictionaryObject) -> None:
         self._writer = writer
-        self._layers = Layers(reader.root_object)
-        self._form_resources = get_dictionary(reader.root_object, "/AcroForm", "/DR")
+        self._layers = layers
+        self._form_resources = form_resources
         self._visited_ids: set[int] = set()
-        # Keeps generated objects alive: `_visited_ids` and pypdf's clone table are keyed by id().
-        self._appearances: list[PlacedAppearance] = []
 
-    def copy_page(self, source: PageObject) -> None:
+    def copy_page(self, source: PageObject, annotations: list[DictionaryObject]) -> None:
         geometry = read_geometry(source)
         appearances = [
             appearance
-            for annotation in list_visible_annotations(source, self._layers)
+            for annotation in annotations
             if (appearance := place_appearance(annotation, geometry.rotation, self._form_resources))
         ]
-        self._appearances += appearances
         self._clean_objects(source, appearances)
         source_resources = get_dictionary(source, "/Resources")
         operations = parse_operations(read_page_content(source))
