@@ -57,4 +57,5 @@ def run_worker(settings: DevSettings, queue_name: QueueName) -> None:
 
 def run_beat(settings: DevSettings) -> None:
     configure_logging(is_development=True)
-    worker.run_beat(create_filesystem_broker(settings.broker_directory))
+    broker = create_filesystem_broker(settings.broker_directory)
+    worker.run_beat(broker, settings.broker_directory / "beat")

@@ -12,7 +12,7 @@ from liasse.jobs.job import JobQueue
 from liasse.pdf.parser_pool import ParserPool
 from liasse.services import Services
 
-_MASTER_KEY = b"development-master-key-32-bytes!"
+MASTER_KEY = b"development-master-key-32-bytes!"
 _TOKEN_SECRET = "development-token-secret-never-used-in-production"
 
 
@@ -39,7 +39,7 @@ def create_dev_services(
         public_url=public_url,
         token_secret=_TOKEN_SECRET,
         engine=engine,
-        keyring=Keyring({"dev": _MASTER_KEY}, "dev"),
+        keyring=Keyring({"dev": MASTER_KEY}, "dev"),
         object_store=DirectoryObjectStore(data_directory / "objects"),
         job_queue=job_queue,
         event_bus=event_bus,

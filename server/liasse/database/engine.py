@@ -1,4 +1,8 @@
+from ssl import SSLContext
+
 from sqlalchemy import URL, Engine, create_engine, make_url
+
+from liasse.network import is_loopback
 
 # The API admits this many requests to the database at once; see liasse.web.dependencies.
 POOL_SIZE = 16
@@ -8,12 +12,21 @@ def parse_database_url(database_url: str | URL) -> URL:
     return make_url(database_url).set(drivername="mysql+pymysql")
 
 
-def create_database_engine(database_url: str | URL) -> Engine:
+def create_database_engine(
+    database_url: str | URL, ssl_context: SSLContext | None = None
+) -> Engine:
+    """With `ssl_context`, a server that offers no TLS is refused."""
+    url = parse_database_url(database_url)
     return create_engine(
-        parse_database_url(database_url),
+        url,
         # A read that follows a row lock must see what the lock's previous holder committed.
         isolation_level="READ COMMITTED",
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": 5,
+            "ssl": ssl_context,
+            "ssl_disabled": ssl_context is None and is_loopback(url.host),
+        },
         pool_size=POOL_SIZE,
         max_overflow=2 * POOL_SIZE,
         pool_pre_ping=True,

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from pathlib import Path
 
 import structlog
 from celery import Celery
@@ -83,7 +84,8 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
     ).start()
 
 
-def run_beat(broker: Broker) -> None:
+def run_beat(broker: Broker, state_path: Path) -> None:
+    """`state_path` keeps each job's last run, so that restarts do not postpone a weekly job."""
     celery = broker.create_celery()
     celery.conf.worker_hijack_root_logger = False
     celery.conf.beat_schedule = {
@@ -95,4 +97,4 @@ def run_beat(broker: Broker) -> None:
         for job in HANDLERS
         if job.interval
     }
-    celery.Beat(scheduler="celery.beat:Scheduler", quiet=True, redirect_stdouts=False).run()
+    celery.Beat(schedule=str(state_path), quiet=True, redirect_stdouts=False).run()

@@ -1,0 +1,83 @@
+"""Production settings, read from the environment. docs/deployment.md describes each one."""
+
+from typing import Annotated, Self
+from urllib.parse import urlsplit
+
+from pydantic import AfterValidator, Field, FilePath, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from liasse.messaging.smtp import SmtpSecurity
+from liasse.network import is_loopback
+from liasse.schemas import EmailAddress
+
+_PLACEHOLDER_FRAGMENTS = ("change", "example", "placeholder", "development", "secret", "password")
+_MIN_DISTINCT_CHARACTER_COUNT = 10
+
+
+def _reject_placeholder(value: str) -> str:
+    is_repetitive = len(set(value)) < _MIN_DISTINCT_CHARACTER_COUNT
+    if is_repetitive or any(fragment in value.lower() for fragment in _PLACEHOLDER_FRAGMENTS):
+        raise ValueError("is a placeholder; generate one with `openssl rand -hex 32`")
+    return value
+
+
+def _require_scheme(secure_scheme: str) -> AfterValidator:
+    def check_url(url: str) -> str:
+        parts = urlsplit(url)
+        if not parts.hostname:
+            raise ValueError("must be a URL with a host")
+        if parts.scheme != secure_scheme and not is_loopback(parts.hostname):
+            raise ValueError(f"must use {secure_scheme}:// unless its host is loopback")
+        return url
+
+    return AfterValidator(check_url)
+
+
+RandomSecret = Annotated[str, Field(min_length=32), AfterValidator(_reject_placeholder)]
+HexKey = Annotated[str, Field(pattern="^[0-9a-fA-F]{64}$"), AfterValidator(_reject_placeholder)]
+KeyId = Annotated[str, Field(min_length=1, max_length=40)]
+HttpsUrl = Annotated[str, _require_scheme("https")]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    public_url: HttpsUrl
+    api_host: str = "127.0.0.1"
+    api_port: int = 8000
+    trusted_proxies: str = "127.0.0.1"
+
+    token_secret: RandomSecret
+    master_keys: dict[KeyId, HexKey]
+    master_key_id: KeyId
+
+    database_url: str
+    database_ca_file: FilePath | None = None
+    broker_url: Annotated[str, _require_scheme("amqps")]
+    broker_ca_file: FilePath | None = None
+
+    s3_endpoint_url: HttpsUrl
+    s3_region: str
+    s3_bucket: str
+    s3_access_key_id: str
+    s3_secret_access_key: str
+    french_regions: frozenset[str] = frozenset({"fr-par", "eu-west-par", "gra", "rbx", "sbg"})
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: SmtpSecurity = "starttls"
+    smtp_username: str | None = None
+    smtp_password: str = ""
+    mail_sender_address: EmailAddress
+
+    @model_validator(mode="after")
+    def check_consistency(self) -> Self:
+        if self.master_key_id not in self.master_keys:
+            raise ValueError(f"MASTER_KEY_ID {self.master_key_id} is not in MASTER_KEYS")
+        if self.s3_region.lower() not in self.french_regions:
+            raise ValueError(f"S3_REGION {self.s3_region} is not in FRENCH_REGIONS")
+        if not self.database_ca_file and not is_loopback(urlsplit(self.database_url).hostname):
+            raise ValueError("DATABASE_CA_FILE is required unless DATABASE_URL's host is loopback")
+        if self.smtp_security == "none" and not is_loopback(self.smtp_host):
+            raise ValueError("SMTP_SECURITY cannot be none unless SMTP_HOST is loopback")
+        return self
