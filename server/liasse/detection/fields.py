@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 
 from liasse.detection.dates import DatedPage, PrintedPeriod
-from liasse.detection.labels import find_labelled_values
+from liasse.detection.labels import exclude_labelled_values, find_labelled_values
 from liasse.detection.layout import Page
 from liasse.detection.patterns import compile_pattern
 from liasse.detection.rules.issuers import TRANSACTION_PREFIX
@@ -24,7 +24,10 @@ def find_issue_date(rule: Rule, pages: list[DatedPage]) -> date | None:
 
 def find_labelled_date(label_groups: Iterable[Patterns], pages: list[DatedPage]) -> date | None:
     """Use the first group of labels that has a value, on the first page where it has one."""
-    candidates = [(dated.page, _exclude_non_issue_dates(dated)) for dated in pages]
+    candidates = [
+        (dated.page, exclude_labelled_values(dated.page, NON_ISSUE_DATE, dated.dates))
+        for dated in pages
+    ]
     for labels in label_groups:
         for page, dates in candidates:
             if values := list(find_labelled_values(page, labels, dates)):
@@ -71,11 +74,6 @@ def find_issuer(rule: Rule, pages: list[Page]) -> str | None:
         if mentions:
             return min(mentions, key=lambda mention: mention[0])[1]
     return None
-
-
-def _exclude_non_issue_dates(dated: DatedPage) -> list[PrintedPeriod]:
-    excluded = set(find_labelled_values(dated.page, NON_ISSUE_DATE, dated.dates))
-    return [value for value in dated.dates if value not in excluded]
 
 
 def _find_end_date(labels: Iterable[str], pages: list[DatedPage]) -> date | None:

@@ -1,5 +1,7 @@
 """Prepares a photographed or scanned page for OCR."""
 
+import operator
+from collections.abc import Callable
 from itertools import pairwise
 
 from PIL import Image, ImageChops, ImageFilter, ImageMath
@@ -7,25 +9,45 @@ from PIL import Image, ImageChops, ImageFilter, ImageMath
 WHITE = 255
 MAX_SKEW_DEGREES = 15
 _ANALYSIS_SIZE = 700
-_MIN_INK_CONTRAST = 45
+_TARGET_SIZE = 1900
+_MAX_ZOOM = 2.5
+_MIN_INK_CONTRAST = 35
+_TENSOR_WINDOW_SIZE = 8
+_MIN_HARRIS_RESPONSE = 50
 
 
 def correct_illumination(image: Image.Image) -> Image.Image:
     """Divide by the paper's brightness. The window is wider than a heading's dark banner."""
     background = _estimate_background(image, reduction=24, window_size=7)
-    corrected: Image.Image = ImageMath.lambda_eval(
-        lambda args: args["convert"](args["image"] * WHITE / (args["background"] + 1), "L"),
-        image=image,
-        background=background,
-    )
-    return corrected
+    return _evaluate(lambda a, b: a * WHITE / (b + 1), image, background).convert("L")
+
+
+def find_text_regions(image: Image.Image) -> Image.Image:
+    """Return a mask of the regions whose edges run in several directions, as those of text do.
+
+    Wood grain, table rules and the paper's edge run in one direction, so the Harris response
+    (the structure tensor's determinant over its trace) is low there.
+    """
+    pixels = image.reduce(2).convert("F")
+    width, height = pixels.size
+    origin = pixels.crop((0, 0, width - 1, height - 1))
+    dx = _evaluate(operator.sub, pixels.crop((1, 0, width, height - 1)), origin)
+    dy = _evaluate(operator.sub, pixels.crop((0, 1, width - 1, height)), origin)
+    tensor = [
+        _evaluate(operator.mul, first, second).reduce(_TENSOR_WINDOW_SIZE)
+        for first, second in ((dx, dx), (dy, dy), (dx, dy))
+    ]
+    response = _evaluate(lambda xx, yy, xy: (xx * yy - xy * xy) / (xx + yy + 1), *tensor)
+    mask = _threshold(response.convert("L"), _MIN_HARRIS_RESPONSE)
+    # A word covers several windows, and a speck or a corner of the paper only one or two.
+    mask = _threshold(mask.filter(ImageFilter.BoxBlur(1)), WHITE * 2.5 / 9)
+    return mask.filter(ImageFilter.MaxFilter(5)).resize(image.size, Image.Resampling.NEAREST)
 
 
 def extract_ink(image: Image.Image) -> Image.Image:
-    """Return a mask of thin dark strokes, without the table top, shadows or the paper's edge."""
+    """Return a mask of thin dark strokes."""
     background = _estimate_background(image, reduction=4, window_size=3)
-    contrast = ImageChops.subtract(background, image)
-    return contrast.point(lambda value: WHITE if value > _MIN_INK_CONTRAST else 0)
+    return _threshold(ImageChops.subtract(background, image), _MIN_INK_CONTRAST)
 
 
 def estimate_rotation(ink: Image.Image) -> float:
@@ -39,14 +61,35 @@ def estimate_rotation(ink: Image.Image) -> float:
     return max(angles, key=lambda angle: _measure_line_contrast(sample, angle))
 
 
-def rotate_image(image: Image.Image, angle: float, fill_color: int = WHITE) -> Image.Image:
-    return image.rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor=fill_color)
+def rotate_image(image: Image.Image, angle: float) -> Image.Image:
+    return image.rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor=WHITE)
+
+
+def enlarge_image(image: Image.Image) -> Image.Image:
+    """Sharpen `image`, and scale a small one up to the letter size that Tesseract reads best."""
+    zoom = min(max(_TARGET_SIZE / max(image.size), 1), _MAX_ZOOM)
+    sharpened = image.filter(ImageFilter.UnsharpMask(radius=2, percent=120, threshold=0))
+    size = (round(image.width * zoom), round(image.height * zoom))
+    return sharpened.resize(size, Image.Resampling.BICUBIC)
 
 
 def get_row_profile(image: Image.Image) -> list[float]:
     """Return the mean value of each pixel row."""
     column = image.convert("F").resize((1, image.height), Image.Resampling.BOX)
     return list(memoryview(column.tobytes()).cast("f"))
+
+
+def _evaluate(formula: Callable[..., object], *images: Image.Image) -> Image.Image:
+    """Apply an arithmetic `formula` to `images`, pixel by pixel."""
+    operands = {f"image{index}": image for index, image in enumerate(images)}
+    result: Image.Image = ImageMath.lambda_eval(
+        lambda args: formula(*(args[name] for name in operands)), **operands
+    )
+    return result
+
+
+def _threshold(image: Image.Image, level: float) -> Image.Image:
+    return image.point(lambda value: WHITE if value > level else 0)
 
 
 def _estimate_background(image: Image.Image, reduction: int, window_size: int) -> Image.Image:

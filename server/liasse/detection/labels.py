@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Iterator
+from itertools import islice
 
 from liasse.detection.dates import PrintedPeriod
 from liasse.detection.layout import MAX_ROW_OFFSET, Page, Word, is_same_row
@@ -10,6 +11,8 @@ from liasse.detection.rules.labels import CONNECTOR, OTHER_DOCUMENT_PREFIX, OTHE
 
 # In text heights, between the middles of a label and of the value under it.
 MAX_ROW_DISTANCE = 4
+# Each occurrence of a label scans the page, so their number bounds the running time.
+MAX_LABEL_COUNT = 60
 _PREFIX_LENGTH = 40
 
 
@@ -17,10 +20,24 @@ def find_labelled_values(
     page: Page, labels: Iterable[str], values: list[PrintedPeriod]
 ) -> Iterator[PrintedPeriod]:
     """Yield the members of `values` that any of `labels` introduces."""
+    for match in _find_labels(page, labels):
+        if not _refers_to_other_document(page, match):
+            yield from _find_values(page, match, values)
+
+
+def exclude_labelled_values(
+    page: Page, labels: Iterable[str], values: list[PrintedPeriod]
+) -> list[PrintedPeriod]:
+    """Return the members of `values` that none of `labels` introduces."""
+    excluded = {
+        value for match in _find_labels(page, labels) for value in _find_values(page, match, values)
+    }
+    return [value for value in values if value not in excluded]
+
+
+def _find_labels(page: Page, labels: Iterable[str]) -> Iterator[re.Match[str]]:
     for label in labels:
-        for match in compile_pattern(label).finditer(page.text):
-            if not _refers_to_other_document(page, match):
-                yield from _find_values(page, match, values)
+        yield from islice(compile_pattern(label).finditer(page.text), MAX_LABEL_COUNT)
 
 
 def _refers_to_other_document(page: Page, match: re.Match[str]) -> bool:

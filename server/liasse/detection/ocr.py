@@ -8,59 +8,65 @@ from PIL import Image
 from liasse.detection.image import (
     WHITE,
     correct_illumination,
+    enlarge_image,
     estimate_rotation,
     extract_ink,
+    find_text_regions,
     get_row_profile,
     rotate_image,
 )
 from liasse.detection.layout import Word
-from liasse.detection.tesseract import recognize_words
+from liasse.detection.spelling import correct_spelling
+from liasse.detection.tesseract import Thresholding, recognize_words
 
-MAX_IMAGE_SIZE = 2400
-_MARGIN = 30
-_MAX_ZOOM = 2.0
 _PROBE_BAND_HEIGHT = 110
+_PROBE_BAND_GAP = 30
 _PROBE_BAND_COUNT = 2
+_ZOOM_MARGIN = 150
 _MIN_WORD_CONFIDENCE = 75
-_MIN_LEGIBLE_CHARACTER_COUNT = 30
-_MAX_SPARSE_WORD_COUNT = 120
+_MIN_LEGIBLE_CHARACTER_COUNT = 20
+# A denser page takes too long to read twice.
+_MAX_REREAD_WORD_COUNT = 250
 
 
 def read_image(image: Image.Image, deadline: float) -> Iterator[list[Word]]:
-    """Yield readings of a grayscale `image`, each computed only when the caller asks for it.
+    """Yield up to two readings of a grayscale `image`. The second is computed only on demand.
 
     `deadline` is a time.monotonic() value, after which subprocess.TimeoutExpired is raised.
     """
-    image = correct_illumination(image)
-    ink = extract_ink(image)
-    if ink.getbbox() is None:
-        return
+    corrected = correct_illumination(image)
+    text_regions = find_text_regions(corrected)
+    ink = Image.composite(extract_ink(image), Image.new("L", image.size), text_regions)
     angle = estimate_rotation(ink)
     ink = ink.rotate(angle, expand=True)
-    box = ink.getbbox()
-    image, ink = rotate_image(image, angle).crop(box), ink.crop(box)
-    if _is_upside_down(image, ink, deadline):
-        image = rotate_image(image, 180)
+    if (box := ink.getbbox()) is None:
+        return
+    masked = Image.composite(corrected, Image.new("L", image.size, WHITE), text_regions)
+    image = enlarge_image(rotate_image(masked, angle).crop(box))
+    image = rotate_image(
+        image, _find_orientation(image, ink.crop(box).resize(image.size), deadline)
+    )
+
     words = _recognize(image, deadline)
-    # Vertical rules or a textured table top can mislead the estimate of the rotation.
-    for angle in (180, 90, 270):
-        if _count_legible_characters(words) >= _MIN_LEGIBLE_CHARACTER_COUNT:
-            break
-        rotated = rotate_image(image, angle)
-        rotated_words = _recognize(rotated, deadline)
-        if _count_legible_characters(rotated_words) >= _MIN_LEGIBLE_CHARACTER_COUNT:
-            image, words = rotated, rotated_words
-    yield words
-    legible_words = _select_legible_words(words)
-    if 0 < len(legible_words) <= _MAX_SPARSE_WORD_COUNT:
-        yield _recognize(_zoom_on_words(image, legible_words), deadline)
+    yield correct_spelling(words)
+    if len(words) > _MAX_REREAD_WORD_COUNT:
+        return
+    if _count_legible_characters(words) < _MIN_LEGIBLE_CHARACTER_COUNT:
+        # The probe may have sampled a portrait or a barcode in place of text.
+        image = rotate_image(image, 180)
+    else:
+        image = enlarge_image(_crop_to_words(image, _select_legible_words(words)))
+    yield correct_spelling(_recognize(image, deadline, Thresholding.SAUVOLA))
 
 
-def _recognize(image: Image.Image, deadline: float) -> list[Word]:
-    return recognize_words(image, timeout_seconds=deadline - time.monotonic())
+def _recognize(
+    image: Image.Image, deadline: float, thresholding: Thresholding = Thresholding.OTSU
+) -> list[Word]:
+    return recognize_words(image, thresholding, timeout_seconds=deadline - time.monotonic())
 
 
 def _select_legible_words(words: list[Word]) -> list[Word]:
+    """Tesseract reads vertical text too: such a word is taller than it is wide."""
     return [
         word
         for word in words
@@ -74,32 +80,50 @@ def _count_legible_characters(words: list[Word]) -> int:
     return sum(len(word.text) for word in _select_legible_words(words))
 
 
-def _is_upside_down(image: Image.Image, ink: Image.Image, deadline: float) -> bool:
-    """Read the densest bands both ways up, in one call that costs a fraction of a page."""
+def _find_orientation(image: Image.Image, ink: Image.Image, deadline: float) -> int:
+    """Return the multiple of 90 degrees that makes a sample of `image` most legible."""
+    counts: dict[int, int] = {}
+    for angle in (0, 90):
+        sample = _sample_bands(rotate_image(image, angle), ink.rotate(angle, expand=True))
+        counts[angle], counts[angle + 180] = _read_both_ways_up(sample, deadline)
+        if max(counts.values()) >= _MIN_LEGIBLE_CHARACTER_COUNT:
+            break
+    return max(counts, key=lambda angle: counts[angle])
+
+
+def _sample_bands(image: Image.Image, ink: Image.Image) -> Image.Image:
+    """Stack the horizontal bands of `image` that hold the most ink."""
     profile = get_row_profile(ink)
     tops = sorted(
-        range(0, image.height, _PROBE_BAND_HEIGHT),
+        range(0, image.height, _PROBE_BAND_HEIGHT // 2),
         key=lambda top: -sum(profile[top : top + _PROBE_BAND_HEIGHT]),
-    )[:_PROBE_BAND_COUNT]
-    half_height = len(tops) * (_PROBE_BAND_HEIGHT + _MARGIN)
-    probe = Image.new("L", (image.width, 2 * half_height), WHITE)
-    for index, top in enumerate(tops):
-        band = image.crop((0, top, image.width, min(top + _PROBE_BAND_HEIGHT, image.height)))
-        probe.paste(band, (0, index * (_PROBE_BAND_HEIGHT + _MARGIN)))
-    probe.paste(probe.crop((0, 0, image.width, half_height)).rotate(180), (0, half_height))
+    )
+    step = _PROBE_BAND_HEIGHT + _PROBE_BAND_GAP
+    sample = Image.new("L", (image.width, _PROBE_BAND_COUNT * step), WHITE)
+    for index in range(_PROBE_BAND_COUNT):
+        if tops:
+            bottom = min(tops[0] + _PROBE_BAND_HEIGHT, image.height)
+            sample.paste(image.crop((0, tops[0], image.width, bottom)), (0, index * step))
+            tops = [top for top in tops if abs(top - tops[0]) >= 2 * _PROBE_BAND_HEIGHT]
+    return sample
+
+
+def _read_both_ways_up(sample: Image.Image, deadline: float) -> tuple[int, int]:
+    """Return the legible character counts of `sample` upright and upside down, from one call."""
+    probe = Image.new("L", (sample.width, 2 * sample.height))
+    probe.paste(sample)
+    probe.paste(sample.rotate(180), (0, sample.height))
     words = _recognize(probe, deadline)
-    upright = [word for word in words if word.middle < half_height]
-    inverted = [word for word in words if word.middle >= half_height]
-    return _count_legible_characters(inverted) > _count_legible_characters(upright)
+    return (
+        _count_legible_characters([word for word in words if word.middle < sample.height]),
+        _count_legible_characters([word for word in words if word.middle >= sample.height]),
+    )
 
 
-def _zoom_on_words(image: Image.Image, words: list[Word]) -> Image.Image:
-    """Enlarge the region that holds text, such as a card that fills a part of the photo."""
-    margin = 5 * _MARGIN
-    left = max(0, min(word.left for word in words) - margin)
-    top = max(0, min(word.top for word in words) - margin)
-    right = min(image.width, max(word.right for word in words) + margin)
-    bottom = min(image.height, max(word.bottom for word in words) + margin)
-    zoom = min(_MAX_ZOOM, MAX_IMAGE_SIZE / max(right - left, bottom - top))
-    size = (round((right - left) * zoom), round((bottom - top) * zoom))
-    return image.resize(size, Image.Resampling.BICUBIC, box=(left, top, right, bottom))
+def _crop_to_words(image: Image.Image, words: list[Word]) -> Image.Image:
+    """Drop the clutter around the text, such as the objects beside a card on a table."""
+    left = max(0, min(word.left for word in words) - _ZOOM_MARGIN)
+    top = max(0, min(word.top for word in words) - _ZOOM_MARGIN)
+    right = min(image.width, max(word.right for word in words) + 2 * _ZOOM_MARGIN)
+    bottom = min(image.height, max(word.bottom for word in words) + 2 * _ZOOM_MARGIN)
+    return image.crop((left, top, right, bottom))

@@ -10,7 +10,7 @@ import pypdfium2
 
 from liasse.detection.engine import detect_from_pages
 from liasse.detection.layout import Page
-from liasse.detection.ocr import MAX_IMAGE_SIZE, read_image
+from liasse.detection.ocr import read_image
 from liasse.detection.result import Detection
 from liasse.detection.tesseract import is_language_installed
 from liasse.detection.text_layer import extract_words
@@ -19,6 +19,7 @@ from liasse.documents.taxonomy import DocType
 FIRST_PAGE_COUNT = 2
 MAX_TEXT_PAGE_COUNT = 15
 OCR_DPI = 200
+MAX_IMAGE_SIZE = 2400
 OCR_TIMEOUT_SECONDS = 25
 # A scan may carry a few words of text: a scanner app's mark, a watermark or a page number.
 MIN_WORD_COUNT = 25

@@ -3,6 +3,7 @@
 import io
 import os
 import subprocess
+from enum import IntEnum
 
 from PIL import Image
 
@@ -14,6 +15,13 @@ _LINE_LEVEL = "4"
 _RECOGNITION_ARGUMENTS = ["stdin", "stdout", "-l", LANGUAGE, "--psm", "11", "--dpi", "200"]
 
 
+class Thresholding(IntEnum):
+    """Values of Tesseract's `thresholding_method`. Version 4 ignores it and uses Otsu."""
+
+    OTSU = 0
+    SAUVOLA = 2
+
+
 def is_language_installed() -> bool:
     try:
         return LANGUAGE in _run_tesseract(["--list-langs"], b"", timeout_seconds=10).split()
@@ -21,11 +29,14 @@ def is_language_installed() -> bool:
         return False
 
 
-def recognize_words(image: Image.Image, timeout_seconds: float) -> list[Word]:
+def recognize_words(
+    image: Image.Image, thresholding: Thresholding, timeout_seconds: float
+) -> list[Word]:
     """Raise subprocess.TimeoutExpired after `timeout_seconds`."""
     buffer = io.BytesIO()
     image.save(buffer, "PPM")
-    table = _run_tesseract([*_RECOGNITION_ARGUMENTS, "tsv"], buffer.getvalue(), timeout_seconds)
+    arguments = [*_RECOGNITION_ARGUMENTS, "-c", f"thresholding_method={thresholding}", "tsv"]
+    table = _run_tesseract(arguments, buffer.getvalue(), timeout_seconds)
     words = []
     line_top = line_bottom = 0
     for row in table.splitlines()[1:]:

@@ -7,6 +7,10 @@ from liasse.documents.taxonomy import DocType, Subtype
 
 _ATTESTS = r"attest(?:e|ons)|certifi(?:e|ons)|soussigne(?:e|s|\(e\))?"
 _CONTRACT_KIND = r"duree (?:in)?determinee|cdi|cdd"
+_EMPLOYER_HEADING = (
+    r"attestation (?:(?:de l |d )?employeur|d emploi|de travail|de salaire|d embauche)"
+    r"|certificat de travail"
+)
 
 CERTIFICATE_RULES = (
     Rule(
@@ -32,11 +36,9 @@ CERTIFICATE_RULES = (
     ),
     Rule(
         kind=Subtype.EMPLOYER_CERTIFICATE,
-        heading=(
-            r"attestation (?:(?:de l |d )?employeur|d emploi|de travail|de salaire|d embauche)"
-            r"|certificat de travail|attestation$"
-        ),
+        heading=rf"{_EMPLOYER_HEADING}|attestation$",
         cues=(
+            _EMPLOYER_HEADING,
             _ATTESTS,
             r"(?:est|a ete) (?:bien |actuellement )?(?:employe|salarie|embauche)(?:e|\(e\))?"
             r"|(?:notre|nos) (?:personnel|effectifs?|entreprise|societe)",
@@ -78,7 +80,7 @@ CERTIFICATE_RULES = (
         issue_labels=(
             (
                 r"date de delivrance|delivree?(?:\s[a-z,.-]+){0,8}? le",
-                r"conforme(?:\s[a-z,.-]+){0,10}? le",
+                r"conforme[,.]?(?:\s[a-z,.-]+){0,10}? le",
             ),
             *EXPLICIT_DATE,
         ),

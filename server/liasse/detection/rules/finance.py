@@ -80,7 +80,7 @@ FINANCE_RULES = (
             r"debiteur|(?:numero|n°) de proprietaire|valeur locative|cadastrale?",
             r"taxes? foncieres?",
         ),
-        counter_cues=(r"revenu fiscal de reference", r"loyers?"),
+        counter_cues=(r"revenu fiscal de reference", r"loyers?", r"prlv|solde (?:cred|deb)iteur"),
         min_cue_count=2,
         issue_labels=_TAX_NOTICE_DATE,
         issuers=issuers.TAX_OFFICE,

@@ -17,7 +17,11 @@ _INSURANCE_HEADING = (
     r"(?:attestation|certificat|contrat|quittance) d assurance|avis d echeance|assurance"
     r"|conditions particulieres|attestation"
 )
-_INSURANCE_EXPIRY = (*VALIDITY_END, r"valable|validite|periode(?: de garantie| d assurance)?")
+_INSURANCE_EXPIRY = (
+    *VALIDITY_END,
+    r"(?:valable|validite|periode(?: de garantie| d assurance)?|assuree?|garantie?s?|couverte?)"
+    r"(?=[\s:]{1,3}(?:du\s)?[^\n]{6,22}\s(?:au|-)\s)",
+)
 _HOME_POLICY = r"(?:assurance|multirisques?|contrat|attestation|formule) .{0,15}habitation|mrh"
 _HOME_CUES = (
     r"risques locatifs|responsabilite (?:civile )?locative|recours des voisins",

@@ -28,7 +28,7 @@ MRZ_FORMATS = (
 )
 
 _ISSUE_LABELS = ((r"date de delivr?(?:ance|\.)?|date of issue|delivree? le",),)
-_EXPIRY_LABELS = (r"date d expir(?:ation|\.)?|expiry date|date of expiry", *VALIDITY_END)
+_EXPIRY_LABELS = (r"(?:date d )?expir(?:ation|\.)?|expiry date|date of expiry", *VALIDITY_END)
 _HOLDER_CUES = (
     r"republique francaise",
     r"nationalite|nationality",
@@ -45,7 +45,10 @@ _MAX_WORD_COUNT = 300
 IDENTITY_RULES = (
     Rule(
         kind=Subtype.ID_CARD,
-        heading=r"carte nationale d identite|identity card|[i1l]dfra\S*|carte valable jusqu au",
+        heading=(
+            r"carte nationale (?:.{1,2} )?identite|identit[ye] card|[i1l]dfra\S*"
+            r"|carte valable jusqu au"
+        ),
         cues=(*_HOLDER_CUES, r"taille", r"signature d[eu] (?:titulaire|l autorite)|prefecture"),
         min_cue_count=2,
         vetoes=_VETOES,

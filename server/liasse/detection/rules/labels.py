@@ -56,15 +56,45 @@ _REFERENCE_HEADER = r"(?:n°|no\b|numero|ref|facture|client|code client|echeance
 BARE_DATE = (
     r"^date(?= :)|^date(?=[^\S\n]\d)",
     rf"^date$(?=\n(?:\d|{_REFERENCE_HEADER}))|^{_REFERENCE_HEADER}.*\ndate$",
-    rf"^le{_DATE_ENDS_CELL}",
 )
 
 # What is safe to read from a document of unknown type.
 EXPLICIT_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE)
-LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, BARE_DATE)
+LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, (*BARE_DATE, rf"^le{_DATE_ENDS_CELL}"))
 
 VALIDITY_END = (
     r"(?:valable|valide|validite|utilisable) jusqu au",
     r"date (?:d expiration|de fin de validite|limite de validite|limite d utilisation)|expire le",
     r"fin de validite",
+)
+
+# A doubtful OCR word that is close to one of these is read as it.
+KEYWORDS = (
+    "assurance",
+    "attestation",
+    "bulletin",
+    "certificat",
+    "delivrance",
+    "delivree",
+    "echeance",
+    "echeancier",
+    "emission",
+    "etablissement",
+    "expiration",
+    "facturation",
+    "facture",
+    "francaise",
+    "habitation",
+    "identite",
+    "naissance",
+    "nationale",
+    "nationalite",
+    "paiement",
+    "passeport",
+    "periode",
+    "precedent",
+    "prochain",
+    "quittance",
+    "republique",
+    "scolarite",
 )

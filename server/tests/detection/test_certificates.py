@@ -1,0 +1,93 @@
+from datetime import date
+
+import pytest
+
+from liasse.detection.result import Detection
+from liasse.documents.taxonomy import DocType, Subtype
+from tests.detection.documents import PAGE_BREAK, detect
+
+CONTRACT = ("# Contrat de travail", "Entre les soussignés", "Article 1 : période d’essai")
+EMPLOYER_CERTIFICATE = (
+    "# Attestation d’emploi",
+    "Nous certifions que Léa Petit, née le 12/03/1990, est employée en qualité de comptable,",
+    "en contrat de travail à durée indéterminée signé le 28/08/2019.",
+)
+STUDENT_CERTIFICATE = ("# Certificat de scolarité", "est inscrite pour l’année universitaire")
+BIRTH_CERTIFICATE = (
+    "# Extrait d’acte de naissance",
+    "Le 12 mars 1990",
+    "est née Léa Petit, du sexe féminin",
+    "Mariée à Rennes, le 14 juin 2015",
+    "L’officier de l’état civil",
+)
+
+
+@pytest.mark.parametrize(
+    ("rows", "subtype"),
+    [
+        (CONTRACT, Subtype.EMPLOYMENT_CONTRACT),
+        (EMPLOYER_CERTIFICATE, Subtype.EMPLOYER_CERTIFICATE),
+        (STUDENT_CERTIFICATE, Subtype.STUDENT_CERTIFICATE),
+        (BIRTH_CERTIFICATE, Subtype.BIRTH_CERTIFICATE),
+    ],
+)
+def test_certificate_subtype_is_recognized(rows, subtype):
+    assert detect(*rows).subtype is subtype
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Fait à Saint-Étienne, le 14/09/2026",
+        "Fait en deux exemplaires à Paris 15e, le 14/09/2026",
+        "Fait pour servir et valoir ce que de droit, le 14/09/2026",
+        "Fait à : Lyon | Le : 14/09/2026",
+        "À Bron le 14 septembre 2026",
+        "Villeneuve-d’Ascq, le 14 septembre 2026",
+        "Lyon le 14/09/2026",
+        "Délivré le 14/09/2026",
+        "Date : 14/09/2026",
+    ],
+)
+def test_letter_date_gives_the_issue_date(line):
+    assert detect(*STUDENT_CERTIFICATE, line).issued_at == date(2026, 9, 14)
+
+
+def test_contract_is_dated_on_its_last_page():
+    detection = detect(*CONTRACT, *[PAGE_BREAK, "Article"] * 4, "Fait à Lyon, le 14/09/2026")
+    assert detection.issued_at == date(2026, 9, 14)
+
+
+def test_dates_that_an_employer_certificate_quotes_are_not_its_issue_date():
+    assert detect(*EMPLOYER_CERTIFICATE).issued_at is None
+
+
+def test_birth_and_marriage_dates_are_not_the_issue_date():
+    assert detect(*BIRTH_CERTIFICATE).issued_at is None
+
+
+def test_birth_certificate_is_dated_by_its_copy():
+    detection = detect(*BIRTH_CERTIFICATE, "Pour extrait conforme, à Nantes, le 14/09/2026")
+    assert detection.issued_at == date(2026, 9, 14)
+
+
+def test_benefit_certificate_names_its_issuer():
+    detection = detect("Caf du Rhône", "# Attestation de paiement", "Aide au logement")
+    assert (detection.doc_type, detection.issuer) == (DocType.CERTIFICATE, "CAF")
+
+
+def test_list_of_required_documents_has_no_type():
+    detection = detect(
+        "# Pièces à fournir",
+        "Carte nationale d’identité ou passeport",
+        "Bulletin de salaire",
+        "Avis d’impôt",
+        "Contrat de travail",
+        "Relevé de compte",
+    )
+    assert detection == Detection()
+
+
+def test_document_of_unknown_type_keeps_its_explicit_date():
+    detection = detect("Édité le 14/09/2026", "Compte rendu de la réunion des parents " * 4)
+    assert detection == Detection(issued_at=date(2026, 9, 14))
