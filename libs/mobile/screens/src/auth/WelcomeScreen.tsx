@@ -10,7 +10,8 @@ const SHORT_WINDOW_HEIGHT = 760;
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const session = useSessionState();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   const reason = session.status === 'signed_out' ? session.reason : null;
   const notice = reason && reason !== 'requested' ? t(`auth.signedOut.${reason}`) : null;
 
@@ -24,7 +25,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
     <Screen>
       <Stack direction="row" style={styles.brand}>
         <Logo />
-        <Text variant="title" style={styles.name}>
+        <Text variant="title" allowFontScaling={false} style={styles.name}>
           Liasse
         </Text>
       </Stack>
@@ -35,7 +36,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
         <Heading level={1} variant="display">
           {t('auth.welcome.title')}
         </Heading>
-        <Text color="textMuted">{t('auth.welcome.message')}</Text>
+        {!notice && <Text color="textMuted">{t('auth.welcome.message')}</Text>}
       </Stack>
       {notice && <Notice tone="warning" icon="lock" message={notice} />}
       <Stack>

@@ -22,7 +22,8 @@ const SHORT_WINDOW_HEIGHT = 720;
 export function PinEntry(props: PinEntryProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   const [digits, setDigits] = useState('');
   const [submitError, setSubmitError] = useState<string>();
   const error = digits === '' ? (submitError ?? props.error) : undefined;
@@ -43,8 +44,12 @@ export function PinEntry(props: PinEntryProps): ReactElement {
 
   return (
     <Stack fill justify="center" gap={isShort ? 'sm' : 'lg'}>
-      <Stack align="center" gap={isShort ? 'xs' : 'sm'} style={!isShort && styles.header}>
-        {!isShort && <Logo size={64} />}
+      <Stack gap={isShort ? 'xs' : 'sm'} style={!isShort && styles.header}>
+        {!isShort && (
+          <Stack align="center">
+            <Logo size={64} />
+          </Stack>
+        )}
         <Heading level={1} align="center" style={!isShort && styles.title}>
           {props.title}
         </Heading>

@@ -25,7 +25,7 @@ export const auth: typeof en = {
     submit: 'Créer mon compte',
   },
   checkEmail: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     message: 'Ouvrez le lien envoyé à {{email}}, puis revenez ici.',
     hint: 'Rien reçu ? Regardez dans vos indésirables.',
     resend: 'Renvoyer le lien',

@@ -20,8 +20,8 @@ export const lock: typeof en = {
   forgotPin: 'Code oublié ?',
   forgotPinMessage: 'Saisissez le mot de passe de {{email}} pour choisir un nouveau code.',
   biometrics: {
-    face_id: 'Face ID',
-    touch_id: 'Touch ID',
+    face_id: 'Face ID',
+    touch_id: 'Touch ID',
     generic: 'la biométrie',
     unlock: 'Déverrouiller avec {{name}}',
     prompt: 'Déverrouiller Liasse',
