@@ -67,6 +67,12 @@ def test_current_appearance_is_kept_when_the_form_asks_for_redrawing():
     assert render_pdf(derive_and_copy_pages(content)).getpixel((90, 85)) == BLACK
 
 
+def test_options_that_share_a_value_are_told_apart_by_index():
+    content = create_field_pdf("/FT /Ch /V (0) /I [1] /Opt [[(0) (Aucun)] [(0) (Autre)]]")
+
+    assert extract_copied_text(content) == "Autre"
+
+
 def test_choice_field_shows_the_label_of_its_value():
     content = create_field_pdf("/FT /Ch /V (FR) /Opt [[(BE) (Belgique)] [(FR) (France)]]")
 

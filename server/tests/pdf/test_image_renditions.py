@@ -76,7 +76,13 @@ def test_elongated_image_is_not_cropped():
 
 @pytest.mark.parametrize(
     ("mode", "options"),
-    [("RGBA", {}), ("LA", {}), ("P", {"transparency": 0}), ("RGB", {"transparency": (0, 0, 0)})],
+    [
+        ("RGBA", {}),
+        ("LA", {}),
+        ("I;16", {"transparency": 0}),
+        ("P", {"transparency": 0}),
+        ("RGB", {"transparency": (0, 0, 0)}),
+    ],
 )
 def test_transparency_becomes_white(mode, options):
     content = encode_image(Image.new(mode, (40, 40)), "PNG", **options)

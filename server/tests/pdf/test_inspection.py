@@ -55,6 +55,13 @@ def test_trailing_data_is_accepted(kind):
     assert inspect_file(content).page_count == 1
 
 
+def test_lossless_jpeg_is_unsupported():
+    content = create_photo().replace(b"\xff\xc0", b"\xff\xc3", 1)
+
+    with pytest.raises(FileRejectedError, match=RejectionReason.FILE_TYPE_UNSUPPORTED):
+        inspect_file(content)
+
+
 def test_png_with_a_damaged_text_chunk_is_accepted():
     png = FILE_FACTORIES["png"]()
     damaged_chunk = create_png_chunk(b"tEXt", b"Title\0Scan")[:-4] + bytes(4)

@@ -42,6 +42,9 @@ DAMAGED_PDFS = {
         resources="/XObject << /Logo 6 0 R >>",
         objects=[create_stream("1234", "/Subtype /Image /Width 1 /Height 1 /Filter /DCTDecode")],
     ),
+    "short-filter-parameters": create_raw_pdf(
+        zlib.compress(TEXT.encode()), content_filter="/Filter [/FlateDecode] /DecodeParms []"
+    ),
     "unfinished-flate": create_raw_pdf(
         zlib.compress(TEXT.encode())[:-4], content_filter="/Filter /FlateDecode"
     ),

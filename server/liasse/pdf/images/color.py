@@ -42,8 +42,8 @@ def _convert_16_bit_grey(image: Image.Image) -> Image.Image:
     # Pillow's own conversion clips at 255 instead of scaling.
     grey = Image.frombytes("L", image.size, image.tobytes(), "raw", "L;16")
     if "transparency" in image.info:
-        transparent_level = image.info["transparency"] >> 8
-        return grey.point(lambda level: 255 if level == transparent_level else level)
+        levels = [255 * (level == image.info["transparency"]) for level in range(2**16)]
+        grey.paste(255, mask=image.convert("I").point(levels, "L"))
     return grey
 
 

@@ -4,7 +4,8 @@ from io import BytesIO
 
 from PIL import ExifTags, Image, ImageFile, JpegImagePlugin, PngImagePlugin
 
-from liasse.pdf.images.jpeg_segments import strip_jpeg_metadata
+from liasse.pdf.errors import FileRejectedError, RejectionReason
+from liasse.pdf.images.jpeg_segments import is_lossless_jpeg, strip_jpeg_metadata
 from liasse.pdf.images.png_chunks import read_png_payload, strip_png_metadata
 from liasse.pdf.limits import MAX_PIXEL_COUNT, check_pixel_count
 from liasse.pdf.media_types import MediaType
@@ -35,6 +36,9 @@ def open_image(
     """Return the primary frame and the transposition that makes it upright."""
     image: ImageFile.ImageFile
     if media_type is MediaType.JPEG:
+        # Phones cannot show this variant, and Pillow's draft mode corrupts memory on it.
+        if is_lossless_jpeg(content):
+            raise FileRejectedError(RejectionReason.FILE_TYPE_UNSUPPORTED, "JPEG is lossless")
         image = JpegImagePlugin.JpegImageFile(BytesIO(content))
         exif = image.info.get("exif", b"")
     else:

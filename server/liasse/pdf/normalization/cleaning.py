@@ -3,7 +3,7 @@
 import zlib
 from contextlib import suppress
 
-from pypdf.generic import DictionaryObject, StreamObject
+from pypdf.generic import ArrayObject, DictionaryObject, NameObject, NullObject, StreamObject
 
 from liasse.pdf.images.jpeg_segments import strip_jpeg_metadata
 from liasse.pdf.media_types import JPEG_SIGNATURE
@@ -49,7 +49,8 @@ def _clean_stream(stream: StreamObject) -> bool:
     filters = get_list(stream, "/Filter")
     if not filters:
         return False
-    is_repaired = filters[0] == "/FlateDecode" and _repair_flate_data(stream)
+    is_repaired = _complete_filter_parameters(stream, len(filters))
+    is_repaired |= filters[0] == "/FlateDecode" and _repair_flate_data(stream)
     if filters[-1] not in ("/DCTDecode", "/JPXDecode"):
         return is_repaired
     image = stream.get_data().rstrip(b"\r\n")
@@ -62,6 +63,16 @@ def _clean_stream(stream: StreamObject) -> bool:
     if stripped != image:
         set_encoded_data(stream, stripped, str(filters[-1]) if len(filters) > 1 else None)
     return is_repaired or stripped != image
+
+
+def _complete_filter_parameters(stream: StreamObject, filter_count: int) -> bool:
+    """pypdf silently skips the filters that a short /DecodeParms array leaves out."""
+    parameters = get_entry(stream, "/DecodeParms")
+    if not isinstance(parameters, ArrayObject) or len(parameters) >= filter_count:
+        return False
+    padding = [NullObject()] * (filter_count - len(parameters))
+    stream[NameObject("/DecodeParms")] = ArrayObject([*parameters, *padding])
+    return True
 
 
 def _clean_jpeg(image: bytes) -> bytes:

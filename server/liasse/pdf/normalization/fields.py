@@ -48,15 +48,25 @@ def get_displayed_text(annotation: DictionaryObject) -> str:
     field_type, value = get_field_entry(annotation, "/FT"), get_field_entry(annotation, "/V")
     if field_type == "/Tx" and not has_field_flag(annotation, FieldFlag.PASSWORD):
         return _convert_to_text(value)
-    if field_type != "/Ch":
-        return ""
+    if field_type == "/Ch":
+        return ", ".join(_list_selected_labels(annotation, value))
+    return ""
+
+
+def _list_selected_labels(field: DictionaryObject, value: object) -> list[str]:
     # An option is its label, or a pair of the stored value and the label.
-    pairs = [
-        _list_elements(option) for option in _list_elements(get_field_entry(annotation, "/Opt"))
+    options = [
+        [_convert_to_text(part) for part in _list_elements(option)] or [""]
+        for option in _list_elements(get_field_entry(field, "/Opt"))
     ]
-    labels = {_convert_to_text(pair[0]): _convert_to_text(pair[-1]) for pair in pairs if pair}
-    selected = [_convert_to_text(element) for element in _list_elements(value)]
-    return ", ".join(labels.get(element, element) for element in selected)
+    values = [_convert_to_text(element) for element in _list_elements(value)]
+    # /I tells apart options that store the same value.
+    indices = _list_elements(get_field_entry(field, "/I"))
+    indexed = [option for index, option in enumerate(options) if index in indices]
+    if [option[0] for option in indexed] == values:
+        return [option[-1] for option in indexed]
+    labels = {option[0]: option[-1] for option in reversed(options)}
+    return [labels.get(stored_value, stored_value) for stored_value in values]
 
 
 def _list_elements(value: object) -> list[object]:
