@@ -11,6 +11,7 @@ from pydantic import Field
 from dev.seed.accounts import Login, Scenario, create_account
 from dev.services import DevServices
 from dev.specimens import SpecimenKind, photograph_page, render_specimen
+from dev.stand_ins.connectors.router import router as connectors_router
 from dev.stand_ins.messages import RecordedMessage
 from liasse.accounts.locking import lock_user
 from liasse.auth.sessions import start_session
@@ -22,6 +23,7 @@ from liasse.schemas import ApiModel, Page
 from liasse.web.dependencies import get_services
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
+router.include_router(connectors_router)
 
 CurrentDevServices = Annotated[DevServices, Depends(get_services)]
 

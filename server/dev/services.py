@@ -4,6 +4,8 @@ from pathlib import Path
 from sqlalchemy import Engine
 
 from dev.stand_ins.clock import AdjustableClock
+from dev.stand_ins.connectors.behaviors import ProviderSettingsStore
+from dev.stand_ins.connectors.registry import create_stand_in_registry
 from dev.stand_ins.messages import MessageRecorder
 from dev.stand_ins.object_store import DirectoryObjectStore
 from liasse.encryption.keyring import Keyring
@@ -23,6 +25,7 @@ class DevServices(Services):
     object_store: DirectoryObjectStore
     mail_sender: MessageRecorder
     clock: AdjustableClock
+    provider_settings: ProviderSettingsStore
 
 
 def create_dev_services(
@@ -35,6 +38,7 @@ def create_dev_services(
     parser_pool: ParserPool,
 ) -> DevServices:
     recorder = MessageRecorder(data_directory / "messages")
+    provider_settings = ProviderSettingsStore(data_directory / "providers")
     return DevServices(
         public_url=public_url,
         token_secret=_TOKEN_SECRET,
@@ -46,5 +50,7 @@ def create_dev_services(
         parser_pool=parser_pool,
         mail_sender=recorder,
         sms_sender=recorder,
+        connectors=create_stand_in_registry(public_url, provider_settings),
+        provider_settings=provider_settings,
         clock=AdjustableClock(data_directory / "clock"),
     )

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from sqlalchemy import Engine
 
 from liasse.clock import Clock
+from liasse.connections.connectors.interface import ConnectorRegistry
 from liasse.encryption.keyring import Keyring
 from liasse.events.bus import EventBus
 from liasse.jobs.job import JobQueue
@@ -26,4 +27,5 @@ class Services:
     parser_pool: ParserPool
     mail_sender: MailSender
     sms_sender: SmsSender | None
+    connectors: ConnectorRegistry
     clock: Clock

@@ -4,6 +4,7 @@ from typing import Literal
 from pydantic import TypeAdapter
 from sqlalchemy import select
 
+from dev.seed.connections import seed_connections
 from dev.seed.documents import seed_documents
 from dev.seed.procedures import seed_procedures
 from dev.settings import REPOSITORY_DIRECTORY
@@ -20,7 +21,7 @@ from liasse.services import Services
 Scenario = Literal["empty", "demo"]
 
 # Each step takes a transaction and the locked user. Its jobs finish before the next step starts.
-_DEMO_STEPS = (seed_documents, seed_procedures)
+_DEMO_STEPS = (seed_documents, seed_connections, seed_procedures)
 
 
 class Login(ApiModel):

@@ -32,6 +32,7 @@ class AuditAction(StrEnum):
     SHARE_CODE_REJECTED = "share_code_rejected"
     SHARE_REVOKED = "share_revoked"
     ORGANIZATION_CONNECTED = "organization_connected"
+    ORGANIZATION_UPDATED = "organization_updated"
     ORGANIZATION_DISCONNECTED = "organization_disconnected"
 
 

@@ -11,6 +11,7 @@ class QueueName(StrEnum):
     BUNDLES = "bundles"
     PROCESSING = "processing"
     OCR = "ocr"
+    COLLECTION = "collection"
     GENERAL = "general"
 
 

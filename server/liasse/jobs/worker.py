@@ -37,6 +37,7 @@ WORKER_PROFILES = {
         parser_modules=("liasse.pdf.derivation", "liasse.detection.reader"),
     ),
     QueueName.OCR: WorkerProfile(thread_count=2, parser_count=2, parser_niceness=10),
+    QueueName.COLLECTION: WorkerProfile(thread_count=8, parser_count=2, parser_niceness=5),
     QueueName.GENERAL: WorkerProfile(thread_count=8, parser_count=2, parser_niceness=5),
 }
 

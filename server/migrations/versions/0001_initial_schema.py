@@ -84,6 +84,7 @@ def upgrade() -> None:
                 "share_code_rejected",
                 "share_revoked",
                 "organization_connected",
+                "organization_updated",
                 "organization_disconnected",
                 name="auditaction",
                 native_enum=False,
@@ -107,11 +108,66 @@ def upgrade() -> None:
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),
         sa.Column("org_id", sa.String(length=64), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "connecting",
+                "active",
+                "needs_action",
+                "error",
+                "disconnected",
+                "manual",
+                name="connectionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_error",
+            sa.Enum(
+                "credentials_rejected",
+                "consent_expired",
+                "consent_not_given",
+                "storage_full",
+                "plan_limit",
+                "provider_unavailable",
+                name="connectionerrorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_consent_request", sa.LargeBinary(), nullable=True),
+        sa.Column("consent_deadline_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("consent_expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_sync_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("next_sync_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("retry_after_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_document_count", sa.Integer(), nullable=False),
+        sa.Column("sync_deadline_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("sync_lease_id", sa.String(length=36), nullable=True),
+        sa.Column("encrypted_client_address", sa.LargeBinary(), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_connections_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+        sa.UniqueConstraint("user_id", "org_id", name=op.f("uq_connections_user_id_org_id")),
+    )
+    op.create_index(
+        op.f("ix_connections_consent_deadline_at"),
+        "connections",
+        ["consent_deadline_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_connections_next_sync_at"), "connections", ["next_sync_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_connections_sync_deadline_at"), "connections", ["sync_deadline_at"], unique=False
     )
     op.create_table(
         "document_deletions",
@@ -125,6 +181,15 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", "revision", name=op.f("pk_document_deletions")),
+    )
+    op.create_table(
+        "document_digests",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_document_digests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_document_digests")),
     )
     op.create_table(
         "link_tokens",
@@ -192,6 +257,25 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_user_sessions_rotated_at"), "user_sessions", ["rotated_at"], unique=False
+    )
+    op.create_table(
+        "bank_monitors",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("connection_id", sa.String(length=36), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("encrypted_account", sa.LargeBinary(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_bank_monitors_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_bank_monitors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_monitors")),
     )
     op.create_table(
         "documents",
@@ -327,6 +411,62 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_documents_user_id_revision"), "documents", ["user_id", "revision"], unique=False
+    )
+    op.create_table(
+        "info_entries",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("connection_id", sa.String(length=36), nullable=False),
+        sa.Column("encrypted_label", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_value", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_info_entries_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_info_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_info_entries")),
+    )
+    op.create_table(
+        "collected_documents",
+        sa.Column("connection_id", sa.String(length=36), nullable=False),
+        sa.Column("provider_id_hash", sa.String(length=64), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("document_id", sa.String(length=36), nullable=True),
+        sa.Column("sha256", sa.String(length=64), nullable=False),
+        sa.Column("is_seen", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_collected_documents_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_collected_documents_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_collected_documents_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "connection_id", "provider_id_hash", name=op.f("pk_collected_documents")
+        ),
+    )
+    op.create_index(
+        op.f("ix_collected_documents_is_seen_user_id"),
+        "collected_documents",
+        ["is_seen", "user_id"],
+        unique=False,
     )
     op.create_table(
         "procedures",
