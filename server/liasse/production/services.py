@@ -1,6 +1,7 @@
 import ssl
 
 from liasse.clock import SystemClock
+from liasse.connections.connectors.interface import ConnectorRegistry
 from liasse.database.engine import create_database_engine
 from liasse.encryption.keyring import Keyring
 from liasse.events.broker_bus import BrokerEventBus
@@ -54,5 +55,6 @@ def build_services(settings: Settings, parser_pool: ParserPool) -> Services:
             sender_address=settings.mail_sender_address,
         ),
         sms_sender=None,
+        connectors=ConnectorRegistry(),
         clock=SystemClock(),
     )

@@ -24,16 +24,5 @@
     <a class="primary" href="{{ allow_url }}">{{ select_text(fr="Autoriser", en="Allow") }}</a>
     <a href="{{ deny_url }}">{{ select_text(fr="Refuser", en="Deny") }}</a>
     <small>{{ select_text(fr="Page de test, sans lien avec cet organisme.", en="A test page, unrelated to this organization.") }}</small>
-    <script>
-      // The browser preview cannot watch a cross-origin frame navigate, so the page reports it.
-      if (window.parent !== window) {
-        for (const link of document.links) {
-          link.addEventListener('click', (event) => {
-            event.preventDefault();
-            window.parent.postMessage({ type: 'navigation', url: link.href }, '*');
-          });
-        }
-      }
-    </script>
   </body>
 </html>
