@@ -1,6 +1,7 @@
 """Loads the documents that can affect a match, so that its cost does not grow with the safe."""
 
 from collections.abc import Collection
+from datetime import date, datetime
 from functools import cache
 from typing import Any
 
@@ -8,14 +9,15 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, bindparam, false, 
 
 from liasse.database.transaction import Transaction
 from liasse.documents.models import Document, DocumentSource, ProcessingState
+from liasse.documents.taxonomy import DocType, Subtype
 from liasse.procedures.checklist import Candidate
 from liasse.procedures.rules import DocumentKind, Requirement, TemplateCode
 from liasse.procedures.schemas import MAX_BUNDLE_DOCUMENT_COUNT
 from liasse.procedures.templates import TEMPLATES
 
 # The newest ID may have expired before an older one.
-_IDENTITY_ROW_LIMIT = 25
-_UNUSABLE_ROW_LIMIT = 50
+_IDENTITY_ROW_LIMIT = 10
+_UNUSABLE_ROW_LIMIT = 25
 _UNDATED_ROW_LIMIT = 3
 
 
@@ -29,20 +31,32 @@ def load_candidates(
         _build_query(frozenset(template_codes)),
         {"user_id": user_id, "chosen_doc_ids": list(chosen_doc_ids)},
     )
-    return [
-        Candidate(
-            id=row.id,
-            kind=DocumentKind(row.doc_type, row.subtype),
-            created_at=row.created_at,
-            issued_at=row.issued_at,
-            expires_at=row.expires_at,
-            period_month=row.period_month,
-            is_bundle=row.source is DocumentSource.BUNDLE,
-            is_bundleable=row.is_bundleable,
-            is_processing=row.processing_state is ProcessingState.PENDING,
-        )
-        for row in rows
-    ]
+    return [_build_candidate(*row) for row in rows.all()]
+
+
+def _build_candidate(
+    doc_id: str,
+    doc_type: DocType,
+    subtype: Subtype | None,
+    issued_at: date | None,
+    expires_at: date | None,
+    period_month: str | None,
+    source: DocumentSource,
+    is_bundleable: bool,
+    processing_state: ProcessingState,
+    created_at: datetime,
+) -> Candidate:
+    return Candidate(
+        id=doc_id,
+        kind=DocumentKind(doc_type, subtype),
+        created_at=created_at,
+        issued_at=issued_at,
+        expires_at=expires_at,
+        period_month=period_month,
+        is_bundle=source is DocumentSource.BUNDLE,
+        is_bundleable=is_bundleable,
+        is_processing=processing_state is ProcessingState.PENDING,
+    )
 
 
 @cache

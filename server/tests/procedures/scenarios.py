@@ -13,12 +13,12 @@ def get_instant(day_offset):
     return f"{get_date(day_offset)}T09:30:00Z"
 
 
-def add_id_card(user, content=None):
-    return user.add_document(content, subtype="id_card", expiresAt=get_date(1000))
+def add_id_card(user):
+    return user.add_document(subtype="id_card", expiresAt=get_date(1000))
 
 
-def add_bill(user, age_days=5, content=None):
-    return user.add_document(content, subtype="utility_bill", issuedAt=get_date(-age_days))
+def add_bill(user, age_days=5):
+    return user.add_document(subtype="utility_bill", issuedAt=get_date(-age_days))
 
 
 def find_requirement(procedure, code):

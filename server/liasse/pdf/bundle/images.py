@@ -4,6 +4,7 @@ import math
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from io import BytesIO
+from typing import cast
 
 import av
 import pypdfium2 as pdfium
@@ -24,7 +25,7 @@ from liasse.pdf.bundle.raster import PDFIUM_LOCK, render_pixels
 from liasse.pdf.images.encoding import build_jpeg_xobject
 
 _MIN_REDUCIBLE_BYTES = 16_000
-_PIXEL_FORMAT_BY_MODE = {"RGB": "rgb24", "L": "gray"}
+_PIXEL_FORMAT_BY_MODE = {"RGB": "rgb0", "L": "gray"}
 _SAMPLE_KEYS = ("/Width", "/Height", "/BitsPerComponent", "/ColorSpace", "/Decode")
 _ENCODING_KEYS = ("/Filter", "/DecodeParms")
 
@@ -85,9 +86,13 @@ class ReducibleImage:
         decoder = av.CodecContext.create("mjpeg", "r")
         decoder.thread_count = 1
         frame = decoder.decode(av.Packet(self.original.data))[0]
-        scaled = frame.reformat(*size, interpolation="AREA", threads=1)
-        plane = scaled.reformat(format=_PIXEL_FORMAT_BY_MODE[mode], threads=1).planes[0]
-        return Image.frombytes(mode, size, memoryview(plane), "raw", mode, plane.line_size)
+        frame = frame.reformat(*size, interpolation="AREA", threads=1)
+        plane = frame.reformat(format=_PIXEL_FORMAT_BY_MODE[mode], threads=1).planes[0]
+        # Pillow takes any buffer, and maps these two modes without a copy.
+        raw_mode = "RGBX" if mode == "RGB" else "L"
+        return Image.frombuffer(
+            raw_mode, size, cast(bytes, plane), "raw", raw_mode, plane.line_size, 1
+        )
 
     def _render(self, size: PixelSize) -> Image.Image:
         """pdfium decodes every filter and colour space, and far faster than pypdf."""

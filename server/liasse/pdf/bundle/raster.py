@@ -25,8 +25,9 @@ def render_pixels(page: PageObject, scale: float) -> Image.Image:
     writer.add_page(page)
     content = serialize_pdf(writer)
     with PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
-        bitmap = document[0].render(scale=scale, rev_byteorder=True)
-        image: Image.Image = bitmap.to_pil().copy()
+        bitmap = document[0].render(scale=scale, force_bitmap_format=pdfium.raw.FPDFBitmap_BGR)
+        # Pillow copies a 3-byte bitmap, so `image` outlives it.
+        image: Image.Image = bitmap.to_pil()
         bitmap.close()
     return image
 

@@ -48,35 +48,10 @@ def bundle_files(*files, identity_indexes=(), **options):
     return build_bundle(create_request(sources, **options), contents).content
 
 
-def create_text_pdf(*page_texts, **canvas_options):
-    output = BytesIO()
-    canvas = Canvas(output, pagesize=A4, invariant=True, **canvas_options)
-    for text in page_texts:
-        canvas.drawString(72, 760, text)
-        canvas.showPage()
-    canvas.save()
-    return output.getvalue()
-
-
-def create_form_pdf(value):
-    output = BytesIO()
-    canvas = Canvas(output, pagesize=A4)
-    canvas.drawString(72, 760, "Nom")
-    canvas.acroForm.textfield(name="name", value=value, x=72, y=700, width=300)
-    canvas.save()
-    return output.getvalue()
-
-
 def edit_pdf(content, edit):
     writer = PdfWriter(clone_from=BytesIO(content))
     edit(writer)
     return serialize_pdf(writer)
-
-
-def encode_image(image, image_format="JPEG", **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
 
 
 def create_noisy_image(size, mode="RGB", seed=0):
@@ -102,8 +77,3 @@ def read_pdf(content):
 def extract_texts(content):
     with pdfium.PdfDocument(content) as document:
         return [" ".join(page.get_textpage().get_text_range().split()) for page in document]
-
-
-def render_pixels(content, page_index=0, scale=1):
-    with pdfium.PdfDocument(content) as document:
-        return document[page_index].render(scale=scale).to_pil().convert("RGB")

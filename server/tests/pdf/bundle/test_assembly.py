@@ -11,12 +11,12 @@ from tests.pdf.bundle.sources import (
     create_noisy_image,
     create_request,
     create_scan_pdf,
-    create_text_pdf,
     edit_pdf,
-    encode_image,
     extract_texts,
     read_pdf,
 )
+from tests.pdf.fixtures.images import encode_image
+from tests.pdf.fixtures.pdfs import create_text_pdf, encrypt_pdf
 
 
 def bundle_unprocessed(content, page_count=1, **options):
@@ -41,7 +41,9 @@ def test_keeps_every_page_in_order_with_selectable_text():
     [
         pytest.param(b"%PDF-1.7 damaged", 1, id="damaged"),
         pytest.param(create_text_pdf("un"), 2, id="a page is lost"),
-        pytest.param(create_text_pdf("un", encrypt="secret"), 1, id="user password"),
+        pytest.param(
+            encrypt_pdf(create_text_pdf("un"), user_password="secret"), 1, id="user password"
+        ),
     ],
 )
 def test_fails_and_names_an_input_that_cannot_be_included(content, page_count, watermark_text):
@@ -52,7 +54,7 @@ def test_fails_and_names_an_input_that_cannot_be_included(content, page_count, w
 
 
 def test_equal_inputs_give_equal_bytes():
-    scan = create_scan_pdf(encode_image(create_noisy_image((1200, 1200)), quality=95))
+    scan = create_scan_pdf(encode_image(create_noisy_image((1200, 1200)), "JPEG", quality=95))
     options = {
         "identity_indexes": [0],
         "has_cover_page": True,

@@ -6,7 +6,8 @@ import pytest
 
 from liasse.pdf.bundle.letter import draw_letter
 from liasse.pdf.bundle.request import PostalItemKind, PowerOfAttorney
-from tests.pdf.bundle.sources import bundle_files, create_text_pdf, extract_texts
+from tests.pdf.bundle.sources import bundle_files, extract_texts
+from tests.pdf.fixtures.pdfs import create_text_pdf
 
 FORM = PowerOfAttorney(
     principal_name="Camille Martin",

@@ -7,19 +7,19 @@ from tests.pdf.bundle.sources import (
     bundle_files,
     create_noisy_image,
     create_scan_pdf,
-    create_text_pdf,
-    encode_image,
     extract_texts,
     read_pdf,
-    render_pixels,
 )
+from tests.pdf.fixtures.images import encode_image
+from tests.pdf.fixtures.pdfs import create_text_pdf
+from tests.pdf.fixtures.reading import render_pdf
 
 SCAN_SIDE_INCHES = 4
 
 
 @pytest.fixture(scope="module")
 def scan():
-    return create_scan_pdf(encode_image(create_noisy_image((1200, 1200)), quality=95))
+    return create_scan_pdf(encode_image(create_noisy_image((1200, 1200)), "JPEG", quality=95))
 
 
 def find_smallest_size(*files, **options):
@@ -59,7 +59,7 @@ def test_the_smallest_size_is_reachable_at_110_dpi(scan, watermark_text):
 
 
 def test_an_image_under_110_dpi_keeps_its_pixels():
-    scan = create_scan_pdf(encode_image(create_noisy_image((400, 400)), quality=95))
+    scan = create_scan_pdf(encode_image(create_noisy_image((400, 400)), "JPEG", quality=95))
 
     assert measure_dpi(bundle_files(scan, max_size_bytes=find_smallest_size(scan))) == 100
 
@@ -87,5 +87,5 @@ def test_reduction_keeps_the_colours(mode, image_format):
 
     bundle = bundle_files(scan, max_size_bytes=find_smallest_size(scan))
 
-    actual, expected = (render_pixels(pdf).crop((10, 570, 270, 830)) for pdf in (bundle, scan))
+    actual, expected = (render_pdf(pdf).crop((10, 570, 270, 830)) for pdf in (bundle, scan))
     assert ImageStat.Stat(actual).mean == pytest.approx(ImageStat.Stat(expected).mean, abs=3)

@@ -8,13 +8,13 @@ from tests.pdf.bundle.sources import (
     bundle_files,
     create_noisy_image,
     create_scan_pdf,
-    create_text_pdf,
     edit_pdf,
-    encode_image,
     extract_texts,
     read_pdf,
-    render_pixels,
 )
+from tests.pdf.fixtures.images import encode_image
+from tests.pdf.fixtures.pdfs import create_text_pdf
+from tests.pdf.fixtures.reading import render_pdf
 
 
 def create_blank_page(width=400, height=600, *, rotation=0, offset=0, streams=(b"",), user_unit=1):
@@ -63,15 +63,15 @@ def test_all_pages_share_one_watermark_object():
     ids=str,
 )
 def test_the_watermark_looks_the_same_on_any_page(page_options):
-    expected = render_pixels(bundle_watermarked(create_blank_page()))
+    expected = render_pdf(bundle_watermarked(create_blank_page()))
 
-    actual = render_pixels(bundle_watermarked(create_blank_page(**page_options)))
+    actual = render_pdf(bundle_watermarked(create_blank_page(**page_options)))
 
     assert ImageChops.difference(actual, expected).convert("L").getextrema()[1] < 20
 
 
 def test_the_overlay_is_visible_but_light():
-    pixels = render_pixels(bundle_watermarked(create_blank_page())).convert("L")
+    pixels = render_pdf(bundle_watermarked(create_blank_page())).convert("L")
 
     assert 200 < pixels.getextrema()[0] < 235
 
@@ -84,7 +84,7 @@ def test_an_identity_page_has_the_watermark_in_its_only_image():
 
 
 def test_no_clean_copy_of_an_identity_page_remains():
-    photo = encode_image(create_noisy_image((300, 300)))
+    photo = encode_image(create_noisy_image((300, 300)), "JPEG")
 
     bundle = bundle_watermarked(create_scan_pdf(photo), identity_indexes=[0])
 
@@ -108,9 +108,9 @@ def test_a_burnt_page_keeps_its_displayed_size():
 
 
 def test_a_burnt_page_keeps_its_colours():
-    photo = encode_image(Image.new("RGB", (210, 297), (200, 30, 30)))
+    photo = encode_image(Image.new("RGB", (210, 297), (200, 30, 30)), "JPEG")
 
-    pixels = render_pixels(bundle_watermarked(photo, identity_indexes=[0]))
+    pixels = render_pdf(bundle_watermarked(photo, identity_indexes=[0]))
 
     assert ImageStat.Stat(pixels).median == pytest.approx([200, 30, 30], abs=4)
 
