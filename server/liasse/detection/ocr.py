@@ -3,7 +3,7 @@
 import time
 from collections.abc import Iterator
 
-from PIL import Image
+from PIL import Image, ImageOps
 
 from liasse.detection.image import (
     WHITE,
@@ -19,6 +19,8 @@ from liasse.detection.layout import Word
 from liasse.detection.spelling import correct_spelling
 from liasse.detection.tesseract import Thresholding, recognize_words
 
+# Tesseract misreads letters that touch the edge of the image.
+_MARGIN = 20
 _PROBE_BAND_HEIGHT = 110
 _PROBE_BAND_GAP = 30
 _PROBE_BAND_COUNT = 2
@@ -42,10 +44,9 @@ def read_image(image: Image.Image, deadline: float) -> Iterator[list[Word]]:
     if (box := ink.getbbox()) is None:
         return
     masked = Image.composite(corrected, Image.new("L", image.size, WHITE), text_regions)
-    image = enlarge_image(rotate_image(masked, angle).crop(box))
-    image = rotate_image(
-        image, _find_orientation(image, ink.crop(box).resize(image.size), deadline)
-    )
+    image = enlarge_image(ImageOps.expand(rotate_image(masked, angle).crop(box), _MARGIN, WHITE))
+    ink = ImageOps.expand(ink.crop(box), _MARGIN).resize(image.size)
+    image = rotate_image(image, _find_orientation(image, ink, deadline))
 
     words = _recognize(image, deadline)
     yield correct_spelling(words)

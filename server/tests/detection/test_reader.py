@@ -90,7 +90,7 @@ class TestTesseract:
     @pytest.mark.parametrize("angle", [0, 90, 180, 270, 8, 173])
     def test_rotated_scan_is_read(self, angle):
         [image] = render_pages(*DATED_BILL)
-        rotated = image.rotate(angle, Image.Resampling.BICUBIC, fillcolor=255)
+        rotated = image.rotate(angle, Image.Resampling.BICUBIC, expand=True, fillcolor=255)
         assert detect_with_ocr(build_scan(rotated), TODAY) == EXPECTED
 
     def test_unevenly_lit_page_is_read(self):
