@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -8,6 +9,8 @@ from dev.stand_ins.connectors.behaviors import ProviderSettingsStore
 from dev.stand_ins.connectors.registry import create_stand_in_registry
 from dev.stand_ins.messages import MessageRecorder
 from dev.stand_ins.object_store import DirectoryObjectStore
+from dev.stand_ins.receipts import FakeReceiptVerifier
+from liasse.billing.verifier import Store
 from liasse.encryption.keyring import Keyring
 from liasse.events.bus import EventBus
 from liasse.jobs.job import JobQueue
@@ -23,6 +26,7 @@ class DevServices(Services):
     """Narrows the stand-ins' types, so that the /dev routes and tests can drive them."""
 
     object_store: DirectoryObjectStore
+    receipt_verifiers: Mapping[Store, FakeReceiptVerifier]
     mail_sender: MessageRecorder
     clock: AdjustableClock
     provider_settings: ProviderSettingsStore
@@ -39,6 +43,7 @@ def create_dev_services(
 ) -> DevServices:
     recorder = MessageRecorder(data_directory / "messages")
     provider_settings = ProviderSettingsStore(data_directory / "providers")
+    clock = AdjustableClock(data_directory / "clock")
     return DevServices(
         public_url=public_url,
         token_secret=_TOKEN_SECRET,
@@ -48,9 +53,12 @@ def create_dev_services(
         job_queue=job_queue,
         event_bus=event_bus,
         parser_pool=parser_pool,
+        receipt_verifiers=dict.fromkeys(
+            Store, FakeReceiptVerifier(data_directory / "receipts", clock)
+        ),
         mail_sender=recorder,
         sms_sender=recorder,
         connectors=create_stand_in_registry(public_url, provider_settings),
         provider_settings=provider_settings,
-        clock=AdjustableClock(data_directory / "clock"),
+        clock=clock,
     )

@@ -24,11 +24,16 @@ class ErrorCode(StrEnum):
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
     CONFLICT = "conflict", 409
     PROCEDURE_NOT_READY = "procedure_not_ready", 409
+    RECEIPT_OTHER_ACCOUNT = "receipt_other_account", 409
+    SUBSCRIPTION_INACTIVE = "subscription_inactive", 409
+    TRIAL_ALREADY_USED = "trial_already_used", 409
+    STORE_NOT_CONFIGURED = "store_not_configured", 409
     QUOTA_STORAGE = "quota_storage", 413
     FILE_TOO_LARGE = "file_too_large", 413
     REQUEST_TOO_LARGE = "request_too_large", 413
     FILE_TYPE_UNSUPPORTED = "file_type_unsupported", 415
     VALIDATION_FAILED = "validation_failed", 422
+    RECEIPT_INVALID = "receipt_invalid", 422
     FILE_EMPTY = "file_empty", 422
     FILE_UNREADABLE = "file_unreadable", 422
     PAGE_LIMIT_EXCEEDED = "page_limit_exceeded", 422

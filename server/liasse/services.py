@@ -1,7 +1,9 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from sqlalchemy import Engine
 
+from liasse.billing.verifier import ReceiptVerifier, Store
 from liasse.clock import Clock
 from liasse.connections.connectors.interface import ConnectorRegistry
 from liasse.encryption.keyring import Keyring
@@ -25,6 +27,7 @@ class Services:
     job_queue: JobQueue
     event_bus: EventBus
     parser_pool: ParserPool
+    receipt_verifiers: Mapping[Store, ReceiptVerifier]
     mail_sender: MailSender
     sms_sender: SmsSender | None
     connectors: ConnectorRegistry

@@ -1,9 +1,11 @@
 from fastapi import APIRouter
 
 from liasse.accounts import service
-from liasse.accounts.schemas import Account, AccountUpdate, PasswordConfirmation
-from liasse.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser, LockedUser
+from liasse.accounts.schemas import Account, AccountUpdate, PasswordChange, PasswordConfirmation
+from liasse.auth.dependencies import AUTHENTICATION_ERRORS, AccessToken, CurrentUser, LockedUser
 from liasse.auth.passwords import confirm_password
+from liasse.auth.service import replace_password
+from liasse.auth.sessions import read_session_id
 from liasse.errors import ErrorCode
 from liasse.web.dependencies import CurrentTransaction
 from liasse.web.error_handling import describe_errors
@@ -32,3 +34,16 @@ def verify_password(
 ) -> None:
     """A wrong password gives 403 `account_password_incorrect`; the session stays open."""
     confirm_password(transaction.services, user, body.password)
+
+
+@router.put("/password", status_code=204, responses=_PASSWORD_ERRORS)
+def change_password(
+    transaction: CurrentTransaction,
+    user: LockedUser,
+    access_token: AccessToken,
+    body: PasswordChange,
+) -> None:
+    """Ends every session but the caller's."""
+    confirm_password(transaction.services, user, body.current_password)
+    session_id = read_session_id(transaction, access_token)
+    replace_password(transaction, user, body.new_password, except_session_id=session_id)

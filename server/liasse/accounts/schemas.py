@@ -1,7 +1,8 @@
 from datetime import datetime
 
 from liasse.accounts.models import Plan
-from liasse.auth.schemas import Password
+from liasse.auth.schemas import NewPassword, Password
+from liasse.billing.schemas import ActiveSubscription
 from liasse.languages import Language
 from liasse.schemas import ApiModel, Line
 
@@ -13,6 +14,7 @@ class Account(ApiModel):
     language: Language
     plan: Plan
     trial_ends_at: datetime | None
+    subscription: ActiveSubscription | None
     storage_used_bytes: int
     storage_limit_bytes: int | None
     connection_limit: int | None
@@ -34,3 +36,8 @@ class AccountUpdate(ApiModel):
 
 class PasswordConfirmation(ApiModel):
     password: Password
+
+
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword

@@ -3,6 +3,7 @@ from liasse.accounts.models import User
 from liasse.accounts.schemas import Account, AccountUpdate
 from liasse.audit_log.models import AuditAction
 from liasse.audit_log.service import record_activity
+from liasse.billing.entitlement import serialize_active_subscription
 from liasse.database.base import create_id
 from liasse.database.transaction import Transaction
 from liasse.events.bus import Topic
@@ -43,6 +44,7 @@ def serialize_account(transaction: Transaction, user: User) -> Account:
         language=user.language,
         plan=user.plan,
         trial_ends_at=user.trial_ends_at,
+        subscription=serialize_active_subscription(transaction, user),
         storage_used_bytes=user.storage_used_bytes,
         storage_limit_bytes=limits.storage_bytes,
         connection_limit=limits.connection_count,

@@ -244,6 +244,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reference_hash", sa.String(length=64), nullable=False),
+        sa.Column("encrypted_reference", sa.LargeBinary(), nullable=False),
+        sa.Column("product_id", sa.String(length=100), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("is_trial", sa.Boolean(), nullable=False),
+        sa.Column("is_renewing", sa.Boolean(), nullable=False),
+        sa.Column("next_lookup_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "user_id",
+            "store",
+            "reference_hash",
+            name=op.f("uq_subscriptions_user_id_store_reference_hash"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_subscriptions_next_lookup_at"), "subscriptions", ["next_lookup_at"], unique=False
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("user_id", sa.String(length=36), nullable=False),

@@ -17,6 +17,12 @@ export const errors = {
   quota_banks: 'The free plan monitors 1 bank.',
   quota_storage: 'Your safe is full. Delete documents or upgrade to Premium.',
 
+  receipt_invalid: 'The store couldn’t confirm this purchase.',
+  receipt_other_account: 'This subscription belongs to another Liasse account.',
+  subscription_inactive: 'This subscription has ended.',
+  trial_already_used: 'You have already had your free month. Premium starts with your first payment.',
+  store_not_configured: 'Purchases from this store can’t be confirmed for the moment.',
+
   file_too_large: 'This file is larger than 50 MB.',
   file_type_unsupported: 'This format isn’t accepted. Use a PDF, JPEG, PNG or HEIC file.',
   file_empty: 'This file is empty.',
