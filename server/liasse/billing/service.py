@@ -10,6 +10,7 @@ from liasse.audit_log.service import record_activity
 from liasse.billing.entitlement import find_active_subscription, get_access_end
 from liasse.billing.models import Subscription
 from liasse.billing.verifier import ReceiptVerifier, Store, StoreSubscription
+from liasse.connections.quota import apply_plan_limits
 from liasse.database.base import create_id
 from liasse.database.transaction import Transaction
 from liasse.errors import ApiError, ErrorCode
@@ -76,6 +77,7 @@ def update_plan(transaction: Transaction, user: User) -> None:
         plan = Plan.TRIAL if subscription.is_trial else Plan.PREMIUM
     if plan is not user.plan:
         user.plan = plan
+        apply_plan_limits(transaction, user)
         record_activity(transaction, user, AuditAction.PLAN_CHANGED, target_id=plan)
     transaction.publish_event(user.id, Topic.ACCOUNT)
 

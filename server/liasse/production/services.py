@@ -1,5 +1,6 @@
 import ssl
 
+from liasse.billing.stores.settings import BillingSettings, create_receipt_verifiers
 from liasse.clock import SystemClock
 from liasse.connections.connectors.interface import ConnectorRegistry
 from liasse.database.engine import create_database_engine
@@ -46,6 +47,7 @@ def build_services(settings: Settings, parser_pool: ParserPool) -> Services:
         job_queue=CeleryJobQueue(broker),
         event_bus=BrokerEventBus(broker),
         parser_pool=parser_pool,
+        receipt_verifiers=create_receipt_verifiers(BillingSettings(), SystemClock()),
         mail_sender=SmtpMailSender(
             host=settings.smtp_host,
             port=settings.smtp_port,

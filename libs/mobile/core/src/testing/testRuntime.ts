@@ -12,6 +12,7 @@ export const TEST_ACCOUNT = {
   language: 'en',
   plan: 'free',
   trialEndsAt: null,
+  subscription: null,
   storageUsedBytes: 0,
   storageLimitBytes: 5_000_000_000,
 } satisfies Partial<Account>;
