@@ -73,7 +73,10 @@ def _build_query(template_codes: frozenset[TemplateCode]) -> CompoundSelect[*tup
     latest_upload = (Document.created_at.desc(), Document.id.desc())
     branches = [_select_documents(Document.id.in_(bindparam("chosen_doc_ids", expanding=True)))]
     for conditions in ([Document.is_bundleable == false()], [is_bundleable, is_pending]):
-        unusable = _select_documents(*conditions).order_by(*latest_upload)
+        # In the order of ix_documents_usability, or MySQL scans the safe by upload time.
+        unusable = _select_documents(*conditions).order_by(
+            Document.processing_state.desc(), *latest_upload
+        )
         branches.append(unusable.limit(_UNUSABLE_ROW_LIMIT))
     for kind, row_limit in row_limits.items():
         usable = _select_documents(
