@@ -12,6 +12,7 @@ from pydantic_settings import SettingsError
 
 from liasse.accounts.key_rotation import rewrap_data_keys
 from liasse.app import create_app
+from liasse.connections.connectors.configuration import ConnectorConfigurationError
 from liasse.database.migration import migrate_database
 from liasse.documents.integrity import check_integrity
 from liasse.jobs import worker
@@ -80,7 +81,10 @@ def main() -> None:
         if arguments.command == "worker"
         else ParserPool(_API_PARSER_COUNT)
     )
-    services = build_services(settings, parser_pool)
+    try:
+        services = build_services(settings, parser_pool)
+    except ConnectorConfigurationError as error:
+        sys.exit(f"Invalid CONNECTORS_FILE {error}")
     match arguments.command:
         case "api":
             _serve_api(settings, services)

@@ -2,7 +2,7 @@ import ssl
 
 from liasse.billing.stores.settings import BillingSettings, create_receipt_verifiers
 from liasse.clock import SystemClock
-from liasse.connections.connectors.interface import ConnectorRegistry
+from liasse.connections.connectors.configuration import load_connector_registry
 from liasse.database.engine import create_database_engine
 from liasse.encryption.keyring import Keyring
 from liasse.events.broker_bus import BrokerEventBus
@@ -57,6 +57,6 @@ def build_services(settings: Settings, parser_pool: ParserPool) -> Services:
             sender_address=settings.mail_sender_address,
         ),
         sms_sender=None,
-        connectors=ConnectorRegistry(),
+        connectors=load_connector_registry(settings.connectors_file),
         clock=SystemClock(),
     )

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, FilePath, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from liasse.messaging.smtp import SmtpSecurity
-from liasse.network import is_loopback
+from liasse.network import HttpsUrl, is_loopback, require_scheme
 from liasse.schemas import EmailAddress
 
 _PLACEHOLDER_FRAGMENTS = ("change", "example", "placeholder", "development", "secret", "password")
@@ -21,22 +21,9 @@ def _reject_placeholder(value: str) -> str:
     return value
 
 
-def _require_scheme(secure_scheme: str) -> AfterValidator:
-    def check_url(url: str) -> str:
-        parts = urlsplit(url)
-        if not parts.hostname:
-            raise ValueError("must be a URL with a host")
-        if parts.scheme != secure_scheme and not is_loopback(parts.hostname):
-            raise ValueError(f"must use {secure_scheme}:// unless its host is loopback")
-        return url
-
-    return AfterValidator(check_url)
-
-
 RandomSecret = Annotated[str, Field(min_length=32), AfterValidator(_reject_placeholder)]
 HexKey = Annotated[str, Field(pattern="^[0-9a-fA-F]{64}$"), AfterValidator(_reject_placeholder)]
 KeyId = Annotated[str, Field(min_length=1, max_length=40)]
-HttpsUrl = Annotated[str, _require_scheme("https")]
 
 
 class Settings(BaseSettings):
@@ -53,7 +40,7 @@ class Settings(BaseSettings):
 
     database_url: str
     database_ca_file: FilePath | None = None
-    broker_url: Annotated[str, _require_scheme("amqps")]
+    broker_url: Annotated[str, require_scheme("amqps")]
     broker_ca_file: FilePath | None = None
 
     s3_endpoint_url: HttpsUrl
@@ -69,6 +56,8 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: str = ""
     mail_sender_address: EmailAddress
+
+    connectors_file: FilePath | None = None
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:
