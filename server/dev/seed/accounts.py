@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.seed.connections import seed_connections
 from dev.seed.documents import seed_documents
 from dev.seed.procedures import seed_procedures
+from dev.seed.tasks import seed_tasks
 from dev.settings import REPOSITORY_DIRECTORY
 from dev.stand_ins.in_process import DeferredJobQueue
 from liasse.accounts.locking import lock_user
@@ -21,7 +22,12 @@ from liasse.services import Services
 Scenario = Literal["empty", "demo"]
 
 # Each step takes a transaction and the locked user. Its jobs finish before the next step starts.
-_DEMO_STEPS = (seed_documents, seed_connections, seed_procedures)
+_DEMO_STEPS = (
+    seed_documents,
+    seed_connections,
+    seed_procedures,
+    seed_tasks,
+)
 
 
 class Login(ApiModel):

@@ -52,6 +52,8 @@ class Document(Base):
     subtype: Mapped[Subtype | None]
     issued_at: Mapped[date | None]
     expires_at: Mapped[date | None]
+    # The expiry that has had its reminder, so that a deleted reminder is not created again.
+    reminded_expires_at: Mapped[date | None]
     period_month: Mapped[str | None] = mapped_column(String(7))
     # Values of DetectableField. Detection never writes a field that the user has set.
     user_fields: Mapped[list[str]] = mapped_column(JSON)

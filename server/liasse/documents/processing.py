@@ -22,6 +22,7 @@ from liasse.pdf.derivation import derive_assets
 from liasse.pdf.errors import FileRejectedError, ParserFailedError
 from liasse.services import Services
 from liasse.storage.encrypted_store import EncryptedStore
+from liasse.tasks.identity_expiry import update_expiry_reminder
 
 logger = structlog.get_logger()
 
@@ -131,6 +132,7 @@ def _complete_processing(
     transaction: Transaction, user: User, document: Document, detection: Detection
 ) -> None:
     apply_detection(transaction, user, document, detection)
+    update_expiry_reminder(transaction, user, document)
     _end_processing(document, ProcessingState.READY)
 
 

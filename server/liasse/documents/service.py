@@ -14,6 +14,7 @@ from liasse.documents.serialization import serialize_document
 from liasse.errors import InvalidFieldError
 from liasse.events.bus import Topic
 from liasse.storage.encrypted_store import EncryptedStore
+from liasse.tasks.identity_expiry import update_expiry_reminder
 
 
 def open_store(transaction: Transaction, user: User) -> EncryptedStore:
@@ -64,6 +65,7 @@ def update_document(
     transaction: Transaction, user: User, document: Document, update: DocumentUpdate
 ) -> None:
     apply_update(transaction, user, document, update)
+    update_expiry_reminder(transaction, user, document)
     mark_changed(transaction, user, document)
     record_document_activity(transaction, user, AuditAction.DOCUMENT_UPDATED, document)
 
@@ -77,4 +79,4 @@ def delete_document(transaction: Transaction, user: User, document: Document) ->
     transaction.session.delete(document)
     transaction.session.flush()
     transaction.delete_objects_on_commit(*document.object_keys)
-    transaction.publish_event(user.id, Topic.ACCOUNT)
+    transaction.publish_event(user.id, Topic.ACCOUNT, Topic.TASKS)

@@ -34,7 +34,11 @@ WORKER_PROFILES = {
     QueueName.PROCESSING: WorkerProfile(
         thread_count=2,
         parser_count=2,
-        parser_modules=("liasse.pdf.derivation", "liasse.detection.reader"),
+        parser_modules=(
+            "liasse.pdf.derivation",
+            "liasse.pdf.heic.decoding",
+            "liasse.detection.reader",
+        ),
     ),
     QueueName.OCR: WorkerProfile(thread_count=2, parser_count=2, parser_niceness=10),
     QueueName.COLLECTION: WorkerProfile(thread_count=8, parser_count=2, parser_niceness=5),

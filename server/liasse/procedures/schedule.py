@@ -10,7 +10,8 @@ from liasse.database.transaction import Transaction
 from liasse.events.bus import Topic
 from liasse.procedures.models import Procedure
 from liasse.procedures.templates import TEMPLATES
-from liasse.tasks.models import DEFAULT_REMINDER_LEAD, Task, TaskKind
+from liasse.tasks.models import Task, TaskKind
+from liasse.tasks.reminders import get_default_remind_at
 
 
 def get_procedure_title(transaction: Transaction, user: User, procedure: Procedure) -> str:
@@ -57,7 +58,7 @@ def set_due_at(
         transaction.session.add(task)
     # Saving the same date again must not undo a snooze.
     if task.due_at != due_at:
-        task.due_at, task.remind_at, task.done = due_at, due_at - DEFAULT_REMINDER_LEAD, False
+        task.due_at, task.remind_at, task.done = due_at, get_default_remind_at(due_at), False
 
 
 def rename_tasks(transaction: Transaction, user: User, procedure: Procedure) -> None:

@@ -18,6 +18,7 @@ from liasse.documents.integrity import check_integrity
 from liasse.jobs import worker
 from liasse.jobs.job import QueueName
 from liasse.logs import configure_logging
+from liasse.pdf import inspection
 from liasse.pdf.parser_pool import ParserPool
 from liasse.production.services import build_broker, build_services
 from liasse.production.settings import Settings
@@ -54,6 +55,7 @@ def _load_settings() -> Settings:
 
 
 def _serve_api(settings: Settings, services: Services) -> None:
+    services.parser_pool.warm_up([inspection.__name__])
     uvicorn.run(
         create_app(services),
         host=settings.api_host,

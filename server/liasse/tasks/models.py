@@ -1,12 +1,11 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liasse.database.base import Base, OwnerId, PrimaryId
-
-DEFAULT_REMINDER_LEAD = timedelta(days=3)
+from liasse.procedures.rules import TemplateCode
 
 
 class TaskKind(StrEnum):
@@ -26,6 +25,9 @@ class Task(Base):
     procedure_id: Mapped[str | None] = mapped_column(
         ForeignKey("procedures.id", ondelete="CASCADE")
     )
+    # Set on the reminder of an identity document's expiry.
+    document_id: Mapped[str | None] = mapped_column(ForeignKey("documents.id", ondelete="CASCADE"))
+    renewal_template_code: Mapped[TemplateCode | None]
     encrypted_title: Mapped[bytes]
     kind: Mapped[TaskKind]
     due_at: Mapped[datetime | None]
