@@ -358,6 +358,7 @@ def upgrade() -> None:
         ),
         sa.Column("issued_at", sa.Date(), nullable=True),
         sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("reminded_expires_at", sa.Date(), nullable=True),
         sa.Column("period_month", sa.String(length=7), nullable=True),
         sa.Column("user_fields", sa.JSON(), nullable=False),
         sa.Column("detected_fields", sa.JSON(), nullable=False),
@@ -597,6 +598,21 @@ def upgrade() -> None:
         sa.Column("user_id", sa.String(length=36), nullable=False),
         sa.Column("connection_id", sa.String(length=36), nullable=True),
         sa.Column("procedure_id", sa.String(length=36), nullable=True),
+        sa.Column("document_id", sa.String(length=36), nullable=True),
+        sa.Column(
+            "renewal_template_code",
+            sa.Enum(
+                "id_card_renewal",
+                "passport_renewal",
+                "power_of_attorney",
+                "rental_file",
+                "loan_file",
+                name="templatecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("encrypted_title", sa.LargeBinary(), nullable=False),
         sa.Column(
             "kind",
@@ -614,6 +630,9 @@ def upgrade() -> None:
             ["connections.id"],
             name=op.f("fk_tasks_connection_id"),
             ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_tasks_document_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["procedure_id"],
