@@ -4,7 +4,7 @@ import operator
 from collections.abc import Callable
 from itertools import pairwise
 
-from PIL import Image, ImageChops, ImageFilter, ImageMath
+from PIL import Image, ImageChops, ImageFilter, ImageMath, ImageOps
 
 WHITE = 255
 MAX_SKEW_DEGREES = 15
@@ -12,6 +12,7 @@ _ANALYSIS_SIZE = 700
 _TARGET_SIZE = 1900
 _MAX_ZOOM = 2.5
 _MIN_INK_CONTRAST = 35
+_MAX_BANNER_LEVEL = 165
 _TENSOR_WINDOW_SIZE = 8
 _MIN_HARRIS_RESPONSE = 50
 
@@ -42,6 +43,22 @@ def find_text_regions(image: Image.Image) -> Image.Image:
     # A word covers several windows, and a speck or a corner of the paper only one or two.
     mask = _threshold(mask.filter(ImageFilter.BoxBlur(1)), WHITE * 2.5 / 9)
     return mask.filter(ImageFilter.MaxFilter(5)).resize(image.size, Image.Resampling.NEAREST)
+
+
+def invert_banners(image: Image.Image) -> Image.Image:
+    """Turn light text on horizontal dark bands into dark text on white, which OCR reads better."""
+    sample = image.reduce(4)
+    dark = ImageOps.invert(_threshold(sample, _MAX_BANNER_LEVEL))
+    # A band is mostly dark over a wide window, which a line of bold text is not.
+    centers = _threshold(dark.filter(ImageFilter.BoxBlur((16, 3))), 0.75 * WHITE)
+    # Fill the letters horizontally only, so that the band does not absorb the row under it.
+    filled = _erode(_dilate(dark, (20, 0)), (19, 0))
+    bands = _dilate(_erode(filled, (0, 4)), (0, 5))
+    banners = ImageChops.darker(_dilate(centers, (24, 8)), bands)
+    banners = banners.resize(image.size, Image.Resampling.NEAREST)
+    opened = sample.filter(ImageFilter.MinFilter(7)).filter(ImageFilter.MaxFilter(9))
+    letters = ImageChops.subtract(image, opened.resize(image.size), scale=0.7)
+    return Image.composite(ImageOps.invert(letters), image, banners)
 
 
 def extract_ink(image: Image.Image) -> Image.Image:
@@ -90,6 +107,14 @@ def _evaluate(formula: Callable[..., object], *images: Image.Image) -> Image.Ima
 
 def _threshold(image: Image.Image, level: float) -> Image.Image:
     return image.point(lambda value: WHITE if value > level else 0)
+
+
+def _dilate(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
+    return _threshold(mask.filter(ImageFilter.BoxBlur(radii)), 0)
+
+
+def _erode(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
+    return _threshold(mask.filter(ImageFilter.BoxBlur(radii)), WHITE - 1)
 
 
 def _estimate_background(image: Image.Image, reduction: int, window_size: int) -> Image.Image:

@@ -13,6 +13,7 @@ from liasse.detection.image import (
     extract_ink,
     find_text_regions,
     get_row_profile,
+    invert_banners,
     rotate_image,
 )
 from liasse.detection.layout import Word
@@ -43,8 +44,10 @@ def read_image(image: Image.Image, deadline: float) -> Iterator[list[Word]]:
     ink = ink.rotate(angle, expand=True)
     if (box := ink.getbbox()) is None:
         return
-    masked = Image.composite(corrected, Image.new("L", image.size, WHITE), text_regions)
-    image = enlarge_image(ImageOps.expand(rotate_image(masked, angle).crop(box), _MARGIN, WHITE))
+    image = invert_banners(rotate_image(corrected, angle)).crop(box)
+    text_regions = text_regions.rotate(angle, expand=True).crop(box)
+    image = Image.composite(image, Image.new("L", image.size, WHITE), text_regions)
+    image = enlarge_image(ImageOps.expand(image, _MARGIN, WHITE))
     ink = ImageOps.expand(ink.crop(box), _MARGIN).resize(image.size)
     image = rotate_image(image, _find_orientation(image, ink, deadline))
 

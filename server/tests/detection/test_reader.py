@@ -99,6 +99,12 @@ class TestTesseract:
         photo = ImageChops.multiply(image, light.resize(image.size))
         assert detect_with_ocr(build_scan(photo), TODAY) == EXPECTED
 
+    def test_light_text_on_a_dark_banner_is_read(self):
+        [image] = render_pages(*BILL, "", "Facture du 04/12/2026")
+        banner = (50, 340, 1200, 470)
+        image.paste(image.crop(banner).point(lambda level: 255 - level * 3 // 4), banner)
+        assert detect_with_ocr(build_scan(image), TODAY) == EXPECTED
+
     def test_small_card_on_a_dark_table_is_read(self):
         [image] = render_pages(*ID_CARD, "Carte valable jusqu’au : 03.05.2031")
         photo = Image.new("L", (1654, 2339), 70)
