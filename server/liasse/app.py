@@ -22,6 +22,7 @@ from liasse.events.hub import EventHub
 from liasse.events.router import router as events_router
 from liasse.procedures.router import router as procedures_router
 from liasse.services import Services
+from liasse.shares.recipient.router import router as share_recipient_router
 from liasse.shares.router import router as shares_router
 from liasse.tasks.router import router as tasks_router
 from liasse.web.error_handling import register_error_handlers
@@ -41,6 +42,7 @@ _ROUTERS: tuple[APIRouter, ...] = (
     procedures_router,
     tasks_router,
     shares_router,
+    share_recipient_router,
     connections_router,
     events_router,
 )

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from dev.seed.connections import seed_connections
 from dev.seed.documents import seed_documents
 from dev.seed.procedures import seed_procedures
+from dev.seed.shares import seed_shares
 from dev.seed.tasks import seed_tasks
 from dev.settings import REPOSITORY_DIRECTORY
 from dev.stand_ins.in_process import DeferredJobQueue
@@ -27,6 +28,7 @@ _DEMO_STEPS = (
     seed_connections,
     seed_procedures,
     seed_tasks,
+    seed_shares,
 )
 
 

@@ -13,6 +13,7 @@ from liasse.documents.schemas import DocumentPage, DocumentUpdate
 from liasse.documents.serialization import serialize_document
 from liasse.errors import InvalidFieldError
 from liasse.events.bus import Topic
+from liasse.shares.revocation import revoke_shares_left_empty
 from liasse.storage.encrypted_store import EncryptedStore
 from liasse.tasks.identity_expiry import update_expiry_reminder
 
@@ -76,6 +77,7 @@ def delete_document(transaction: Transaction, user: User, document: Document) ->
     user.document_count -= 1
     mark_deleted(transaction, user, document)
     record_document_activity(transaction, user, AuditAction.DOCUMENT_DELETED, document)
+    revoke_shares_left_empty(transaction, user, document.id)
     transaction.session.delete(document)
     transaction.session.flush()
     transaction.delete_objects_on_commit(*document.object_keys)
