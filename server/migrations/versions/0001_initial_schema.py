@@ -464,6 +464,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_info_entries")),
     )
     op.create_table(
+        "shares",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("request_id", sa.String(length=36), nullable=True),
+        sa.Column("link_id_hash", sa.String(length=64), nullable=False),
+        sa.Column("encrypted_link_id", sa.LargeBinary(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("link", "contact", name="sharemode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", "link_only", name="sharechannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("encrypted_recipient", sa.LargeBinary(), nullable=True),
+        sa.Column("message_id", sa.String(length=36), nullable=True),
+        sa.Column("code_hash", sa.String(length=255), nullable=True),
+        sa.Column("failed_code_count", sa.Integer(), nullable=False),
+        sa.Column("view_count", sa.Integer(), nullable=False),
+        sa.Column("last_viewed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active", "expired", "revoked", name="sharestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "revocation_reason",
+            sa.Enum(
+                "owner",
+                "wrong_codes",
+                "documents_deleted",
+                "account_deleted",
+                name="revocationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("revoked_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["outgoing_messages.id"],
+            name=op.f("fk_shares_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shares_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shares")),
+        sa.UniqueConstraint("link_id_hash", name=op.f("uq_shares_link_id_hash")),
+        sa.UniqueConstraint("user_id", "request_id", name=op.f("uq_shares_user_id_request_id")),
+    )
+    op.create_index(
+        op.f("ix_shares_state_expires_at"), "shares", ["state", "expires_at"], unique=False
+    )
+    op.create_table(
         "collected_documents",
         sa.Column("connection_id", sa.String(length=36), nullable=False),
         sa.Column("provider_id_hash", sa.String(length=64), nullable=False),
@@ -539,6 +601,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_procedures_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
+    )
+    op.create_table(
+        "shared_documents",
+        sa.Column("share_id", sa.String(length=36), nullable=False),
+        sa.Column("document_id", sa.String(length=36), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_shared_documents_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_id"],
+            ["shares.id"],
+            name=op.f("fk_shared_documents_share_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("share_id", "document_id", name=op.f("pk_shared_documents")),
     )
     op.create_table(
         "bundle_jobs",
