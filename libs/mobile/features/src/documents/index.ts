@@ -1,1 +1,10 @@
-export {};
+export * from './detectedFields';
+export * from './documentFiles';
+export * from './documentOrder';
+export * from './documentTypes';
+export * from './documentWrites';
+export * from './idCardExpiry';
+export { libraryQuery, patchLibrary } from './library';
+export type { DocumentEdit, LibraryDocument } from './queuedChanges';
+export * from './searchIndex';
+export * from './useDocuments';

@@ -1,3 +1,76 @@
 import type { documents as en } from '../en/documents';
 
-export const documents: typeof en = {};
+export const documents: typeof en = {
+  types: {
+    id_document: 'Pièce d’identité',
+    proof_of_address: 'Justificatif de domicile',
+    payslip: 'Bulletin de paie',
+    tax: 'Document fiscal',
+    bank_statement: 'Relevé bancaire',
+    phone_bill: 'Facture de téléphone',
+    certificate: 'Attestation',
+    other: 'Autre',
+  },
+  subtypes: {
+    id_card: 'Carte d’identité',
+    passport: 'Passeport',
+    residence_permit: 'Titre de séjour',
+    driving_licence: 'Permis de conduire',
+    utility_bill: 'Facture d’énergie ou d’eau',
+    rent_receipt: 'Quittance de loyer',
+    home_insurance: 'Assurance habitation',
+    income_tax_notice: 'Avis d’impôt sur le revenu',
+    property_tax_notice: 'Avis de taxe foncière',
+    fiscal_stamp: 'Timbre fiscal',
+    employment_contract: 'Contrat de travail',
+    employer_certificate: 'Attestation d’employeur',
+    student_certificate: 'Certificat de scolarité',
+    birth_certificate: 'Acte de naissance',
+  },
+  myDocuments: 'Mes documents',
+  documentCount_one: '{{count}} document',
+  documentCount_other: '{{count}} documents',
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  saved_one: 'Copie enregistrée',
+  saved_other: '{{count}} copies enregistrées',
+  search: 'Rechercher un document',
+  fields: {
+    title: 'Nom',
+    docType: 'Type',
+    issuedAt: 'Date d’émission',
+    expiresAt: 'Date d’expiration',
+    periodMonth: 'Période',
+    folder: 'Dossier',
+    connectionId: 'Organisme',
+  },
+  row: {
+    reading: 'Lecture…',
+    locked: 'Mot de passe requis',
+    failed: 'Lecture impossible',
+    bundle: 'Dossier assemblé',
+    added: 'ajouté le {{date}}',
+  },
+  queue: {
+    edit: 'Modification de {{title}}',
+    delete: 'Suppression de {{title}}',
+  },
+  chooser: {
+    confirm_one: 'Choisir {{count}} document',
+    confirm_other: 'Choisir {{count}} documents',
+    confirmNone: 'Choisir des documents',
+    empty: 'Aucun document à choisir',
+  },
+  noResults: {
+    title: 'Aucun document trouvé',
+  },
+  idCard: {
+    question: 'Est-ce une carte d’identité française délivrée à un majeur ?',
+    explanation:
+      'Une carte délivrée entre 2004 et 2013 à une personne majeure reste valable 5 ans après la date imprimée.',
+    yes: 'Oui, à un majeur',
+    no: 'Non, garder la date imprimée',
+    extended: 'L’expiration passe au {{date}}',
+    unchanged: 'L’expiration reste au {{date}}',
+  },
+};

@@ -1,0 +1,66 @@
+import { deleteDocument, unlockDocument, updateDocument, type Document } from '@liasse/api-client';
+import { getErrorCode, invalidateTopics, useWriteQueue, type WriteOperation } from '@liasse/core';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { deleteCachedFiles } from './documentFiles';
+import { patchLibrary } from './library';
+import type { DocumentEdit, EditPayload } from './queuedChanges';
+
+type DocumentReference = Pick<Document, 'id' | 'title'>;
+
+/** The server's limit on a title and on a folder name. */
+export const MAX_DOCUMENT_NAME_LENGTH = 200;
+
+export const editDocumentWrite: WriteOperation<EditPayload> = {
+  kind: 'document.edit',
+  topics: ['documents', 'procedures', 'tasks'],
+  getLabel: ({ title }, t) => t('documents.queue.edit', { title }),
+  async sendWrite({ edit }, { recordId, signal, queryClient }) {
+    patchLibrary(queryClient, { items: [await updateDocument(recordId, edit, { signal })] });
+  },
+};
+
+export const deleteDocumentWrite: WriteOperation<{ title: string }> = {
+  kind: 'document.delete',
+  topics: ['documents', 'procedures', 'shares', 'account'],
+  getLabel: ({ title }, t) => t('documents.queue.delete', { title }),
+  async sendWrite(_payload, { recordId, signal, queryClient, services }) {
+    try {
+      await deleteDocument(recordId, { signal });
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found') throw error;
+    }
+    patchLibrary(queryClient, { deletedIds: [recordId] });
+    await deleteCachedFiles(recordId, queryClient, services.fileStore);
+  },
+};
+
+/** Queues the edit, which `useDocuments` shows at once. */
+export function useUpdateDocument(): (document: DocumentReference, edit: DocumentEdit) => void {
+  const queue = useWriteQueue();
+  return ({ id, title }, edit) =>
+    void queue.enqueue(editDocumentWrite, { recordId: id, payload: { title, edit } });
+}
+
+export function useDeleteDocument(): (document: DocumentReference) => void {
+  const queue = useWriteQueue();
+  return ({ id, title }) => {
+    // A refused write would block the deletion, which is queued after it.
+    queue.writes
+      .getValue()
+      .filter(({ recordId, status }) => recordId === id && status === 'refused')
+      .forEach((write) => void queue.discard(write));
+    void queue.enqueue(deleteDocumentWrite, { recordId: id, payload: { title } });
+  };
+}
+
+/** Takes the password. Not queued, so that the password is never stored on the phone. */
+export function useUnlockDocument(documentId: string): UseMutationResult<Document, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (password: string) => unlockDocument(documentId, { password }),
+    onSuccess: (document) => {
+      patchLibrary(queryClient, { items: [document] });
+      void invalidateTopics(queryClient, ['documents', 'procedures']);
+    },
+  });
+}

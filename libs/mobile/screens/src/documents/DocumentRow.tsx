@@ -1,0 +1,37 @@
+import { useFormatters, useTranslation } from '@liasse/core';
+import type { LibraryDocument } from '@liasse/features';
+import { Icon, ListRow, type ListRowProps } from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { getRowSubtitle } from './documentRowModel';
+import { Thumbnail } from './Thumbnail';
+
+export interface DocumentRowProps extends Partial<ListRowProps> {
+  document: LibraryDocument;
+  /** Omits the year, for a list whose section titles give it. */
+  hideYear?: boolean;
+}
+
+/** Any `ListRow` prop overrides the default one. */
+export function DocumentRow({ document, hideYear, ...rowProps }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const subtitle = getRowSubtitle(document, hideYear ? 'dayMonth' : 'medium', t, formatters);
+  const queuedIcon = document.hasQueuedEdit && (
+    <Icon name="cloud-upload" color="warning" label={t('common.queue.waiting')} />
+  );
+  const trailing = queuedIcon || rowProps.trailing;
+  const hasTrailingContent = trailing || rowProps.trailingAction || rowProps.selected !== undefined;
+
+  return (
+    <ListRow
+      title={document.title}
+      titleLines={2}
+      subtitle={subtitle.text}
+      subtitleTone={rowProps.subtitle ? undefined : subtitle.tone}
+      leading={<Thumbnail document={document} />}
+      chevron={Boolean(rowProps.onPress) && !hasTrailingContent}
+      {...rowProps}
+      trailing={trailing}
+    />
+  );
+}
