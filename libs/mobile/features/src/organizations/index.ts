@@ -1,1 +1,2 @@
-export {};
+export * from './mutations';
+export * from './queries';
