@@ -4,7 +4,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { DocumentsScreen } from '../documents/DocumentsScreen';
 import { HomeScreen } from '../home/HomeScreen';
-import { ProceduresScreen } from '../procedures/ProceduresScreen';
+import { ProceduresScreen } from '../procedures/list/ProceduresScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
 import { SharesScreen } from '../shares/SharesScreen';
 import type { TabParams } from './types';
