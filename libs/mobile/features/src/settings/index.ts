@@ -1,1 +1,4 @@
-export {};
+export * from './activity';
+export * from './mutations';
+export * from './purchases';
+export * from './upgrade';

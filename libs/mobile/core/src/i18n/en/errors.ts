@@ -20,7 +20,8 @@ export const errors = {
   receipt_invalid: 'The store couldn’t confirm this purchase.',
   receipt_other_account: 'This subscription belongs to another Liasse account.',
   subscription_inactive: 'This subscription has ended.',
-  trial_already_used: 'You have already had your free month. Premium starts with your first payment.',
+  trial_already_used:
+    'You have already had your free month. Premium starts with your first payment.',
   store_not_configured: 'Purchases from this store can’t be confirmed for the moment.',
 
   file_too_large: 'This file is larger than 50 MB.',

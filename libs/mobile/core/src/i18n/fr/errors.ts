@@ -20,8 +20,10 @@ export const errors: typeof en = {
   receipt_invalid: 'La boutique n’a pas pu confirmer cet achat.',
   receipt_other_account: 'Cet abonnement appartient à un autre compte Liasse.',
   subscription_inactive: 'Cet abonnement a pris fin.',
-  trial_already_used: 'Vous avez déjà profité du mois offert. Premium débutera au premier paiement.',
-  store_not_configured: 'Les achats de cette boutique ne peuvent pas être confirmés pour le moment.',
+  trial_already_used:
+    'Vous avez déjà profité du mois offert. Premium débutera au premier paiement.',
+  store_not_configured:
+    'Les achats de cette boutique ne peuvent pas être confirmés pour le moment.',
 
   file_too_large: 'Ce fichier dépasse 50 Mo.',
   file_type_unsupported: 'Ce format n’est pas accepté. Utilisez un PDF, JPEG, PNG ou HEIC.',
