@@ -1,8 +1,10 @@
 from dataclasses import replace
 
 import pytest
+from sqlalchemy import select
 
 from liasse.accounts.locking import lock_user
+from liasse.audit_log.models import AuditEntry
 from liasse.connections.catalog import Universe
 from liasse.connections.connectors.interface import ConnectorRegistry
 from liasse.connections.service import stop_all_collection
@@ -151,6 +153,14 @@ def test_stopping_all_collection_cancels_queued_syncs_and_erases_credentials(dri
 
     assert driver.list_documents() == []
     assert driver.load_row(connection).encrypted_credentials is None
+
+
+def test_connecting_and_disconnecting_are_audited(driver, services):
+    driver.run_action(driver.connect(password="empty"), "disconnect")
+
+    with begin_transaction(services) as transaction:
+        actions = transaction.session.scalars(select(AuditEntry.action).order_by(AuditEntry.id))
+        assert list(actions)[-2:] == ["organization_connected", "organization_disconnected"]
 
 
 def test_list_gives_the_document_count_and_last_date(driver, user):
