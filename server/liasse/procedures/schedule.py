@@ -59,6 +59,7 @@ def set_due_at(
     # Saving the same date again must not undo a snooze.
     if task.due_at != due_at:
         task.due_at, task.remind_at, task.done = due_at, get_default_remind_at(due_at), False
+        task.snoozed_until = None
 
 
 def rename_tasks(transaction: Transaction, user: User, procedure: Procedure) -> None:

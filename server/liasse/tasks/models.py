@@ -32,5 +32,6 @@ class Task(Base):
     kind: Mapped[TaskKind]
     due_at: Mapped[datetime | None]
     remind_at: Mapped[datetime | None]
+    snoozed_until: Mapped[datetime | None]
     done: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -17,6 +17,7 @@ class Task(ApiModel):
     kind: TaskKind
     due_at: datetime | None
     remind_at: datetime | None
+    snoozed_until: datetime | None
     done: bool
     created_at: datetime
 
@@ -46,3 +47,6 @@ class TaskUpdate(_TaskFields):
     title: RequiredLine | None = None
     kind: TaskKind | None = None
     done: bool | None = None
+    snoozed_until: Instant | None = Field(
+        None, description="Postpones the reminder only. A new dueAt or remindAt clears it."
+    )

@@ -57,7 +57,12 @@ def update_task(
 ) -> None:
     task.kind = update.kind or task.kind
     task.done = task.done if update.done is None else update.done
+    previous_dates = (task.due_at, task.remind_at)
     _write_fields(transaction, user, task, update)
+    if "snoozed_until" in update.model_fields_set:
+        task.snoozed_until = update.snoozed_until
+    elif (task.due_at, task.remind_at) != previous_dates:
+        task.snoozed_until = None
 
 
 def delete_task(transaction: Transaction, task: Task) -> None:

@@ -37,7 +37,29 @@ def test_new_due_date_moves_the_reminder(user):
     )
 
 
-def test_saving_the_same_due_date_keeps_a_snooze(user):
+def test_snooze_leaves_the_dates_unchanged(user):
+    task = create_task(user, dueAt="2030-01-16T09:00:00Z")
+
+    snoozed_task = update_task(user, task, snoozedUntil="2030-01-20T09:00:00Z")
+
+    assert snoozed_task == {**task, "snoozedUntil": "2030-01-20T09:00:00Z"}
+
+
+def test_new_due_date_ends_a_snooze(user):
+    task = create_task(user, dueAt="2030-01-16T09:00:00Z")
+    update_task(user, task, snoozedUntil="2030-01-15T09:00:00Z")
+
+    assert update_task(user, task, dueAt="2030-02-16T09:00:00Z")["snoozedUntil"] is None
+
+
+def test_new_title_keeps_a_snooze(user):
+    task = create_task(user, dueAt="2030-01-16T09:00:00Z")
+    update_task(user, task, snoozedUntil="2030-01-15T09:00:00Z")
+
+    assert update_task(user, task, title="Call back")["snoozedUntil"] == "2030-01-15T09:00:00Z"
+
+
+def test_saving_the_same_due_date_keeps_a_custom_reminder(user):
     task = create_task(user, dueAt="2030-01-16T09:00:00Z", remindAt="2030-01-15T09:00:00Z")
 
     assert update_task(user, task, dueAt=task["dueAt"])["remindAt"] == task["remindAt"]
