@@ -704,6 +704,7 @@ def upgrade() -> None:
         ),
         sa.Column("due_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("remind_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("snoozed_until", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("done", sa.Boolean(), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
