@@ -39,6 +39,7 @@ class Document(Base):
         UniqueConstraint("user_id", "sha256"),
         Index(None, "user_id", "revision"),
         Index(None, "user_id", "created_at"),
+        Index(None, "connection_id", "issued_at", "created_at"),
         Index(None, "user_id", "doc_type", "subtype", "issued_at", "created_at"),
     )
 
