@@ -418,6 +418,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "sha256", name=op.f("uq_documents_user_id_sha256")),
     )
     op.create_index(
+        op.f("ix_documents_connection_id_issued_at_created_at"),
+        "documents",
+        ["connection_id", "issued_at", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_documents_processing_queued_at"),
         "documents",
         ["processing_queued_at"],
