@@ -30,6 +30,8 @@ export const fileStore: FileStore = {
     return key;
   },
   async getOutboxUri(key) {
+    // As on the phone, a missing file has a URI, and reading it fails.
+    if (!(await listOutboxKeys()).includes(key)) return `blob:${key}`;
     const handle = await (await openOutbox()).getFileHandle(key);
     return URL.createObjectURL(await handle.getFile());
   },

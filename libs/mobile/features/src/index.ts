@@ -1,6 +1,7 @@
 export * from './account';
 export * from './auth';
 export * from './documents';
+export * from './intake';
 export * from './lock';
 export * from './organizations';
 export * from './procedures';

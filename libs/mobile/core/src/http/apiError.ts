@@ -1,7 +1,8 @@
 import { ErrorCode } from '@liasse/api-client';
 import { z } from 'zod';
 
-type ClientErrorCode = 'network' | 'timeout' | 'cancelled' | 'server_unavailable' | 'unexpected';
+type ClientErrorCode =
+  'network' | 'timeout' | 'cancelled' | 'server_unavailable' | 'local_file_missing' | 'unexpected';
 export type AppErrorCode = ErrorCode | ClientErrorCode;
 
 const errorBodySchema = z.object({

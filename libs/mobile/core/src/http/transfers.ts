@@ -9,6 +9,8 @@ export interface TransferOptions {
   /** Receives 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** Added to the inactivity timeout, for a request that the server is slow to answer. */
+  processingTimeMs?: number;
 }
 
 /** Authenticated file transfers, with the token refresh and the errors of any API call. */
@@ -45,14 +47,15 @@ export class Transfers {
 
   /** The timeout counts inactivity, so a large file on a slow link still completes. */
   private async runTransfer<Result>(
-    { route, onProgress, signal }: TransferOptions,
+    { route, onProgress, signal, processingTimeMs = 0 }: TransferOptions,
     headers: Record<string, string>,
     startTransfer: (request: TransferRequest) => Promise<Result>,
   ): Promise<Result> {
     if (signal?.aborted) throw new ApiError('cancelled');
     const controller = new AbortController();
     const abortTransfer = (): void => controller.abort();
-    let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+    const timeoutMs = REQUEST_TIMEOUT_MS + processingTimeMs;
+    let timer = setTimeout(abortTransfer, timeoutMs);
     signal?.addEventListener('abort', abortTransfer);
     try {
       return await startTransfer({
@@ -61,7 +64,7 @@ export class Transfers {
         signal: controller.signal,
         onProgress: (transferredBytes, totalBytes) => {
           clearTimeout(timer);
-          timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+          timer = setTimeout(abortTransfer, timeoutMs);
           if (totalBytes > 0) onProgress?.(transferredBytes / totalBytes);
         },
       });

@@ -100,7 +100,11 @@ export class WriteQueue {
 
   /** Ends every backoff: the network is back, or the app is in the foreground again. */
   resume(): void {
-    this.commitWrites(this.writes.getValue().map((write) => ({ ...write, nextAttemptTime: 0 })));
+    this.commitWrites(
+      this.writes
+        .getValue()
+        .map((write) => (write.nextAttemptTime > 0 ? { ...write, nextAttemptTime: 0 } : write)),
+    );
   }
 
   /** Aborts the requests in flight. Stored writes stay for the account's next session. */

@@ -1,5 +1,6 @@
 import { documentsArea } from '../documents/routes';
 import { homeArea } from '../home/routes';
+import { intakeArea } from '../intake/routes';
 import { lockArea } from '../lock/routes';
 import { organizationsArea } from '../organizations/routes';
 import { proceduresArea } from '../procedures/routes';
@@ -10,6 +11,7 @@ import { sharesArea } from '../shares/routes';
 export const AREAS = [
   homeArea,
   documentsArea,
+  intakeArea,
   proceduresArea,
   remindersArea,
   sharesArea,

@@ -12,6 +12,7 @@ import type {
 import type { ComponentType } from 'react';
 import type { DocumentsParams, DocumentsTabParams } from '../documents/routes';
 import type { HomeParams, HomeTabParams } from '../home/routes';
+import type { IntakeParams } from '../intake/routes';
 import type { LockParams } from '../lock/routes';
 import type { OrganizationsParams } from '../organizations/routes';
 import type { ProceduresParams, ProceduresTabParams } from '../procedures/routes';
@@ -29,6 +30,7 @@ export type TabParams = {
 
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & HomeParams &
   DocumentsParams &
+  IntakeParams &
   ProceduresParams &
   RemindersParams &
   SharesParams &

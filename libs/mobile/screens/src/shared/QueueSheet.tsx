@@ -1,7 +1,10 @@
 import { useAllQueuedWrites, useIsOnline, useTranslation, useWriteQueue } from '@liasse/core';
 import type { QueuedWrite } from '@liasse/core';
-import { Button, Card, ConfirmSheet, IconTile, ListRow, Notice, Sheet, Stack } from '@liasse/ui';
+import { isQueuedUpload } from '@liasse/features';
+import { Button, Card, IconTile, ListRow, Notice, Sheet, Stack } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
+import { QueuedUploadRow } from '../intake/queue/QueuedUploadRow';
+import { DiscardWriteSheet } from './DiscardWriteSheet';
 
 export function QueueSheet(props: { visible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -13,9 +16,13 @@ export function QueueSheet(props: { visible: boolean; onClose: () => void }): Re
         <Notice tone="success" message={t('common.queue.empty')} />
       ) : (
         <Card>
-          {writes.map((write) => (
-            <QueueRow key={write.id} write={write} />
-          ))}
+          {writes.map((write) =>
+            isQueuedUpload(write) ? (
+              <QueuedUploadRow key={write.id} upload={write} />
+            ) : (
+              <QueueRow key={write.id} write={write} />
+            ),
+          )}
         </Card>
       )}
     </Sheet>
@@ -70,18 +77,11 @@ function QueueRow({ write }: { write: QueuedWrite }): ReactElement {
           </Stack>
         }
       />
-      <ConfirmSheet
+      <DiscardWriteSheet
+        write={write}
+        label={label}
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('common.queue.discardTitle', { label })}
-        message={t(
-          write.files.length > 0
-            ? 'common.queue.discardFileMessage'
-            : 'common.queue.discardMessage',
-        )}
-        confirm={{ label: t('common.discard'), onPress: () => void queue.discard(write) }}
-        cancelLabel={t('common.cancel')}
-        closeLabel={t('common.close')}
       />
     </>
   );

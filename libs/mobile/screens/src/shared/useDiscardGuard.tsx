@@ -12,7 +12,10 @@ interface DiscardGuard {
 }
 
 /** Asks before a screen with unsaved input is closed by a button, a swipe or Android's back. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+export function useDiscardGuard(
+  isDirty: boolean,
+  texts?: { title: string; message: string },
+): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLeavingAllowed = useRef(false);
@@ -36,8 +39,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
       <ConfirmSheet
         visible={blockedAction !== undefined}
         onClose={() => setBlockedAction(undefined)}
-        title={t('common.form.discardTitle')}
-        message={t('common.form.discardMessage')}
+        title={texts?.title ?? t('common.form.discardTitle')}
+        message={texts?.message ?? t('common.form.discardMessage')}
         confirm={{ label: t('common.discard'), onPress: discardChanges }}
         cancelLabel={t('common.form.keepEditing')}
         closeLabel={t('common.close')}

@@ -30,6 +30,7 @@ export const errors = {
   file_unreadable: 'This file is damaged or incomplete.',
   page_limit_exceeded: 'This document has too many pages.',
   pixel_limit_exceeded: 'This image’s dimensions are too large.',
+  local_file_missing: 'This file is no longer on your phone. Add it again.',
   checksum_mismatch: 'The file was altered on the way. Send it again.',
   password_required: 'This PDF is protected by a password.',
   password_incorrect: 'This password doesn’t open the PDF.',

@@ -3,6 +3,7 @@ import { common } from './common';
 import { documents } from './documents';
 import { errors } from './errors';
 import { home } from './home';
+import { intake } from './intake';
 import { lock } from './lock';
 import { organizations } from './organizations';
 import { procedures } from './procedures';
@@ -16,6 +17,7 @@ export const en = {
   documents,
   errors,
   home,
+  intake,
   lock,
   organizations,
   procedures,

@@ -31,6 +31,7 @@ export const errors: typeof en = {
   file_unreadable: 'Ce fichier est endommagé ou incomplet.',
   page_limit_exceeded: 'Ce document compte trop de pages.',
   pixel_limit_exceeded: 'Les dimensions de cette image sont trop grandes.',
+  local_file_missing: 'Ce fichier n’est plus sur votre téléphone. Ajoutez-le à nouveau.',
   checksum_mismatch: 'Le fichier a été altéré pendant l’envoi. Renvoyez-le.',
   password_required: 'Ce PDF est protégé par un mot de passe.',
   password_incorrect: 'Ce mot de passe n’ouvre pas le PDF.',

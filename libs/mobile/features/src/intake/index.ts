@@ -1,0 +1,7 @@
+export * from './hooks';
+export * from './limits';
+export * from './pickedFiles';
+export * from './scanPages';
+export * from './uploadBatch';
+export * from './uploadRemedy';
+export * from './uploadWrite';

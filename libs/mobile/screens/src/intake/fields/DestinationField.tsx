@@ -1,0 +1,107 @@
+import { useTranslation } from '@liasse/core';
+import { MAX_DOCUMENT_NAME_LENGTH, useConnections, useDocuments } from '@liasse/features';
+import type { UploadDestination } from '@liasse/features';
+import { ActionRow, Card, ListRow, Monogram, Section, SelectField, Sheet } from '@liasse/ui';
+import { TextPromptSheet } from '@liasse/ui';
+import { useMemo, useState, type ReactElement } from 'react';
+
+interface DestinationFieldProps {
+  /** An empty value is "My documents". */
+  value: UploadDestination;
+  onChange: (value: UploadDestination) => void;
+}
+
+export function DestinationField({ value, onChange }: DestinationFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'destinations' | 'new_folder'>();
+  const connections = useConnections().data ?? [];
+  const documents = useDocuments().data;
+  const folders = useMemo(
+    () =>
+      [...new Set([value.folder ?? '', ...(documents ?? []).map(({ folder }) => folder)])]
+        .filter(Boolean)
+        .sort((first, second) => first.localeCompare(second)),
+    [documents, value.folder],
+  );
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  function selectDestination(destination: UploadDestination): void {
+    closeSheet();
+    onChange(destination);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('intake.fields.destination')}
+        icon={value.connectionId ? 'building' : value.folder ? 'folder' : 'files'}
+        value={
+          value.connectionId
+            ? connections.find(({ id }) => id === value.connectionId)?.orgName
+            : value.folder || t('intake.fields.myDocuments')
+        }
+        onPress={() => setOpenSheet('destinations')}
+      />
+      <Sheet
+        visible={openSheet === 'destinations'}
+        onClose={closeSheet}
+        title={t('intake.fields.destination')}
+        closeLabel={t('common.close')}
+      >
+        <Card>
+          <ListRow
+            icon="files"
+            title={t('intake.fields.myDocuments')}
+            selectionRole="radio"
+            selected={!value.connectionId && !value.folder}
+            onPress={() => selectDestination({})}
+          />
+        </Card>
+        <Section title={t('intake.fields.folders')}>
+          <Card>
+            {folders.map((folder) => (
+              <ListRow
+                key={folder}
+                icon="folder"
+                title={folder}
+                selectionRole="radio"
+                selected={folder === value.folder}
+                onPress={() => selectDestination({ folder })}
+              />
+            ))}
+            <ActionRow
+              icon="folder-plus"
+              label={t('intake.fields.newFolder')}
+              onPress={() => setOpenSheet('new_folder')}
+            />
+          </Card>
+        </Section>
+        {connections.length > 0 && (
+          <Section title={t('intake.fields.organizations')}>
+            <Card>
+              {connections.map(({ id: connectionId, orgName, monogram, universe }) => (
+                <ListRow
+                  key={connectionId}
+                  leading={<Monogram name={monogram} universe={universe} />}
+                  title={orgName}
+                  selectionRole="radio"
+                  selected={connectionId === value.connectionId}
+                  onPress={() => selectDestination({ connectionId })}
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
+      </Sheet>
+      <TextPromptSheet
+        visible={openSheet === 'new_folder'}
+        onClose={closeSheet}
+        title={t('intake.fields.newFolder')}
+        closeLabel={t('common.close')}
+        field={{ label: t('intake.fields.folderName'), maxLength: MAX_DOCUMENT_NAME_LENGTH }}
+        submitLabel={t('common.done')}
+        onSubmit={(folder) => selectDestination({ folder })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from '@liasse/core';
+import { useAccount, useQueuedUploads, useRetryQuotaRefusals } from '@liasse/features';
+import { useUploadResults, type QueuedUpload } from '@liasse/features';
+import { showFlashMessage } from '@liasse/ui';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
+import { getRefusalText } from './uploadRowModel';
+
+/** Reports the outcomes that arrive after the user has left the progress screen. */
+export function IntakeBackground(): null {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContainerRefContext);
+  const uploads = useQueuedUploads();
+  const results = useUploadResults();
+  const previous = useRef({ uploads, results });
+
+  useEffect(() => {
+    const { uploads: previousUploads, results: previousResults } = previous.current;
+    previous.current = { uploads, results };
+    if (navigation?.getCurrentRoute()?.name === 'UploadProgress') return;
+
+    for (const { label, document, isDuplicate } of results.slice(previousResults.length)) {
+      showFlashMessage({
+        tone: isDuplicate ? 'neutral' : 'success',
+        message: t(isDuplicate ? 'intake.progress.duplicateTitle' : 'intake.progress.savedTitle'),
+        description: label,
+        action: isDuplicate
+          ? {
+              label: t('intake.progress.open'),
+              onPress: () => navigation?.navigate('DocumentViewer', { documentId: document.id }),
+            }
+          : undefined,
+      });
+    }
+    const wasRefused = (upload: QueuedUpload): boolean =>
+      previousUploads.some(({ id, status }) => id === upload.id && status === 'refused');
+    for (const upload of uploads) {
+      if (!upload.errorCode || wasRefused(upload)) continue;
+      showFlashMessage({
+        tone: 'error',
+        message: t('intake.queue.refused', { label: upload.payload.label }),
+        description: getRefusalText(upload.errorCode, t),
+      });
+    }
+  }, [uploads, results, navigation, t]);
+
+  const hasUnlimitedStorage = useAccount().data?.storageLimitBytes === null;
+  const retryQuotaRefusals = useRetryQuotaRefusals();
+  useEffect(() => {
+    if (hasUnlimitedStorage) retryQuotaRefusals();
+  }, [hasUnlimitedStorage, retryQuotaRefusals]);
+
+  return null;
+}

@@ -1,0 +1,106 @@
+import { usePlatform, useTranslation } from '@liasse/core';
+import { checkPickedFile, useQueueFiles } from '@liasse/features';
+import type { CheckedFile, UploadMetadata } from '@liasse/features';
+import { ActionRow, Button, Card, EmptyState, ListRow, PaperStack, Screen } from '@liasse/ui';
+import { Spinner } from '@liasse/ui';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/types';
+import { ConnectionStrip } from '../../shared/ConnectionStrip';
+import { ErrorNotice } from '../../shared/ErrorNotice';
+import { useDiscardGuard } from '../../shared/useDiscardGuard';
+import { MetadataFields } from '../fields/MetadataFields';
+import { useInitialCapture } from '../useInitialCapture';
+import { FileRow } from './FileRow';
+
+export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): ReactElement {
+  const { t } = useTranslation();
+  const { filePicker } = usePlatform();
+  const [files, setFiles] = useState<CheckedFile[]>([]);
+  const [metadata, setMetadata] = useState<UploadMetadata>(route.params.preset ?? {});
+  const queueFiles = useQueueFiles(route.params.batchId);
+  const picker = useInitialCapture({
+    capture: () => filePicker.pickFiles({ allowsMultiple: true }),
+    isCancelled: (pickedFiles) => pickedFiles.length === 0,
+    onResult: (pickedFiles) =>
+      setFiles((previousFiles) => [...previousFiles, ...pickedFiles.map(checkPickedFile)]),
+  });
+  const acceptedCount = files.filter((file) => 'file' in file).length;
+  const isPicking = picker.isIdle || picker.isPending;
+  const { discardSheet, allowLeaving } = useDiscardGuard(acceptedCount > 0, {
+    title: t('intake.upload.discardTitle'),
+    message: t('intake.upload.discardMessage'),
+  });
+
+  function submitFiles(): void {
+    queueFiles.mutate(
+      { files, metadata },
+      {
+        onSuccess: (entries) => {
+          allowLeaving();
+          navigation.replace('UploadProgress', { entries });
+        },
+      },
+    );
+  }
+
+  const isEmpty = files.length === 0 && !isPicking;
+  return (
+    <Screen
+      cancel={{ label: t('common.cancel'), onPress: () => navigation.goBack() }}
+      barTitle={t('intake.upload.title')}
+      banner={<ConnectionStrip />}
+      footer={
+        !isEmpty && (
+          <Button
+            icon="upload"
+            label={t('intake.upload.submit', { count: acceptedCount })}
+            disabled={acceptedCount === 0 || isPicking}
+            busy={queueFiles.isPending}
+            onPress={submitFiles}
+          />
+        )
+      }
+    >
+      <ErrorNotice error={picker.error} />
+      {isEmpty ? (
+        <EmptyState
+          illustration={<PaperStack size="small" />}
+          title={t('intake.upload.emptyTitle')}
+          message={t('intake.upload.formats')}
+          action={{ label: t('intake.upload.chooseFiles'), onPress: () => picker.mutate() }}
+        />
+      ) : (
+        <>
+          <Card>
+            {files.map((file, index) => (
+              <FileRow
+                key={index}
+                file={file}
+                onRemove={() => setFiles(files.filter((otherFile) => otherFile !== file))}
+              />
+            ))}
+            {isPicking ? (
+              <ListRow
+                title={t('intake.upload.preparing')}
+                titleColor="textMuted"
+                leading={<Spinner label={t('common.loading')} />}
+              />
+            ) : (
+              <ActionRow
+                icon="plus"
+                label={t('intake.upload.addFiles')}
+                onPress={() => picker.mutate()}
+              />
+            )}
+          </Card>
+          <MetadataFields
+            value={metadata}
+            onChange={setMetadata}
+            dateHint={acceptedCount > 1 ? t('intake.fields.issuedAtSharedHint') : undefined}
+          />
+        </>
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
