@@ -68,4 +68,4 @@ export * from './text/Text';
 export { useHaptics, type HapticKind, type PlayHaptic } from './theme/haptics';
 export { createThemedStyles, useIsLargeText, useTheme, type Theme } from './theme/theme';
 export * from './theme/ThemeProvider';
-export type { Tone } from './theme/tones';
+export { toneColors, type Tone } from './theme/tones';

@@ -15,6 +15,7 @@ const DATE_PATTERNS = {
   long: 'd MMMM yyyy',
   dayMonth: 'd MMM',
   weekday: 'EEE d MMM',
+  longWeekday: 'EEEE d MMMM',
   monthYear: 'MMMM yyyy',
   month: 'MMM',
   day: 'd',

@@ -1,1 +1,4 @@
-export {};
+export * from './queries';
+export * from './shareForm';
+export * from './shareLabels';
+export * from './shareState';

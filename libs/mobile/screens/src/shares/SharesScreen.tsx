@@ -1,9 +1,59 @@
-import { useTranslation } from '@liasse/core';
-import { Screen } from '@liasse/ui';
+import { useCurrentTime, useTranslation } from '@liasse/core';
+import { useShares } from '@liasse/features';
+import { CardList, ListState, Screen } from '@liasse/ui';
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
+import { useListState } from '../shared/QueryState';
+import { ShareRow } from './ShareRow';
+import { groupShares } from './sharesModel';
+import { useDocumentsById } from './useDocumentsById';
 
 export function SharesScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.shares')} banner={<ConnectionStrip />} />;
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  const query = useShares();
+  const documentsById = useDocumentsById();
+  const sections = groupShares(query.data ?? [], now, t);
+
+  function openComposer(): void {
+    navigation.navigate('ShareComposer', { documentIds: [] });
+  }
+
+  const listState = useListState(query, {
+    isEmpty: sections.length === 0,
+    loading: { leading: 'thumbnail' },
+    empty: {
+      icon: 'send',
+      title: t('shares.emptyTitle'),
+      message: t('shares.emptyMessage'),
+      action: { label: t('shares.emptyAction'), onPress: openComposer },
+    },
+  });
+
+  return (
+    <Screen
+      title={t('shares.title')}
+      banner={<ConnectionStrip />}
+      scroll={false}
+      floatingAction={
+        sections.length > 0 ? { label: t('shares.newShare'), onPress: openComposer } : undefined
+      }
+    >
+      <CardList
+        sections={sections}
+        getKey={(share) => share.id}
+        empty={<ListState {...listState} />}
+        renderItem={(share) => (
+          <ShareRow
+            share={share}
+            firstDocument={documentsById.get(share.docIds[0] ?? '')}
+            now={now}
+            onPress={() => navigation.navigate('ShareDetails', { shareId: share.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

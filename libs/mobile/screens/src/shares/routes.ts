@@ -1,10 +1,16 @@
 import type { Area } from '../navigation/types';
+import { ShareComposerScreen } from './composer/ShareComposerScreen';
+import { ShareDetailsScreen } from './details/ShareDetailsScreen';
 
 export type SharesTabParams = undefined;
 
-export type SharesParams = Record<never, never>;
+export type SharesParams = {
+  ShareComposer: { documentIds: string[] };
+  /** Only the composer passes `creation`: the server keeps no readable copy of the code. */
+  ShareDetails: { shareId: string; creation?: { code: string | null } };
+};
 
 export const sharesArea: Area<SharesParams> = {
-  screens: {},
+  screens: { ShareComposer: ShareComposerScreen, ShareDetails: ShareDetailsScreen },
   writes: [],
 };

@@ -1,0 +1,42 @@
+import type { Share, ShareState } from '@liasse/api-client';
+import { useTranslation } from '@liasse/core';
+import { getShareState } from '@liasse/features';
+import { Heading, IconTile, Stack, StatusPill, Text, type IconName, type Tone } from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { getShareTitle } from '../sharesModel';
+import { useDocumentsById } from '../useDocumentsById';
+
+const STATE_STYLES = {
+  active: { icon: 'send', tone: 'success' },
+  expired: { icon: 'clock', tone: 'neutral' },
+  revoked: { icon: 'link-2-off', tone: 'error' },
+} satisfies Record<ShareState, { icon: IconName; tone: Tone }>;
+
+interface ShareHeaderProps {
+  share: Share;
+  now: number;
+  isNew: boolean;
+}
+
+export function ShareHeader({ share, now, isNew }: ShareHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const title = getShareTitle(share, useDocumentsById().get(share.docIds[0] ?? ''), t);
+  const state = getShareState(share, now);
+  const { icon, tone } = STATE_STYLES[state];
+
+  return (
+    <Stack direction="row">
+      <IconTile icon={isNew ? 'check' : icon} tone={tone} size={56} />
+      <Stack fill gap="xs" align="flex-start">
+        <Heading>{isNew ? t('shares.details.readyTitle') : title}</Heading>
+        {isNew ? (
+          <Text variant="small" color="textMuted">
+            {title}
+          </Text>
+        ) : (
+          <StatusPill label={t(`shares.state.${state}`)} tone={tone} />
+        )}
+      </Stack>
+    </Stack>
+  );
+}
