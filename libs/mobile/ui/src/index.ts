@@ -52,6 +52,7 @@ export * from './lists/ListRow';
 export * from './lists/RowIconButton';
 export * from './lists/SwitchRow';
 export * from './navigation/TabBar';
+export * from './navigation/useAndroidBackPress';
 export * from './pin/Keypad';
 export * from './pin/PinDots';
 export * from './progress/ProgressBar';

@@ -1,8 +1,10 @@
+export * from './deletionImpact';
 export * from './detectedFields';
 export * from './documentFiles';
 export * from './documentOrder';
 export * from './documentTypes';
 export * from './documentWrites';
+export * from './folders';
 export * from './idCardExpiry';
 export { libraryQuery, patchLibrary } from './library';
 export type { DocumentEdit, LibraryDocument } from './queuedChanges';

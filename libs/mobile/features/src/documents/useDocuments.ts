@@ -5,6 +5,8 @@ import { deleteDocumentWrite, editDocumentWrite } from './documentWrites';
 import { libraryQuery, type Library } from './library';
 import { overlayQueuedChanges, type LibraryDocument } from './queuedChanges';
 
+const PROCESSING_POLL_INTERVAL_MS = 3000;
+
 /** The whole library, newest first, with queued edits and deletions applied. */
 export function useDocuments(): UseQueryResult<LibraryDocument[]> {
   const editWrites = useQueuedWrites(editDocumentWrite);
@@ -14,6 +16,18 @@ export function useDocuments(): UseQueryResult<LibraryDocument[]> {
     [editWrites, deleteWrites],
   );
   return useQuery({ ...libraryQuery, select });
+}
+
+/** Keeps the library current whichever tab is open, so that it is complete when offline. */
+export function useLibrarySync(): void {
+  useQuery({
+    ...libraryQuery,
+    // Without the live-update socket, nothing else would end a document's "Reading…".
+    refetchInterval: ({ state }) =>
+      state.data?.items.some(({ processingState }) => processingState === 'pending')
+        ? PROCESSING_POLL_INTERVAL_MS
+        : false,
+  });
 }
 
 /** True while the library lacks pages that the server has announced. */
@@ -34,6 +48,9 @@ export function useDocument(documentId: string): DocumentResult {
   const { data: documents, error, isError, isPaused, refetch } = useDocuments();
   const [confirmedAbsentId, setConfirmedAbsentId] = useState<string>();
   const document = documents?.find(({ id }) => id === documentId);
+  const hasQueuedDeletion = useQueuedWrites(deleteDocumentWrite).some(
+    ({ recordId }) => recordId === documentId,
+  );
   const isAbsent = !document && !isError;
 
   // A document that was just uploaded, collected or bundled may be newer than the cache.
@@ -42,6 +59,6 @@ export function useDocument(documentId: string): DocumentResult {
     void refetch().then(({ isSuccess }) => isSuccess && setConfirmedAbsentId(documentId));
   }, [isAbsent, documentId, refetch]);
 
-  const data = document ?? (confirmedAbsentId === documentId ? null : undefined);
-  return { data, error, isError, isPaused, refetch };
+  const isDeleted = hasQueuedDeletion || confirmedAbsentId === documentId;
+  return { data: document ?? (isDeleted ? null : undefined), error, isError, isPaused, refetch };
 }

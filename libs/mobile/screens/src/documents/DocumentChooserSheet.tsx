@@ -1,12 +1,12 @@
 import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
 import { filterDocuments, useDocuments } from '@liasse/features';
-import { Button, CardList, createThemedStyles, ListState, SearchField, Sheet } from '@liasse/ui';
+import { Button, CardList, ListState, Sheet } from '@liasse/ui';
 import type { EmptyStateProps } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useListState } from '../shared/QueryState';
 import { DocumentRow } from './DocumentRow';
+import { DocumentSearchField } from './DocumentSearchField';
 import { getDocumentId, toggleId } from './selection';
 import { useSearchIndex } from './useSearchIndex';
 
@@ -82,7 +82,6 @@ interface ChooserListProps extends DocumentChooserSheetProps {
 function ChooserList(props: ChooserListProps): ReactElement {
   const { filter, maxCount = Infinity, empty, selectedIds, onPress } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
   const query = useDocuments();
   const [searchText, setSearchText] = useState('');
   const documents = filterDocuments(useSearchIndex(query.data), { searchText })
@@ -99,14 +98,7 @@ function ChooserList(props: ChooserListProps): ReactElement {
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('documents.search')}
-          clearLabel={t('common.clear')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <DocumentSearchField value={searchText} onChangeText={setSearchText} />
       <CardList
         sections={[{ key: 'documents', items: documents }]}
         getKey={getDocumentId}
@@ -124,7 +116,3 @@ function ChooserList(props: ChooserListProps): ReactElement {
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-}));

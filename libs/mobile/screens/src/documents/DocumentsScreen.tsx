@@ -1,9 +1,110 @@
 import { useTranslation } from '@liasse/core';
-import { Screen } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { useDocuments } from '@liasse/features';
+import { Button, IconButton, OptionSheet, Screen, type TextFieldRef } from '@liasse/ui';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
+import type { TabScreenProps } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
+import { DocumentSearchField } from './DocumentSearchField';
+import { LibraryList } from './library/LibraryList';
+import { useLibraryView } from './library/useLibraryView';
+import { useSelection } from './library/useSelection';
+import { useSelectionActions } from './library/useSelectionActions';
+import { getDocumentId } from './selection';
 
-export function DocumentsScreen(): ReactElement {
+export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.documents')} banner={<ConnectionStrip />} />;
+  const query = useDocuments();
+  const view = useLibraryView(query.data);
+  const selection = useSelection(query.data);
+  const selectionActions = useSelectionActions(selection);
+  const [openSheet, setOpenSheet] = useState<'add' | 'order'>();
+  const searchRef = useRef<TextFieldRef>(null);
+  const hasDocuments = Boolean(query.data?.length);
+  const shouldFocusSearch = route.params?.focusSearch;
+  const { searchText, folder, connectionId } = view.filters;
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  useEffect(() => {
+    if (!shouldFocusSearch) return;
+    searchRef.current?.focus();
+    navigation.setParams({ focusSearch: false });
+  }, [shouldFocusSearch, navigation]);
+
+  const isAllSelected = view.matches.every(({ id }) => selection.ids.has(id));
+  const selectionHeader = {
+    cancel: { label: t('common.cancel'), onPress: selection.endSelection },
+    barTitle: t('documents.selection.count', { count: selection.documents.length }),
+    barActions: (
+      <Button
+        compact
+        variant="text"
+        label={t(isAllSelected ? 'documents.selection.none' : 'documents.selection.all')}
+        onPress={() => selection.selectIds(isAllSelected ? [] : view.matches.map(getDocumentId))}
+      />
+    ),
+  };
+  const browsingHeader = {
+    title: t('common.tabs.documents'),
+    actions: hasDocuments && (
+      <>
+        <IconButton
+          icon="arrow-up-down"
+          label={t('documents.order.title')}
+          onPress={() => setOpenSheet('order')}
+        />
+        <IconButton
+          icon="square-check"
+          label={t('documents.selection.start')}
+          onPress={() => selection.selectIds([])}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <Screen
+      {...(selection.isActive ? selectionHeader : browsingHeader)}
+      scroll={false}
+      banner={<ConnectionStrip />}
+      footer={selection.isActive && selectionActions.toolbar}
+      floatingAction={
+        selection.isActive || searchText !== ''
+          ? undefined
+          : { label: t('documents.addDocuments'), onPress: () => setOpenSheet('add') }
+      }
+    >
+      {(hasDocuments || query.isPending) && (
+        <DocumentSearchField
+          ref={searchRef}
+          value={searchText}
+          onChangeText={(text) => view.updateFilters({ searchText: text })}
+        />
+      )}
+      <LibraryList
+        query={query}
+        view={view}
+        selection={selection}
+        onAdd={() => setOpenSheet('add')}
+      />
+      {selectionActions.sheets}
+      <AddDocumentsMenu
+        visible={openSheet === 'add'}
+        onClose={closeSheet}
+        preset={{ folder, connectionId }}
+      />
+      <OptionSheet
+        visible={openSheet === 'order'}
+        onClose={closeSheet}
+        title={t('documents.order.title')}
+        closeLabel={t('common.close')}
+        options={[
+          { value: 'documentDate', icon: 'calendar', label: t('documents.order.documentDate') },
+          { value: 'dateAdded', icon: 'history', label: t('documents.order.dateAdded') },
+        ]}
+        value={view.order}
+        onSelect={view.setOrder}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,4 @@
-import { deleteDocumentWrite, editDocumentWrite, useDocuments } from '@liasse/features';
+import { deleteDocumentWrite, editDocumentWrite, useLibrarySync } from '@liasse/features';
 import type { Area } from '../navigation/types';
 import { DocumentViewerScreen } from './viewer/DocumentViewerScreen';
 
@@ -6,9 +6,8 @@ export type DocumentsTabParams = { focusSearch: boolean } | undefined;
 
 export type DocumentsParams = { DocumentViewer: { documentId: string } };
 
-/** Keeps the library current whichever tab is open, so that it is complete when offline. */
 function LibrarySync(): null {
-  useDocuments();
+  useLibrarySync();
   return null;
 }
 

@@ -1,9 +1,7 @@
 import { motion, spacing } from '@liasse/design-tokens';
-import { memo, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -28,6 +26,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useBottomInset } from '../layout/useBottomInset';
+import { useAndroidBackPress } from '../navigation/useAndroidBackPress';
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/theme';
@@ -166,20 +165,6 @@ export function SheetOverlay({
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
-}
-
-function useAndroidBackPress(isEnabled: boolean, onBackPress: () => void): void {
-  const handleBackPress = useEffectEvent(() => {
-    onBackPress();
-    return true;
-  });
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isEnabled]);
 }
 
 /** Keeps the last children on screen while the sheet closes and its owner clears their data. */

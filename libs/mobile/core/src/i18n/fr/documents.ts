@@ -50,6 +50,7 @@ export const documents: typeof en = {
     failed: 'Lecture impossible',
     bundle: 'Dossier assemblé',
     added: 'ajouté le {{date}}',
+    new: 'Nouveau',
   },
   queue: {
     edit: 'Modification de {{title}}',
@@ -63,6 +64,8 @@ export const documents: typeof en = {
   },
   noResults: {
     title: 'Aucun document trouvé',
+    message: 'Essayez un nom, un organisme, un type, un dossier ou une année.',
+    clear: 'Voir tous les documents',
   },
   idCard: {
     question: 'Est-ce une carte d’identité française délivrée à un majeur ?',
@@ -72,5 +75,125 @@ export const documents: typeof en = {
     no: 'Non, garder la date imprimée',
     extended: 'L’expiration passe au {{date}}',
     unchanged: 'L’expiration reste au {{date}}',
+    prompt: 'Cette carte est peut-être valable 5 ans de plus.',
+    check: 'Vérifier',
+  },
+  add: 'Ajouter un document',
+  addDocuments: 'Ajouter des documents',
+  folders: 'Dossiers',
+  detected: 'Détecté',
+  partial_one: '{{count}} document chargé pour l’instant. Les autres arrivent.',
+  partial_other: '{{count}} documents chargés pour l’instant. Les autres arrivent.',
+  empty: {
+    title: 'Aucun document pour l’instant',
+    message:
+      'Importez un fichier ou numérisez un papier. Liasse en lit le type et la date pour vous.',
+  },
+  filters: {
+    allTypes: 'Tous les types',
+    allOrganizations: 'Tous les organismes',
+    leaveFolder: 'Quitter le dossier {{name}}',
+  },
+  order: {
+    title: 'Trier par',
+    documentDate: 'Date du document',
+    dateAdded: 'Date d’ajout',
+  },
+  selection: {
+    start: 'Sélectionner',
+    all: 'Tout',
+    none: 'Aucun',
+    count_one: '{{count}} choisi',
+    count_other: '{{count}} choisis',
+  },
+  actions: {
+    share: 'Partager',
+    procedure: 'Démarche',
+    addToProcedure: 'Ajouter à une démarche',
+    move: 'Déplacer',
+    rename: 'Renommer',
+    setType: 'Choisir le type',
+    saveCopy: 'Enregistrer une copie',
+    details: 'Détails',
+    more: 'Plus d’actions',
+  },
+  move: {
+    title: 'Déplacer vers',
+    newFolder: 'Nouveau dossier',
+    folderName: 'Nom du dossier',
+    noFolder: 'Aucun dossier',
+    createAndMove: 'Créer et déplacer',
+    moved_one: 'Document déplacé vers {{name}}',
+    moved_other: '{{count}} documents déplacés vers {{name}}',
+    removedFromFolder_one: 'Document sorti de son dossier',
+    removedFromFolder_other: '{{count}} documents sortis de leur dossier',
+  },
+  delete: {
+    title_one: 'Supprimer « {{title}} » ?',
+    title_other: 'Supprimer {{count}} documents ?',
+    permanent_one: 'Il est retiré de votre coffre, définitivement.',
+    permanent_other: 'Ils sont retirés de votre coffre, définitivement.',
+    checklist_one: 'Il quitte la démarche « {{name}} ».',
+    checklist_other: 'La démarche « {{name}} » utilise au moins l’un d’eux.',
+    bundle: 'La démarche « {{name}} » perd son dossier assemblé.',
+    reducedShares_one: '{{count}} partage actif ne garde que ses autres documents.',
+    reducedShares_other: '{{count}} partages actifs ne gardent que leurs autres documents.',
+    revokedShares_one: '{{count}} partage actif, devenu vide, est révoqué.',
+    revokedShares_other: '{{count}} partages actifs, devenus vides, sont révoqués.',
+    keptBundles: 'Les dossiers déjà assemblés gardent toutes leurs pages.',
+    impactUnknown:
+      'Vos démarches et partages n’ont pas pu être vérifiés. Certains peuvent être concernés.',
+    deleted_one: 'Document supprimé',
+    deleted_other: '{{count}} documents supprimés',
+  },
+  details: {
+    file: 'Fichier',
+    issuer: 'Émetteur',
+    notSet: 'Non renseigné',
+    sources: {
+      collected: 'Collecté le {{date}}',
+      upload: 'Importé le {{date}}',
+      scan: 'Numérisé le {{date}}',
+      bundle: 'Assemblé le {{date}}',
+    },
+  },
+  period: {
+    previousYear: 'Année précédente',
+    nextYear: 'Année suivante',
+  },
+  viewer: {
+    page: 'Page {{pageNumber}} sur {{pageCount}}',
+    expiry: 'Jusqu’au {{date}}',
+    reading: 'Lecture du type et de la date…',
+    detectedHint: 'Lu dans le document. Touchez une valeur pour la corriger.',
+    confirm: 'Confirmer',
+    failed:
+      'Ce fichier est conservé, mais n’a pas pu être lu. Pour l’assembler, ajoutez-en une autre copie.',
+    undrawable: {
+      title: 'Aperçu indisponible',
+      message:
+        'L’original est intact. Enregistrez une copie pour l’ouvrir dans une autre application.',
+    },
+    deleted: {
+      title: 'Ce document a été supprimé',
+      message: 'Il n’est plus dans votre coffre.',
+      goBack: 'Revenir',
+    },
+  },
+  locked: {
+    title: 'Ce PDF demande son mot de passe',
+    message: 'Saisissez-le une fois pour consulter le document et l’utiliser dans vos démarches.',
+    enterPassword: 'Saisir le mot de passe',
+    promptTitle: 'Déverrouiller ce PDF',
+    promptMessage:
+      'Utilisez le mot de passe fourni par l’organisme émetteur. Liasse ne le conserve pas.',
+    password: 'Mot de passe du PDF',
+    unlock: 'Déverrouiller',
+  },
+  dynamicForm: {
+    title: 'Ce formulaire doit être imprimé',
+    message:
+      'Il ne s’ouvre qu’avec Adobe Reader sur ordinateur et ne peut être ni affiché ni assemblé. Imprimez-le, sur papier ou en PDF, puis ajoutez cette copie.',
+    add: 'Ajouter une copie imprimée',
   },
 };

@@ -1,10 +1,32 @@
+import { useTranslation } from '@liasse/core';
 import { useDocument } from '@liasse/features';
-import { Screen } from '@liasse/ui';
+import { ListState, Screen } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
+import { useListState } from '../../shared/QueryState';
 import { useBackAction } from '../../shared/useBackAction';
+import { DocumentViewer } from './DocumentViewer';
 
 export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactElement {
-  const { data: document } = useDocument(route.params.documentId);
-  return <Screen back={useBackAction()} title={document?.title} />;
+  const { t } = useTranslation();
+  const back = useBackAction();
+  const query = useDocument(route.params.documentId);
+  const listState = useListState(query, {
+    isEmpty: query.data === null,
+    loading: { leading: 'thumbnail', rowCount: 1 },
+    empty: {
+      icon: 'file-x',
+      tone: 'neutral',
+      title: t('documents.viewer.deleted.title'),
+      message: t('documents.viewer.deleted.message'),
+      action: { label: t('documents.viewer.deleted.goBack'), onPress: back.onPress },
+    },
+  });
+
+  if (query.data) return <DocumentViewer key={query.data.id} document={query.data} />;
+  return (
+    <Screen back={back}>
+      <ListState {...listState} />
+    </Screen>
+  );
 }

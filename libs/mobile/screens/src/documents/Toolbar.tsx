@@ -1,0 +1,63 @@
+import { createThemedStyles, Icon, Spinner, Text, Touchable, type IconAction } from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+export interface ToolbarAction extends IconAction {
+  /** The full name, where `label` is shortened to fit. */
+  accessibilityLabel?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+const MAX_FONT_SCALE = 1.2;
+
+/** A screen's `footer`. Falsy entries are skipped. */
+export function Toolbar({ actions }: { actions: (ToolbarAction | false)[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.toolbar}>
+      {actions.map((action) => action && <ToolbarButton key={action.icon} {...action} />)}
+    </View>
+  );
+}
+
+function ToolbarButton(action: ToolbarAction): ReactElement {
+  const { icon, label, accessibilityLabel = label, destructive, disabled, busy } = action;
+  const styles = useStyles();
+  const color = destructive ? 'error' : 'primary';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => action.onPress()}
+      style={styles.button}
+    >
+      <View style={styles.icon}>
+        {busy ? <Spinner label={label} /> : <Icon name={icon} size={22} color={color} />}
+      </View>
+      <Text
+        variant="tab"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ heights, spacing }) => ({
+  toolbar: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: heights.touchTarget,
+  },
+  icon: { height: 24, justifyContent: 'center' },
+}));
