@@ -1,1 +1,10 @@
-export {};
+export * from './notificationSchedule';
+export * from './reminderTimes';
+export * from './taskForm';
+export * from './taskList';
+export * from './taskOverlay';
+export * from './taskWording';
+export * from './taskWrites';
+export * from './useNotificationPermission';
+export * from './useReminderNotifications';
+export * from './useTasks';

@@ -1,0 +1,31 @@
+import { listTasks, type Task } from '@liasse/api-client';
+import { useQueuedWrites, useTranslation, useWriteQueue } from '@liasse/core';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { procedureWrite } from '../procedures';
+import { overlayTaskWrites, type ListedTask } from './taskOverlay';
+import { taskWrite, type TaskEdit } from './taskWrites';
+
+const tasksQuery = queryOptions({
+  queryKey: ['tasks', 'list'],
+  queryFn: async ({ signal }) => (await listTasks({ signal })).items,
+});
+
+/** Every task, with the queued edits of tasks and procedures applied. */
+export function useTasks(): UseQueryResult<ListedTask[]> {
+  const { t } = useTranslation();
+  const taskWrites = useQueuedWrites(taskWrite);
+  const procedureWrites = useQueuedWrites(procedureWrite);
+  const select = useCallback(
+    (tasks: Task[]) => overlayTaskWrites(tasks, [...taskWrites, ...procedureWrites], t),
+    [taskWrites, procedureWrites, t],
+  );
+  return useQuery({ ...tasksQuery, select });
+}
+
+/** The function queues `edit`. A creation has no `id`. */
+export function useEditTask(): (task: { id?: string; title: string }, edit: TaskEdit) => void {
+  const queue = useWriteQueue();
+  return ({ id, title }, edit) =>
+    void queue.enqueue(taskWrite, { recordId: id, payload: { ...edit, title } });
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from '@liasse/core';
+import { getProcedureTitle, useProcedures, type ListedTask } from '@liasse/features';
+import { Card, IconTile, ListRow } from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/types';
+
+/** The procedure, organization or identity document that `task` belongs to. */
+export function TaskLinks({ task }: { task: ListedTask }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { procedureId, documentId } = task;
+  const procedure = useProcedures().data?.find(({ id }) => id === procedureId);
+
+  if (!procedureId && !documentId) return null;
+  return (
+    <Card>
+      {procedureId && (
+        <ListRow
+          chevron
+          leading={<IconTile icon="list-checks" tone="primary" />}
+          title={t('reminders.task.openProcedure')}
+          subtitle={procedure && getProcedureTitle(procedure, t)}
+          onPress={() => navigation.navigate('Checklist', { procedureId })}
+        />
+      )}
+      {documentId && (
+        <ListRow
+          chevron
+          leading={<IconTile icon="id-card" tone="primary" />}
+          title={t('reminders.task.openDocument')}
+          onPress={() => navigation.navigate('DocumentViewer', { documentId })}
+        />
+      )}
+    </Card>
+  );
+}
