@@ -1,5 +1,6 @@
 import { createTask, deleteTask, updateTask, type Task } from '@liasse/api-client';
-import { getErrorCode, type WriteContext, type WriteOperation } from '@liasse/core';
+import { getErrorCode, type WriteOperation } from '@liasse/core';
+import { cacheTask } from './queries';
 
 export type TaskFields = Pick<Task, 'title' | 'kind' | 'dueAt' | 'remindAt' | 'connectionId'>;
 
@@ -12,16 +13,18 @@ export type TaskEdit =
 
 export type TaskWritePayload = TaskEdit & { title: string };
 
-async function sendEdit(edit: TaskEdit, { recordId: id, signal }: WriteContext): Promise<unknown> {
+/** Resolves with the server's task, or with null once it is deleted. */
+async function sendEdit(edit: TaskEdit, id: string, signal: AbortSignal): Promise<Task | null> {
   switch (edit.type) {
     case 'create':
       return createTask({ ...edit.fields, id }, { signal });
     case 'update':
       return updateTask(id, edit.changes, { signal });
     case 'delete':
-      return deleteTask(id, { signal }).catch((error: unknown) => {
+      await deleteTask(id, { signal }).catch((error: unknown) => {
         if (getErrorCode(error) !== 'not_found') throw error;
       });
+      return null;
   }
 }
 
@@ -29,5 +32,6 @@ export const taskWrite: WriteOperation<TaskWritePayload> = {
   kind: 'task.edit',
   topics: ['tasks', 'procedures'],
   getLabel: ({ type, title }, t) => t(`reminders.writes.${type}`, { title }),
-  sendWrite: sendEdit,
+  sendWrite: async (edit, { recordId, signal, queryClient }) =>
+    cacheTask(queryClient, recordId, await sendEdit(edit, recordId, signal)),
 };

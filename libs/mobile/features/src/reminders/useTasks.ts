@@ -1,15 +1,11 @@
-import { listTasks, type Task } from '@liasse/api-client';
+import type { Task } from '@liasse/api-client';
 import { useQueuedWrites, useTranslation, useWriteQueue } from '@liasse/core';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { procedureWrite } from '../procedures';
+import { tasksQuery } from './queries';
 import { overlayTaskWrites, type ListedTask } from './taskOverlay';
 import { taskWrite, type TaskEdit } from './taskWrites';
-
-const tasksQuery = queryOptions({
-  queryKey: ['tasks', 'list'],
-  queryFn: async ({ signal }) => (await listTasks({ signal })).items,
-});
 
 /** Every task, with the queued edits of tasks and procedures applied. */
 export function useTasks(): UseQueryResult<ListedTask[]> {
