@@ -33,4 +33,5 @@ class User(Base):
     # Incremented by each change to a document, so that a client can ask for what it lacks.
     document_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     verified_at: Mapped[datetime | None]
+    deletion_requested_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime]

@@ -1,7 +1,12 @@
 from fastapi import APIRouter
 
 from liasse.accounts import service
+from liasse.accounts.deletion import request_deletion
+from liasse.accounts.export.manifest import build_manifest
+from liasse.accounts.export.schemas import ExportManifest
 from liasse.accounts.schemas import Account, AccountUpdate, PasswordChange, PasswordConfirmation
+from liasse.audit_log.models import AuditAction
+from liasse.audit_log.service import record_activity
 from liasse.auth.dependencies import AUTHENTICATION_ERRORS, AccessToken, CurrentUser, LockedUser
 from liasse.auth.passwords import confirm_password
 from liasse.auth.service import replace_password
@@ -47,3 +52,19 @@ def change_password(
     confirm_password(transaction.services, user, body.current_password)
     session_id = read_session_id(transaction, access_token)
     replace_password(transaction, user, body.new_password, except_session_id=session_id)
+
+
+@router.post("/export")
+def create_export_manifest(transaction: CurrentTransaction, user: LockedUser) -> ExportManifest:
+    """Every record, and each original's path and checksum. The client builds the archive."""
+    record_activity(transaction, user, AuditAction.DATA_EXPORTED)
+    return build_manifest(transaction, user)
+
+
+@router.delete("", status_code=202, responses=_PASSWORD_ERRORS)
+def delete_account(
+    transaction: CurrentTransaction, user: LockedUser, body: PasswordConfirmation
+) -> None:
+    """Sessions, shares and collection stop at once; a job then erases all data."""
+    confirm_password(transaction.services, user, body.password)
+    request_deletion(transaction, user)

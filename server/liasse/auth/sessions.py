@@ -41,7 +41,7 @@ def get_session_user(transaction: Transaction, session_id: str) -> User:
     user = transaction.session.scalar(
         select(User).join(UserSession).where(UserSession.id == session_id)
     )
-    if user is None:
+    if user is None or user.deletion_requested_at:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session has ended.")
     return user
 

@@ -4,6 +4,7 @@ from typing import Any
 from urllib.parse import quote
 
 _RESERVED_CHARACTERS = re.compile(r'[\x00-\x1f\x7f<>:"/\\|?*\u202a-\u202e\u2066-\u2069]')
+_WINDOWS_DEVICE_NAME = re.compile(r"^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))", re.IGNORECASE)
 # File systems allow 255 bytes; the rest is room for an extension and a " (2)" suffix.
 _MAX_STEM_SIZE_BYTES = 200
 
@@ -16,7 +17,7 @@ def build_file_name(title: str, extension: str) -> str:
     """Return a name for `title` that is valid on every common file system."""
     stem = _RESERVED_CHARACTERS.sub("-", title.removesuffix(extension))
     stem = stem.encode()[:_MAX_STEM_SIZE_BYTES].decode(errors="ignore").strip(" .")
-    return (stem or "document") + extension
+    return _WINDOWS_DEVICE_NAME.sub(r"\1_", stem or "document") + extension
 
 
 def build_content_disposition(file_name: str, *, is_inline: bool = False) -> str:

@@ -49,9 +49,13 @@ def upgrade() -> None:
         sa.Column("document_count", sa.Integer(), nullable=False),
         sa.Column("document_revision", sa.BigInteger(), nullable=False),
         sa.Column("verified_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("deletion_requested_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
     )
     op.create_table(
         "audit_entries",

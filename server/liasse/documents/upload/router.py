@@ -12,7 +12,7 @@ from liasse.documents.schemas import Document, UploadFields
 from liasse.documents.serialization import serialize_document
 from liasse.documents.upload.multipart import Part, receive_parts
 from liasse.documents.upload.service import build_incoming_file
-from liasse.errors import ErrorCode
+from liasse.errors import ErrorCode, NotFoundError
 from liasse.pdf.errors import RejectionReason
 from liasse.web.dependencies import run_in_transaction
 from liasse.web.error_handling import describe_errors
@@ -67,7 +67,9 @@ async def upload_document(
     async with receive_parts(request) as parts:
 
         def store_upload(transaction: Transaction) -> Document:
-            owner = transaction.session.get_one(User, user.id)
+            owner = transaction.session.get(User, user.id)
+            if owner is None:
+                raise NotFoundError("account")
             file = build_incoming_file(transaction, parts)
             document, is_new = store_document(transaction, owner, file)
             response.status_code = 201 if is_new else 200

@@ -1,4 +1,6 @@
+export type * from './accountExporter';
 export * from './activity';
 export * from './mutations';
 export * from './purchases';
 export * from './upgrade';
+export * from './useAccountExport';

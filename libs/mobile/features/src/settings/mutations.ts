@@ -1,5 +1,10 @@
-import { changePassword, type PasswordChange } from '@liasse/api-client';
-import { useLanguage } from '@liasse/core';
+import {
+  changePassword,
+  deleteAccount,
+  type PasswordChange,
+  type PasswordConfirmation,
+} from '@liasse/api-client';
+import { useLanguage, useRuntime } from '@liasse/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
@@ -13,6 +18,20 @@ export const passwordChangeSchema = z.object({
 
 export function useChangePassword(): UseMutationResult<unknown, Error, PasswordChange> {
   return useMutation({ mutationFn: (body) => changePassword(body) });
+}
+
+/** `onDeleted` runs after the sign-out, which unmounts the caller. */
+export function useDeleteAccount(
+  onDeleted: () => void,
+): UseMutationResult<void, Error, PasswordConfirmation> {
+  const { session } = useRuntime();
+  return useMutation({
+    async mutationFn(body) {
+      await deleteAccount(body);
+      await session.signOut('requested');
+    },
+    onSuccess: onDeleted,
+  });
 }
 
 /** The server writes mail and detected titles in the account's language. */

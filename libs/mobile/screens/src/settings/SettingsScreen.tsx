@@ -65,9 +65,22 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <Card>
           {billing && <RestoreRow billing={billing} />}
           <ListRow
+            chevron
+            icon="file-archive"
+            title={t('settings.export.title')}
+            onPress={() => navigation.navigate('Export')}
+          />
+          <ListRow
             icon="log-out"
             title={t('settings.signOut')}
             onPress={() => setIsSignOutOpen(true)}
+          />
+          <ListRow
+            chevron
+            icon="trash"
+            titleColor="error"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         </Card>
       </Section>

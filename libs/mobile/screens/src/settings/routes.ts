@@ -2,6 +2,8 @@ import { receiptWrite, updateAccountWrite } from '@liasse/features';
 import type { Area } from '../navigation/types';
 import { ActivityScreen } from './ActivityScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportScreen } from './export/ExportScreen';
 import { SettingsBackground } from './SettingsBackground';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -9,6 +11,8 @@ export type SettingsParams = {
   Settings: undefined;
   Activity: undefined;
   ChangePassword: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
 };
 
 export const settingsArea: Area<SettingsParams> = {
@@ -16,6 +20,8 @@ export const settingsArea: Area<SettingsParams> = {
     Settings: SettingsScreen,
     Activity: ActivityScreen,
     ChangePassword: ChangePasswordScreen,
+    Export: ExportScreen,
+    DeleteAccount: DeleteAccountScreen,
   },
   writes: [receiptWrite, updateAccountWrite],
   Background: SettingsBackground,

@@ -14,7 +14,7 @@ interface DiscardGuard {
 /** Asks before a screen with unsaved input is closed by a button, a swipe or Android's back. */
 export function useDiscardGuard(
   isDirty: boolean,
-  texts?: { title: string; message: string },
+  texts?: { title: string; message: string; cancelLabel?: string },
 ): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -42,7 +42,7 @@ export function useDiscardGuard(
         title={texts?.title ?? t('common.form.discardTitle')}
         message={texts?.message ?? t('common.form.discardMessage')}
         confirm={{ label: t('common.discard'), onPress: discardChanges }}
-        cancelLabel={t('common.form.keepEditing')}
+        cancelLabel={texts?.cancelLabel ?? t('common.form.keepEditing')}
         closeLabel={t('common.close')}
       />
     ),
