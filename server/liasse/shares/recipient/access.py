@@ -43,7 +43,8 @@ class Visit:
 def start_visit(transaction: Transaction, link_id: str, access_token: str) -> Visit:
     """Locks the owner, so that concurrent attempts and revocations apply one at a time."""
     share = find_share(transaction, link_id)
-    if share is None:
+    # Checked before the lock too, which refuses an owner who has deleted their account.
+    if share is None or share.get_state(transaction.now) is not ShareState.ACTIVE:
         raise ShareUnavailableError
     owner = lock_user(transaction, share.user_id)
     transaction.session.refresh(share)
