@@ -1,2 +1,7 @@
+export * from './consentUrl';
+export * from './infoEntries';
 export * from './mutations';
+export * from './newDocuments';
 export * from './queries';
+export * from './schemas';
+export * from './status';

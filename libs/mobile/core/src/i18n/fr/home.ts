@@ -1,3 +1,28 @@
 import type { home as en } from '../en/home';
 
-export const home: typeof en = {};
+export const home: typeof en = {
+  search: 'Rechercher dans vos documents',
+  settings: 'Offre et réglages',
+  add: 'Ajouter',
+  addTitle: 'Ajouter à votre coffre',
+  connectHint: 'Ses documents arrivent tout seuls',
+  universes: 'Univers',
+  universeLabel_zero: '{{universe}}, aucun organisme',
+  universeLabel_one: '{{universe}}, {{count}} organisme',
+  universeLabel_other: '{{universe}}, {{count}} organismes',
+  empty: {
+    title: 'Vos papiers, dans un seul coffre',
+    message: 'Factures et bulletins de paie arrivent tout seuls.',
+    action: 'Connecter un premier organisme',
+  },
+  attention: '{{name}} : action requise',
+  storage: {
+    label: 'Stockage',
+    usage: '{{used}} sur {{limit}}',
+    unlimited: '{{used}} · sans limite',
+    percent: '{{percent}} %',
+    detail_zero: 'Hébergé en France',
+    detail_one: '{{count}} document · hébergé en France',
+    detail_other: '{{count}} documents · hébergés en France',
+  },
+};
