@@ -22,7 +22,7 @@ export function WebView({ url, onNavigationRequest, onLoad, onError }: WebViewPr
       onShouldStartLoadWithRequest={(request) =>
         request.isTopFrame === false || onNavigationRequest(request.url)
       }
-      onLoad={() => onLoad()}
+      onLoad={({ nativeEvent }) => onLoad(nativeEvent.url)}
       onError={() => onError()}
       onHttpError={() => onError()}
       onContentProcessDidTerminate={() => onError()}

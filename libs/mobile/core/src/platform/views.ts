@@ -12,7 +12,8 @@ export interface WebViewProps {
   url: string;
   /** Called before each top-level navigation; returning false blocks it. */
   onNavigationRequest: (url: string) => boolean;
-  onLoad: () => void;
+  /** Reports the URL of the page that is now displayed. */
+  onLoad: (url: string) => void;
   onError: () => void;
 }
 

@@ -1,5 +1,6 @@
 import {
   cancelConsent,
+  checkConnectionQuota,
   completeConsent,
   createConnection,
   disconnectConnection,
@@ -9,10 +10,11 @@ import {
   type Connection,
   type ConsentResponse,
   type LoginCredentials,
+  type Organization,
 } from '@liasse/api-client';
-import { invalidateTopics } from '@liasse/core';
+import { ApiError, invalidateTopics } from '@liasse/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { cacheConnection } from './queries';
+import { cacheConnection, catalogueQuery } from './queries';
 
 type ConnectionMutation<Variables> = UseMutationResult<Connection, Error, Variables>;
 
@@ -38,12 +40,46 @@ export interface ConnectRequest {
   credentials?: LoginCredentials;
 }
 
+function sendConnectRequest({
+  orgId,
+  connectionId,
+  credentials,
+}: ConnectRequest): Promise<Connection> {
+  return connectionId
+    ? reconnectConnection(connectionId, { credentials })
+    : createConnection({ orgId, credentials });
+}
+
 export function useConnect(): ConnectionMutation<ConnectRequest> {
-  return useConnectionMutation(({ orgId, connectionId, credentials }) =>
-    connectionId
-      ? reconnectConnection(connectionId, { credentials })
-      : createConnection({ orgId, credentials }),
-  );
+  return useConnectionMutation(sendConnectRequest);
+}
+
+export interface PreparedConnection {
+  organization: Organization;
+  /** Omitted when the user must enter credentials first. */
+  connection?: Connection;
+}
+
+/** Checks the quota, then connects at once if the organization takes no credentials. */
+export function usePrepareConnection(): UseMutationResult<
+  PreparedConnection,
+  Error,
+  ConnectRequest
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(request) {
+      await checkConnectionQuota(request.orgId);
+      const { items } = await queryClient.ensureQueryData(catalogueQuery);
+      const organization = items.find(({ id }) => id === request.orgId);
+      if (!organization) throw new ApiError('not_found');
+      if (organization.connectorKind === 'credentials') return { organization };
+
+      const connection = await sendConnectRequest(request);
+      cacheConnection(queryClient, connection);
+      return { organization, connection };
+    },
+  });
 }
 
 export function useCompleteConsent(connectionId: string): ConnectionMutation<ConsentResponse> {

@@ -9,7 +9,7 @@ import {
   type TFunction,
 } from '@liasse/core';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { useAccount } from '../account';
 import { useConnections } from './queries';
@@ -91,14 +91,10 @@ export function useNewDocumentIds(connectionId: string): string[] {
   return useStoredValue(newIdsKey)[0][connectionId] ?? [];
 }
 
-/** Clears the connection's "New" marks when the calling screen closes. */
-export function useClearNewMarksOnUnmount(connectionId: string): void {
+export function useClearNewMarks(connectionId: string): () => void {
   const { store } = useAccountScope();
-  useEffect(
-    () => () => {
-      const entries = Object.entries(store.getValue(newIdsKey));
-      store.setValue(newIdsKey, Object.fromEntries(entries.filter(([id]) => id !== connectionId)));
-    },
+  return useCallback(
+    () => store.setValue(newIdsKey, { ...store.getValue(newIdsKey), [connectionId]: [] }),
     [store, connectionId],
   );
 }

@@ -28,7 +28,7 @@ export function useConnections(): UseQueryResult<Connection[]> {
 }
 
 /** `data` is null once the connection has been removed. */
-export function useConnection(connectionId: string): UseQueryResult<Connection | null> {
+export function useConnection(connectionId: string | undefined): UseQueryResult<Connection | null> {
   return useQuery({
     ...connectionsQuery,
     select: ({ items }) => items.find(({ id }) => id === connectionId) ?? null,
@@ -40,12 +40,13 @@ export function useConnectionUsage(): UseQueryResult<ConnectionUsage> {
   return useQuery({ ...connectionsQuery, select: ({ usage }) => usage });
 }
 
+export const catalogueQuery = queryOptions({
+  queryKey: ['connections', 'catalogue'],
+  queryFn: ({ signal }) => listOrganizations({ signal }),
+});
+
 export function useCatalogue(): UseQueryResult<Organization[]> {
-  return useQuery({
-    queryKey: ['connections', 'catalogue'],
-    queryFn: ({ signal }) => listOrganizations({ signal }),
-    select: ({ items }) => items,
-  });
+  return useQuery({ ...catalogueQuery, select: ({ items }) => items });
 }
 
 /** Shows a write's response at once, then refetches: a short sync may already have ended. */

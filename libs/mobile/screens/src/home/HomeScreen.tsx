@@ -1,9 +1,113 @@
-import { useTranslation } from '@liasse/core';
-import { Screen } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { useAccountScope, useTranslation } from '@liasse/core';
+import { useAccount, useConnections } from '@liasse/features';
+import {
+  Avatar,
+  EmptyState,
+  IconButton,
+  MenuSheet,
+  PaperStack,
+  Screen,
+  Section,
+  Skeleton,
+  Stack,
+  UniverseGrid,
+} from '@liasse/ui';
+import { useState, type ReactElement } from 'react';
+import type { TabScreenProps } from '../navigation/types';
+import { UrgentProcedureCard } from '../procedures/UrgentProcedureCard';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
+import { useRequireOnline } from '../shared/onlineOnly';
+import { QueryState } from '../shared/QueryState';
+import { useRefresh } from '../shared/useRefresh';
+import { AttentionCard } from './AttentionCard';
+import { getUniverseTiles } from './homeViewModel';
+import { StorageCard } from './StorageCard';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.home')} banner={<ConnectionStrip />} />;
+  const { email } = useAccountScope();
+  const { data: account } = useAccount();
+  const connectionsQuery = useConnections();
+  const refresh = useRefresh(['account', 'connections', 'procedures', 'tasks']);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openCatalogue = useRequireOnline()(() => navigation.navigate('Catalogue'));
+
+  return (
+    <Screen
+      title={t('common.tabs.home')}
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t('home.search')}
+            onPress={() => navigation.navigate('Documents', { focusSearch: true })}
+          />
+          <Avatar
+            name={account?.fullName ?? email}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      banner={<ConnectionStrip />}
+      floatingAction={{ label: t('home.add'), onPress: () => setIsMenuOpen(true) }}
+      {...refresh}
+    >
+      <UrgentProcedureCard />
+      <QueryState query={connectionsQuery} loading={{ skeleton: <HomeSkeleton /> }}>
+        {(connections) => (
+          <>
+            {connections.length === 0 && (
+              <EmptyState
+                card
+                illustration={<PaperStack size="small" />}
+                title={t('home.empty.title')}
+                message={t('home.empty.message')}
+                action={{ label: t('home.empty.action'), onPress: openCatalogue }}
+              />
+            )}
+            <AttentionCard connections={connections} />
+            <Section title={t('home.universes')}>
+              <UniverseGrid
+                items={getUniverseTiles(connections, t)}
+                onPress={(universe) => navigation.navigate('Universe', { universe })}
+              />
+            </Section>
+          </>
+        )}
+      </QueryState>
+      {account && <StorageCard account={account} />}
+      <MenuSheet
+        closeLabel={t('common.close')}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={t('home.addTitle')}
+        items={[
+          {
+            icon: 'plug',
+            label: t('organizations.connect'),
+            description: t('home.connectHint'),
+            onPress: openCatalogue,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+function HomeSkeleton(): ReactElement {
+  return (
+    <Stack gap="sm">
+      <Skeleton height={76} radius={16} />
+      {[0, 1, 2].map((rowIndex) => (
+        <Stack key={rowIndex} direction="row" gap="sm">
+          {[0, 1, 2, 3].map((columnIndex) => (
+            <Stack key={columnIndex} fill>
+              <Skeleton height={75} radius={14} />
+            </Stack>
+          ))}
+        </Stack>
+      ))}
+    </Stack>
+  );
 }

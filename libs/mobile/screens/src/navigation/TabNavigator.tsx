@@ -1,5 +1,4 @@
-import { useTranslation } from '@liasse/core';
-import { TabBar, TabScene } from '@liasse/ui';
+import { TabScene } from '@liasse/ui';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { DocumentsScreen } from '../documents/DocumentsScreen';
@@ -7,6 +6,7 @@ import { HomeScreen } from '../home/HomeScreen';
 import { ProceduresScreen } from '../procedures/list/ProceduresScreen';
 import { RemindersScreen } from '../reminders/RemindersScreen';
 import { SharesScreen } from '../shares/SharesScreen';
+import { MainTabBar } from './MainTabBar';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -28,8 +28,6 @@ export function TabNavigator(): ReactElement {
 }
 
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
-
   function selectTab(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
     // `useScrollToTop` listens for this event.
@@ -38,15 +36,8 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <TabBar
-      tabs={[
-        { key: 'Home', label: t('common.tabs.home'), icon: 'house' },
-        { key: 'Documents', label: t('common.tabs.documents'), icon: 'files' },
-        { key: 'Procedures', label: t('common.tabs.procedures'), icon: 'list-checks' },
-        { key: 'Reminders', label: t('common.tabs.reminders'), icon: 'bell' },
-        { key: 'Shares', label: t('common.tabs.shares'), icon: 'send' },
-      ]}
-      selectedKey={state.routeNames[state.index] ?? 'Home'}
+    <MainTabBar
+      selectedKey={state.routeNames[state.index] as keyof TabParams}
       onSelect={selectTab}
     />
   );

@@ -1,6 +1,5 @@
 export const home = {
   search: 'Search your documents',
-  settings: 'Plan & settings',
   add: 'Add',
   addTitle: 'Add to your safe',
   connectHint: 'Its documents arrive on their own',

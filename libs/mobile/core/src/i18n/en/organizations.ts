@@ -56,12 +56,12 @@ export const organizations = {
   credentials: {
     subtitle: 'Automatic collection',
     message: 'Enter the login that you use on {{name}}’s website.',
+    rejected: '{{name}} refused this login. Check it and try again.',
     submit: 'Connect',
     privacy:
       'Your login is encrypted, kept in France and used only to fetch your documents. It is erased when you disconnect.',
   },
   consent: {
-    address: 'Current site: {{host}}',
     secure: 'Secure connection',
     insecure: 'Connection not secure',
     privacy: 'You sign in on the organization’s own site. Liasse never sees your password.',
@@ -84,6 +84,7 @@ export const organizations = {
     documentCount_zero: 'No document for now',
     documentCount_one: '{{count}} document in your safe',
     documentCount_other: '{{count}} documents in your safe',
+    latest: 'Latest documents',
     open: 'Open {{name}}',
     background: 'Continue in the background',
   },
@@ -209,6 +210,7 @@ export const organizations = {
       phone: 'Phone',
       adviser: 'Adviser',
     },
+    delete: 'Delete this info',
     deleteTitle: 'Delete “{{label}}”?',
     deleteMessage: 'This info is deleted for good.',
     saveLabel: 'Info “{{label}}”',

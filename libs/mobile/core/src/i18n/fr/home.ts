@@ -2,7 +2,6 @@ import type { home as en } from '../en/home';
 
 export const home: typeof en = {
   search: 'Rechercher dans vos documents',
-  settings: 'Offre et réglages',
   add: 'Ajouter',
   addTitle: 'Ajouter à votre coffre',
   connectHint: 'Ses documents arrivent tout seuls',

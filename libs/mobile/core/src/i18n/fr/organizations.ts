@@ -59,12 +59,12 @@ export const organizations: typeof en = {
   credentials: {
     subtitle: 'Collecte automatique',
     message: 'Saisissez les identifiants de votre espace {{name}}.',
+    rejected: '{{name}} a refusé ces identifiants. Vérifiez-les et réessayez.',
     submit: 'Connecter',
     privacy:
       'Vos identifiants sont chiffrés, conservés en France et ne servent qu’à récupérer vos documents. Ils sont effacés à la déconnexion.',
   },
   consent: {
-    address: 'Site affiché : {{host}}',
     secure: 'Connexion sécurisée',
     insecure: 'Connexion non sécurisée',
     privacy:
@@ -88,6 +88,7 @@ export const organizations: typeof en = {
     documentCount_zero: 'Aucun document pour le moment',
     documentCount_one: '{{count}} document dans votre coffre',
     documentCount_other: '{{count}} documents dans votre coffre',
+    latest: 'Derniers documents',
     open: 'Ouvrir {{name}}',
     background: 'Continuer en arrière-plan',
   },
@@ -216,6 +217,7 @@ export const organizations: typeof en = {
       phone: 'Téléphone',
       adviser: 'Conseiller',
     },
+    delete: 'Supprimer cette info',
     deleteTitle: 'Supprimer « {{label}} » ?',
     deleteMessage: 'Cette info sera supprimée définitivement.',
     saveLabel: 'Info « {{label}} »',

@@ -1,0 +1,83 @@
+import { usePlatform, useTranslation } from '@liasse/core';
+import { useInfoEntries, type LocalInfoEntry } from '@liasse/features';
+import {
+  Button,
+  CardList,
+  Icon,
+  ListRow,
+  ListState,
+  Notice,
+  RowIconButton,
+  showFlashMessage,
+} from '@liasse/ui';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/types';
+import { useListState } from '../../shared/QueryState';
+
+export function InfoTab({ connectionId }: { connectionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { clipboard } = usePlatform();
+  const navigation = useAppNavigation();
+  const query = useInfoEntries();
+  const entries = query.data?.filter((entry) => entry.connectionId === connectionId) ?? [];
+  const addAction = {
+    label: t('organizations.info.add'),
+    onPress: () => navigation.navigate('InfoEditor', { connectionId }),
+  };
+  const listState = useListState(query, {
+    isEmpty: true,
+    loading: { leading: 'none', rowCount: 3 },
+    empty: {
+      icon: 'sticky-note',
+      title: t('organizations.info.emptyTitle'),
+      message: t('organizations.info.emptyMessage'),
+      action: addAction,
+    },
+  });
+
+  function copyEntry({ label, value }: LocalInfoEntry): void {
+    clipboard.copyText(value);
+    showFlashMessage({ message: t('organizations.info.copied', { label }), icon: 'copy' });
+  }
+
+  function renderEntry(entry: LocalInfoEntry): ReactElement {
+    const { label, value } = entry;
+    return (
+      <ListRow
+        title={value}
+        subtitle={label}
+        accessibilityLabel={t('organizations.info.copyEntry', { label, value })}
+        onPress={() => copyEntry(entry)}
+        trailing={
+          entry.isQueued && (
+            <Icon name="cloud-upload" color="warning" label={t('common.queue.waiting')} />
+          )
+        }
+        trailingAction={
+          <RowIconButton
+            icon="pencil"
+            label={t('organizations.info.editEntry', { label })}
+            onPress={() => navigation.navigate('InfoEditor', { connectionId, entry })}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <CardList
+      sections={[{ key: 'entries', items: entries }]}
+      getKey={({ id }) => id}
+      renderItem={renderEntry}
+      footer={
+        entries.length > 0 && (
+          <>
+            <Notice plain icon="copy" message={t('organizations.info.copyHint')} />
+            <Button variant="secondary" icon="plus" {...addAction} />
+          </>
+        )
+      }
+      empty={<ListState {...listState} />}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { Connection } from '@liasse/api-client';
+import { useCurrentTime, useFormatters, useTranslation } from '@liasse/core';
+import { useClearNewMarks, useConnection } from '@liasse/features';
+import { ListState, Monogram, Screen, StatusPill } from '@liasse/ui';
+import { useEffect, useState, type ReactElement } from 'react';
+import { HomeScene } from '../../navigation/MainTabBar';
+import { useAppNavigation, type ScreenProps } from '../../navigation/types';
+import { ConnectionStrip } from '../../shared/ConnectionStrip';
+import { useListState } from '../../shared/QueryState';
+import { useBackAction } from '../../shared/useBackAction';
+import { getStatusPill, getSyncSubtitle } from '../statusViewModel';
+import { useConnectionActions } from '../useConnectionActions';
+import { OrganizationMenu } from './OrganizationMenu';
+import { OrganizationTabs } from './OrganizationTabs';
+
+export function OrganizationScreen({ route }: ScreenProps<'Organization'>): ReactElement {
+  const { t } = useTranslation();
+  const back = useBackAction();
+  const query = useConnection(route.params.connectionId);
+  const listState = useListState(query, {
+    isEmpty: true,
+    loading: { leading: 'thumbnail' },
+    empty: {
+      icon: 'unplug',
+      tone: 'neutral',
+      title: t('organizations.sheet.removedTitle'),
+      message: t('organizations.sheet.removedMessage'),
+    },
+  });
+
+  return (
+    <HomeScene>
+      {query.data ? (
+        <OrganizationSheet key={query.data.id} connection={query.data} />
+      ) : (
+        <Screen back={back} banner={<ConnectionStrip />}>
+          <ListState {...listState} />
+        </Screen>
+      )}
+    </HomeScene>
+  );
+}
+
+function OrganizationSheet({ connection }: { connection: Connection }): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const navigation = useAppNavigation();
+  const actions = useConnectionActions(connection);
+  const clearNewMarks = useClearNewMarks(connection.id);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isAboveUniverse] = useState(
+    () => navigation.getState().routes.at(-2)?.name === 'Universe',
+  );
+  const back = useBackAction(
+    isAboveUniverse ? t(`organizations.universes.${connection.universe}`) : undefined,
+  );
+  // Re-renders every minute, which keeps "Synced 2 minutes ago" current.
+  useCurrentTime();
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', clearNewMarks),
+    [navigation, clearNewMarks],
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      back={back}
+      menu={{ label: t('organizations.sheet.menu'), onPress: () => setIsMenuOpen(true) }}
+      title={connection.orgName}
+      subtitle={getSyncSubtitle(connection, t, formatters)}
+      titleLeading={
+        <Monogram name={connection.monogram} universe={connection.universe} size={56} />
+      }
+      actions={<StatusPill {...getStatusPill(connection, t)} />}
+      banner={<ConnectionStrip />}
+    >
+      <OrganizationTabs connection={connection} actions={actions} />
+      <OrganizationMenu
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        connection={connection}
+        actions={actions}
+      />
+    </Screen>
+  );
+}
