@@ -10,15 +10,19 @@ import { fetchWebPage, interceptNavigations, type PageRequest } from './webPages
  */
 export function WebView({ url, onNavigationRequest, onLoad, onError }: WebViewProps): ReactElement {
   const [navigation, setNavigation] = useState<PageRequest>();
-  const [html, setHtml] = useState<string>();
+  const [page, setPage] = useState<{ url: string; html: string }>();
   const isNavigationAllowed = useEffectEvent(onNavigationRequest);
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
     let isCurrent = true;
-    const isAllowed = (pageUrl: string): boolean => isCurrent && isNavigationAllowed(pageUrl);
+    let pageUrl = navigation?.url ?? url;
+    const isAllowed = (requestedUrl: string): boolean => {
+      pageUrl = requestedUrl;
+      return isCurrent && isNavigationAllowed(requestedUrl);
+    };
     fetchWebPage(navigation ?? { url }, isAllowed).then(
-      (pageHtml) => isCurrent && pageHtml !== null && setHtml(pageHtml),
+      (html) => isCurrent && html !== null && setPage({ url: pageUrl, html }),
       () => isCurrent && reportError(),
     );
     return () => {
@@ -26,15 +30,15 @@ export function WebView({ url, onNavigationRequest, onLoad, onError }: WebViewPr
     };
   }, [url, navigation]);
 
-  if (html === undefined) return <div className="web-view" />;
+  if (!page) return <div className="web-view" />;
   return (
     <iframe
       title="Web view"
       className="web-view"
-      srcDoc={html}
+      srcDoc={page.html}
       onLoad={(event) => {
         interceptNavigations(event.currentTarget.contentDocument as Document, setNavigation);
-        onLoad();
+        onLoad(page.url);
       }}
     />
   );

@@ -22,12 +22,12 @@ const announcedIdsKey = defineStorageKey({
   defaultValue: [],
 });
 
-/** By connection id: the documents marked "New" until the user has visited that sheet. */
-const newIdsKey = defineStorageKey({
+/** A document is marked "New" until the user has opened it or its organization's sheet. */
+const newMarksKey = defineStorageKey({
   scope: 'account',
-  name: 'newDocumentIds',
-  schema: z.record(z.string(), z.array(z.string())),
-  defaultValue: {},
+  name: 'newDocumentMarks',
+  schema: z.array(z.object({ documentId: z.string(), connectionId: z.string() })),
+  defaultValue: [],
 });
 
 function createNotification(
@@ -65,11 +65,11 @@ export function useAnnounceNewDocuments(): void {
     for (const connection of connections.filter(({ isSyncing }) => !isSyncing)) {
       const addedIds = connection.unseenDocumentIds.filter((id) => !announcedIds.has(id));
       if (addedIds.length === 0) continue;
-      const newIds = store.getValue(newIdsKey);
-      store.setValue(newIdsKey, {
-        ...newIds,
-        [connection.id]: [...(newIds[connection.id] ?? []), ...addedIds],
-      });
+      const addedMarks = addedIds.map((documentId) => ({
+        documentId,
+        connectionId: connection.id,
+      }));
+      store.setValue(newMarksKey, [...store.getValue(newMarksKey), ...addedMarks]);
       addedIds.forEach((id) => announcedIds.add(id));
       if (isEnabled) {
         void notifications.showNotification(createNotification(connection, addedIds.length, t));
@@ -87,14 +87,25 @@ export function useAnnounceNewDocuments(): void {
   useEffect(() => announceDocuments(), [dataUpdatedAt, connections, isEnabled]);
 }
 
-export function useNewDocumentIds(connectionId: string): string[] {
-  return useStoredValue(newIdsKey)[0][connectionId] ?? [];
+/** Covers every connection when `connectionId` is omitted. */
+export function useNewDocumentIds(connectionId?: string): ReadonlySet<string> {
+  const [marks] = useStoredValue(newMarksKey);
+  const matches = marks.filter((mark) => !connectionId || mark.connectionId === connectionId);
+  return new Set(matches.map(({ documentId }) => documentId));
 }
 
-export function useClearNewMarks(connectionId: string): () => void {
+export function useClearNewMarks(): (target: {
+  documentId?: string;
+  connectionId?: string;
+}) => void {
   const { store } = useAccountScope();
   return useCallback(
-    () => store.setValue(newIdsKey, { ...store.getValue(newIdsKey), [connectionId]: [] }),
-    [store, connectionId],
+    ({ documentId, connectionId }) => {
+      const remainingMarks = store
+        .getValue(newMarksKey)
+        .filter((mark) => mark.documentId !== documentId && mark.connectionId !== connectionId);
+      store.setValue(newMarksKey, remainingMarks);
+    },
+    [store],
   );
 }

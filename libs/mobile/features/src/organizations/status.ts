@@ -3,12 +3,7 @@ import { getErrorCode } from '@liasse/core';
 
 /** What a connection's sheet has to explain. */
 export type ConnectionIssue =
-  | ConnectionErrorCode
-  | 'error'
-  | 'consent_pending'
-  | 'disconnected'
-  | 'manual'
-  | 'collectable';
+  ConnectionErrorCode | 'error' | 'consent_pending' | 'disconnected' | 'manual' | 'collectable';
 
 /** `catalogueKind` is the organization's current kind, which the operator may have changed. */
 export function getConnectionIssue(

@@ -23,7 +23,7 @@ export function AttentionCard({ connections }: { connections: Connection[] }): R
             title={t('home.attention', { name: connection.orgName })}
             subtitle={notice?.title}
             subtitleTone={notice?.tone}
-            leading={<IconTile icon={notice?.icon} tone={notice?.tone} />}
+            leading={notice && <IconTile icon={notice.icon} tone={notice.tone} />}
             chevron
             onPress={() => navigation.navigate('Organization', { connectionId: connection.id })}
           />

@@ -1,10 +1,9 @@
 import { useAccountScope, useTranslation } from '@liasse/core';
-import { useAccount, useConnections } from '@liasse/features';
+import { useAccount, useConnections, useTasks } from '@liasse/features';
 import {
   Avatar,
   EmptyState,
   IconButton,
-  MenuSheet,
   PaperStack,
   Screen,
   Section,
@@ -13,8 +12,10 @@ import {
   UniverseGrid,
 } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
+import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
 import type { TabScreenProps } from '../navigation/types';
 import { UrgentProcedureCard } from '../procedures/UrgentProcedureCard';
+import { NextReminders } from '../reminders/NextReminders';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useRequireOnline } from '../shared/onlineOnly';
 import { QueryState } from '../shared/QueryState';
@@ -28,6 +29,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { email } = useAccountScope();
   const { data: account } = useAccount();
   const connectionsQuery = useConnections();
+  const hasOpenTask = useTasks().data?.some(({ done }) => !done);
+  const hasConnection = Boolean(connectionsQuery.data?.length);
   const refresh = useRefresh(['account', 'connections', 'procedures', 'tasks']);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openCatalogue = useRequireOnline()(() => navigation.navigate('Catalogue'));
@@ -76,13 +79,12 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           </>
         )}
       </QueryState>
+      {(hasConnection || hasOpenTask) && <NextReminders />}
       {account && <StorageCard account={account} />}
-      <MenuSheet
-        closeLabel={t('common.close')}
+      <AddDocumentsMenu
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={t('home.addTitle')}
-        items={[
+        extraItems={[
           {
             icon: 'plug',
             label: t('organizations.connect'),

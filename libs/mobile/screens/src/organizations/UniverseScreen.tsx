@@ -107,7 +107,7 @@ function ConnectionRow({ connection }: { connection: Connection }): ReactElement
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { id, lastDocumentDate, state, isSyncing } = connection;
-  const newCount = useNewDocumentIds(id).length;
+  const newCount = useNewDocumentIds(id).size;
 
   return (
     <ListRow

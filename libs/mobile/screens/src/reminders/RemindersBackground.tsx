@@ -11,9 +11,9 @@ export function RemindersBackground(): null {
 
   useEffect(
     () =>
-      notifications.subscribeToPress(({ route, taskId }) => {
+      notifications.subscribeToPress(({ route, taskId, connectionId }) => {
         if (route === 'Task' && taskId) navigation.navigate('Task', { taskId });
-        if (route === 'Documents') navigation.navigate('Tabs', { screen: route }, { pop: true });
+        if (route === 'Organization' && connectionId) navigation.navigate(route, { connectionId });
       }),
     [notifications, navigation],
   );

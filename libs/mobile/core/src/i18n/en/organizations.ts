@@ -152,11 +152,11 @@ export const organizations = {
     consent: 'Continue',
     sync: 'Sync now',
     upgrade: 'See Premium',
-    addDocument: 'Add a document',
   },
   sheet: {
     menu: 'More',
     tabs: { label: 'Sections', documents: 'Documents', tasks: 'Tasks', info: 'Info' },
+    addDocument: 'Add a document',
     removedTitle: 'This organization was removed',
     removedMessage: 'The documents that you kept are in the Documents tab.',
     emptyTitle: 'No document yet',
@@ -217,6 +217,7 @@ export const organizations = {
     deleteLabel: 'Delete info “{{label}}”',
   },
   notification: {
+    offer: 'Get a notification when a new document arrives.',
     channel: 'New documents',
     title_one: 'New document',
     title_other: '{{count}} new documents',

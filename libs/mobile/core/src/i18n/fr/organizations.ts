@@ -159,11 +159,11 @@ export const organizations: typeof en = {
     consent: 'Continuer',
     sync: 'Synchroniser',
     upgrade: 'Découvrir Premium',
-    addDocument: 'Ajouter un document',
   },
   sheet: {
     menu: 'Plus',
     tabs: { label: 'Rubriques', documents: 'Documents', tasks: 'Tâches', info: 'Infos' },
+    addDocument: 'Ajouter un document',
     removedTitle: 'Cet organisme a été retiré',
     removedMessage: 'Les documents que vous avez conservés sont dans l’onglet Documents.',
     emptyTitle: 'Aucun document',
@@ -224,6 +224,7 @@ export const organizations: typeof en = {
     deleteLabel: 'Supprimer l’info « {{label}} »',
   },
   notification: {
+    offer: 'Recevez une notification à chaque nouveau document.',
     channel: 'Nouveaux documents',
     title_one: 'Nouveau document',
     title_other: '{{count}} nouveaux documents',

@@ -1,5 +1,5 @@
 import { useIsOnline, useTranslation } from '@liasse/core';
-import { useConnections, useIsLibraryPartial, useQueuedUploads } from '@liasse/features';
+import { useNewDocumentIds, useIsLibraryPartial, useQueuedUploads } from '@liasse/features';
 import type { LibraryDocument } from '@liasse/features';
 import { CardList, ListState, Notice, PaperStack, StatusPill } from '@liasse/ui';
 import type { EmptyStateProps } from '@liasse/ui';
@@ -30,7 +30,7 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { searchText, folder, connectionId } = view.filters;
   const hasQueuedUploads = useQueuedUploads({ folder, connectionId }).length > 0;
-  const unseenIds = useConnections().data?.flatMap(({ unseenDocumentIds }) => unseenDocumentIds);
+  const newIds = useNewDocumentIds();
   const documents = query.data ?? [];
 
   const noResults: EmptyStateProps = {
@@ -62,7 +62,7 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
     const toggleDocument = (): void => selection.toggleDocument(document.id);
     const openDocument = (): void =>
       navigation.navigate('DocumentViewer', { documentId: document.id });
-    const isNew = unseenIds?.includes(document.id);
+    const isNew = newIds.has(document.id);
     return (
       <DocumentRow
         document={document}

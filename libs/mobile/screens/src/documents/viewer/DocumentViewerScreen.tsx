@@ -1,7 +1,7 @@
 import { useTranslation } from '@liasse/core';
-import { useDocument } from '@liasse/features';
+import { useClearNewMarks, useDocument } from '@liasse/features';
 import { ListState, Screen } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { useListState } from '../../shared/QueryState';
 import { useBackAction } from '../../shared/useBackAction';
@@ -10,7 +10,9 @@ import { DocumentViewer } from './DocumentViewer';
 export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): ReactElement {
   const { t } = useTranslation();
   const back = useBackAction();
-  const query = useDocument(route.params.documentId);
+  const { documentId } = route.params;
+  const query = useDocument(documentId);
+  const clearNewMarks = useClearNewMarks();
   const listState = useListState(query, {
     isEmpty: query.data === null,
     loading: { leading: 'thumbnail', rowCount: 1 },
@@ -22,6 +24,8 @@ export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>): 
       action: { label: t('documents.viewer.deleted.goBack'), onPress: back.onPress },
     },
   });
+
+  useEffect(() => clearNewMarks({ documentId }), [clearNewMarks, documentId]);
 
   if (query.data) return <DocumentViewer key={query.data.id} document={query.data} />;
   return (

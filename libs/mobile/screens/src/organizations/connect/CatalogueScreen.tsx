@@ -138,7 +138,9 @@ function UniverseChips({ firstUniverse, value, onChange }: UniverseChipsProps): 
       {universes.map((universe) => (
         <Chip
           key={universe ?? 'all'}
-          label={t(universe ? `organizations.universes.${universe}` : 'organizations.catalogue.all')}
+          label={t(
+            universe ? `organizations.universes.${universe}` : 'organizations.catalogue.all',
+          )}
           selected={universe === value}
           onPress={() => onChange(universe)}
         />

@@ -1,12 +1,13 @@
 import type { Connection } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { useDocuments } from '@liasse/features';
+import { useAccount, useDocuments, useNotificationPermission } from '@liasse/features';
 import {
   Button,
   Card,
   Heading,
   Icon,
   Monogram,
+  Notice,
   Screen,
   Section,
   Spinner,
@@ -94,7 +95,24 @@ export function ConnectionProgress({ connection }: { connection: Connection }): 
           </Card>
         </Section>
       )}
+      {phase === 'done' && <NotificationOffer />}
     </Screen>
+  );
+}
+
+function NotificationOffer(): ReactElement | null {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationPermission();
+  const isEnabled = useAccount().data?.isDocumentNotificationEnabled;
+  if (!isEnabled || permission !== 'undetermined') return null;
+
+  return (
+    <Notice
+      tone="primary"
+      icon="bell-ring"
+      message={t('organizations.notification.offer')}
+      action={{ label: t('reminders.permission.allow'), onPress: () => void requestPermission() }}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Connection } from '@liasse/api-client';
+import { createUuid, usePlatform } from '@liasse/core';
 import { usePrepareConnection, type ConnectRequest } from '@liasse/features';
 import { CommonActions } from '@react-navigation/native';
 import { useAppNavigation } from '../../navigation/types';
@@ -9,15 +10,16 @@ const FLOW_ROUTE_NAMES = new Set(['Catalogue', 'Credentials', 'Consent']);
 /** Replaces the connect flow's screens with the organization's sheet, unless it is under them. */
 export function useFinishConnection(): (connection: Connection) => void {
   const navigation = useAppNavigation();
+  const { cryptography } = usePlatform();
 
   return ({ id: connectionId }) =>
     navigation.dispatch((state) => {
       const routes = state.routes.filter(({ name }) => !FLOW_ROUTE_NAMES.has(name));
-      const sheetRoutes =
-        routes.at(-1)?.name === 'Organization'
-          ? []
-          : [{ name: 'Organization', params: { connectionId } }];
-      return CommonActions.reset({ routes: [...routes, ...sheetRoutes] });
+      if (routes.at(-1)?.name !== 'Organization') {
+        const key = `Organization-${createUuid(cryptography)}`;
+        routes.push({ key, name: 'Organization', params: { connectionId } });
+      }
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
 }
 

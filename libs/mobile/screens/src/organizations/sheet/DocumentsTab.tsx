@@ -1,8 +1,9 @@
 import { useFormatters, useTranslation } from '@liasse/core';
-import { useDocuments, useNewDocumentIds } from '@liasse/features';
-import { CardList, ListState, Notice, StatusPill } from '@liasse/ui';
+import { useDocuments, useNewDocumentIds, useQueuedUploads } from '@liasse/features';
+import { ActionRow, Card, CardList, ListState, Notice, StatusPill, type Action } from '@liasse/ui';
 import { useMemo, type ReactElement } from 'react';
 import { DocumentRow } from '../../documents/DocumentRow';
+import { QueuedUploads } from '../../intake/QueuedUploads';
 import { useAppNavigation } from '../../navigation/types';
 import { useListState } from '../../shared/QueryState';
 import { useRefresh } from '../../shared/useRefresh';
@@ -10,15 +11,22 @@ import { BankAccounts } from '../BankAccounts';
 import { ConnectionNotice, type ConnectionNoticeProps } from '../ConnectionNotice';
 import { groupByYear } from './documentSections';
 
-export type DocumentsTabProps = ConnectionNoticeProps;
+export interface DocumentsTabProps extends ConnectionNoticeProps {
+  addDocumentAction: Action;
+}
 
-export function DocumentsTab({ connection, actions }: DocumentsTabProps): ReactElement {
+export function DocumentsTab({
+  connection,
+  actions,
+  addDocumentAction,
+}: DocumentsTabProps): ReactElement {
   const { id, orgName: name, skippedDocumentCount, consentExpiresAt } = connection;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const query = useDocuments();
-  const newIds = new Set([...useNewDocumentIds(id), ...connection.unseenDocumentIds]);
+  const newIds = useNewDocumentIds(id);
+  const hasQueuedUploads = useQueuedUploads({ connectionId: id }).length > 0;
   const sections = useMemo(
     () => groupByYear(query.data?.filter(({ connectionId }) => connectionId === id) ?? []),
     [query.data, id],
@@ -30,6 +38,7 @@ export function DocumentsTab({ connection, actions }: DocumentsTabProps): ReactE
       icon: 'inbox',
       title: t('organizations.sheet.emptyTitle'),
       message: t('organizations.sheet.emptyMessage', { name }),
+      action: addDocumentAction,
     },
   });
 
@@ -50,7 +59,11 @@ export function DocumentsTab({ connection, actions }: DocumentsTabProps): ReactE
       header={
         <>
           {connection.isSyncing && (
-            <Notice tone="primary" icon="refresh-cw" message={t('organizations.sheet.collecting')} />
+            <Notice
+              tone="primary"
+              icon="refresh-cw"
+              message={t('organizations.sheet.collecting')}
+            />
           )}
           <ConnectionNotice connection={connection} actions={actions} />
           {skippedDocumentCount > 0 && (
@@ -73,10 +86,20 @@ export function DocumentsTab({ connection, actions }: DocumentsTabProps): ReactE
               })}
             />
           )}
+          <QueuedUploads connectionId={id} />
         </>
       }
+      footer={
+        sections.length > 0 && (
+          <Card>
+            <ActionRow icon="plus" {...addDocumentAction} />
+          </Card>
+        )
+      }
       empty={
-        <ListState {...listState} status={connection.isSyncing ? 'loading' : listState.status} />
+        !hasQueuedUploads && (
+          <ListState {...listState} status={connection.isSyncing ? 'loading' : listState.status} />
+        )
       }
       {...useRefresh(['connections', 'documents'])}
     />

@@ -16,6 +16,7 @@ interface OrganizationMenuProps extends DocumentsTabProps {
 export function OrganizationMenu({
   connection,
   actions,
+  addDocumentAction,
   ...sheetProps
 }: OrganizationMenuProps): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export function OrganizationMenu({
         closeLabel={t('common.close')}
         items={[
           canSync && { ...actions.sync, icon: 'refresh-cw' },
+          { ...addDocumentAction, icon: 'file-plus' },
           state !== 'manual' && { ...actions.reconnect, icon: 'plug' },
           state !== 'manual' &&
             state !== 'disconnected' && { ...createEndItem('disconnect'), icon: 'unplug' },

@@ -3,6 +3,7 @@ import { useCurrentTime, useFormatters, useTranslation } from '@liasse/core';
 import { useClearNewMarks, useConnection } from '@liasse/features';
 import { ListState, Monogram, Screen, StatusPill } from '@liasse/ui';
 import { useEffect, useState, type ReactElement } from 'react';
+import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
 import { HomeScene } from '../../navigation/MainTabBar';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
@@ -46,8 +47,8 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
   const formatters = useFormatters();
   const navigation = useAppNavigation();
   const actions = useConnectionActions(connection);
-  const clearNewMarks = useClearNewMarks(connection.id);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const clearNewMarks = useClearNewMarks();
+  const [openMenu, setOpenMenu] = useState<'actions' | 'addDocuments'>();
   const [isAboveUniverse] = useState(
     () => navigation.getState().routes.at(-2)?.name === 'Universe',
   );
@@ -58,15 +59,23 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
   useCurrentTime();
 
   useEffect(
-    () => navigation.addListener('beforeRemove', clearNewMarks),
-    [navigation, clearNewMarks],
+    () =>
+      navigation.addListener('beforeRemove', () => clearNewMarks({ connectionId: connection.id })),
+    [navigation, clearNewMarks, connection.id],
   );
+
+  const closeMenu = (): void => setOpenMenu(undefined);
+  const addDocumentAction = {
+    label: t('organizations.sheet.addDocument'),
+    onPress: () => setOpenMenu('addDocuments'),
+  };
+  const contentProps = { connection, actions, addDocumentAction };
 
   return (
     <Screen
       scroll={false}
       back={back}
-      menu={{ label: t('organizations.sheet.menu'), onPress: () => setIsMenuOpen(true) }}
+      menu={{ label: t('organizations.sheet.menu'), onPress: () => setOpenMenu('actions') }}
       title={connection.orgName}
       subtitle={getSyncSubtitle(connection, t, formatters)}
       titleLeading={
@@ -75,12 +84,13 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
       actions={<StatusPill {...getStatusPill(connection, t)} />}
       banner={<ConnectionStrip />}
     >
-      <OrganizationTabs connection={connection} actions={actions} />
-      <OrganizationMenu
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        connection={connection}
-        actions={actions}
+      <OrganizationTabs {...contentProps} />
+      <OrganizationMenu {...contentProps} visible={openMenu === 'actions'} onClose={closeMenu} />
+      <AddDocumentsMenu
+        visible={openMenu === 'addDocuments'}
+        onClose={closeMenu}
+        subtitle={connection.orgName}
+        preset={{ connectionId: connection.id }}
       />
     </Screen>
   );

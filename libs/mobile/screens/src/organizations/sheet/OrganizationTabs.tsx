@@ -3,6 +3,7 @@ import { createThemedStyles, SegmentedControl } from '@liasse/ui';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ConnectionTasks } from '../../reminders/ConnectionTasks';
 import { DocumentsTab, type DocumentsTabProps } from './DocumentsTab';
 import { InfoTab } from './InfoTab';
 
@@ -23,6 +24,12 @@ export function OrganizationTabs(props: DocumentsTabProps): ReactElement {
         options={{ title: t('organizations.sheet.tabs.documents') }}
       >
         {() => <DocumentsTab {...props} />}
+      </Tabs.Screen>
+      <Tabs.Screen
+        name="OrganizationTasks"
+        options={{ title: t('organizations.sheet.tabs.tasks') }}
+      >
+        {() => <ConnectionTasks connectionId={connectionId} />}
       </Tabs.Screen>
       <Tabs.Screen name="OrganizationInfo" options={{ title: t('organizations.sheet.tabs.info') }}>
         {() => <InfoTab connectionId={connectionId} />}
