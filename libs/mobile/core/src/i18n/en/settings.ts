@@ -67,7 +67,12 @@ export const settings = {
     receiptLabel: 'Premium purchase',
   },
   security: 'Security',
-  notifications: { title: 'Notifications', reminders: 'Reminders', documents: 'New documents' },
+  notifications: {
+    title: 'Notifications',
+    reminders: 'Reminders',
+    documents: 'New documents',
+    blocked: 'Notifications are turned off for Liasse on this phone.',
+  },
   name: {
     title: 'Name',
     label: 'Full name',

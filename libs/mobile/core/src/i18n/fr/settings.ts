@@ -71,7 +71,12 @@ export const settings: typeof en = {
     receiptLabel: 'Achat de Premium',
   },
   security: 'Sécurité',
-  notifications: { title: 'Notifications', reminders: 'Rappels', documents: 'Nouveaux documents' },
+  notifications: {
+    title: 'Notifications',
+    reminders: 'Rappels',
+    documents: 'Nouveaux documents',
+    blocked: 'Les notifications de Liasse sont désactivées sur ce téléphone.',
+  },
   name: {
     title: 'Nom',
     label: 'Prénom et nom',
