@@ -1,7 +1,6 @@
 import type { Procedure, Share } from '@liasse/api-client';
 
 type ProcedureUsage = Pick<Procedure, 'state' | 'orderedDocIds' | 'bundleDocId'>;
-type ShareUsage = Pick<Share, 'state' | 'docIds'>;
 
 export interface DeletionImpact<Item> {
   /** Open procedures whose checklist holds one of the documents. */
@@ -14,16 +13,14 @@ export interface DeletionImpact<Item> {
   revokedShareCount: number;
 }
 
+/** `affectedShares` are the active shares that hold one of the documents. */
 export function getDeletionImpact<Item extends ProcedureUsage>(
   documentIds: readonly string[],
   procedures: readonly Item[],
-  shares: readonly ShareUsage[],
+  affectedShares: readonly Pick<Share, 'docIds'>[],
 ): DeletionImpact<Item> {
   const deletedIds = new Set<string | null>(documentIds);
   const isDeleted = (id: string | null): boolean => deletedIds.has(id);
-  const affectedShares = shares.filter(
-    ({ state, docIds }) => state === 'active' && docIds.some(isDeleted),
-  );
   const revokedShareCount = affectedShares.filter(({ docIds }) => docIds.every(isDeleted)).length;
   return {
     checklistProcedures: procedures.filter(

@@ -1,6 +1,6 @@
 import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { getDeletionImpact, getProcedureTitle } from '@liasse/features';
+import { getDeletionImpact, getProcedureTitle, useActiveShares } from '@liasse/features';
 import { useDeleteDocument, useProcedures, useShares } from '@liasse/features';
 import { ConfirmSheet, Notice, showFlashMessage } from '@liasse/ui';
 import type { ReactElement } from 'react';
@@ -20,8 +20,9 @@ export function DeleteSheet(props: DeleteSheetProps): ReactElement {
   const { data: shares } = useShares();
   const count = documents.length;
   const documentIds = documents.map(({ id }) => id);
+  const affectedShares = useActiveShares(documentIds);
   const { checklistProcedures, bundleProcedures, reducedShareCount, revokedShareCount } =
-    getDeletionImpact(documentIds, procedures ?? [], shares ?? []);
+    getDeletionImpact(documentIds, procedures ?? [], affectedShares);
   const hasKeptBundle = checklistProcedures.some(
     ({ bundleDocId }) => bundleDocId !== null && !documentIds.includes(bundleDocId),
   );
