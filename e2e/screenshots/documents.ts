@@ -33,7 +33,7 @@ test.describe('demo account', () => {
     await expect(page.locator('img[src^="blob:"]').nth(4)).toBeAttached({ timeout: 60_000 });
     await captureScreen('list');
 
-    await getButton(page, t('documents.order.title')).click();
+    await getButton(page, t('documents.order.sort')).click();
     await captureScreen('order');
     await getButton(page, t('common.close')).click();
 

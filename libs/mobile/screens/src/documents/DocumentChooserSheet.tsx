@@ -100,6 +100,8 @@ function ChooserList(props: ChooserListProps): ReactElement {
     <>
       <DocumentSearchField value={searchText} onChangeText={setSearchText} />
       <CardList
+        // A new search starts at the top.
+        key={searchText}
         sections={[{ key: 'documents', items: documents }]}
         getKey={getDocumentId}
         empty={<ListState {...listState} />}

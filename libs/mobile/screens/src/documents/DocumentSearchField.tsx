@@ -1,5 +1,5 @@
 import { useTranslation } from '@liasse/core';
-import { createThemedStyles, SearchField, type SearchFieldProps } from '@liasse/ui';
+import { createThemedStyles, SearchField, useIsLargeText, type SearchFieldProps } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,9 +9,15 @@ export function DocumentSearchField(
 ): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <SearchField {...props} label={t('documents.search')} clearLabel={t('common.clear')} />
+      <SearchField
+        {...props}
+        label={t('documents.search')}
+        placeholder={t(isLargeText ? 'documents.searchPlaceholder' : 'documents.search')}
+        clearLabel={t('common.clear')}
+      />
     </View>
   );
 }

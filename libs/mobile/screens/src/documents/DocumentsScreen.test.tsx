@@ -29,7 +29,7 @@ test('an empty library offers to add a document', async () => {
 
   await pressButton('Add a document');
 
-  expect(await screen.findByRole('button', { name: /Scan a document/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Scan/ })).toBeOnTheScreen();
 });
 
 test('a failed load can be retried', async () => {

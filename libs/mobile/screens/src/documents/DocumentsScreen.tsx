@@ -1,6 +1,6 @@
 import { useTranslation } from '@liasse/core';
 import { useDocuments } from '@liasse/features';
-import { Button, IconButton, OptionSheet, Screen, type TextFieldRef } from '@liasse/ui';
+import { Button, IconButton, Screen, type TextFieldRef } from '@liasse/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
 import type { TabScreenProps } from '../navigation/types';
@@ -18,12 +18,12 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
   const view = useLibraryView(query.data);
   const selection = useSelection(query.data);
   const selectionActions = useSelectionActions(selection);
-  const [openSheet, setOpenSheet] = useState<'add' | 'order'>();
+  const [isAdding, setIsAdding] = useState(false);
   const searchRef = useRef<TextFieldRef>(null);
   const hasDocuments = Boolean(query.data?.length);
   const shouldFocusSearch = route.params?.focusSearch;
   const { searchText, folder, connectionId } = view.filters;
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const openAddMenu = (): void => setIsAdding(true);
 
   useEffect(() => {
     if (!shouldFocusSearch) return;
@@ -47,18 +47,11 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
   const browsingHeader = {
     title: t('common.tabs.documents'),
     actions: hasDocuments && (
-      <>
-        <IconButton
-          icon="arrow-up-down"
-          label={t('documents.order.title')}
-          onPress={() => setOpenSheet('order')}
-        />
-        <IconButton
-          icon="square-check"
-          label={t('documents.selection.start')}
-          onPress={() => selection.selectIds([])}
-        />
-      </>
+      <IconButton
+        icon="square-check"
+        label={t('documents.selection.start')}
+        onPress={() => selection.selectIds([])}
+      />
     ),
   };
 
@@ -71,7 +64,7 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
       floatingAction={
         selection.isActive || searchText !== ''
           ? undefined
-          : { label: t('documents.addDocuments'), onPress: () => setOpenSheet('add') }
+          : { label: t('documents.addDocuments'), onPress: openAddMenu }
       }
     >
       {(hasDocuments || query.isPending) && (
@@ -81,29 +74,12 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
           onChangeText={(text) => view.updateFilters({ searchText: text })}
         />
       )}
-      <LibraryList
-        query={query}
-        view={view}
-        selection={selection}
-        onAdd={() => setOpenSheet('add')}
-      />
+      <LibraryList query={query} view={view} selection={selection} onAdd={openAddMenu} />
       {selectionActions.sheets}
       <AddDocumentsMenu
-        visible={openSheet === 'add'}
-        onClose={closeSheet}
+        visible={isAdding}
+        onClose={() => setIsAdding(false)}
         preset={{ folder, connectionId }}
-      />
-      <OptionSheet
-        visible={openSheet === 'order'}
-        onClose={closeSheet}
-        title={t('documents.order.title')}
-        closeLabel={t('common.close')}
-        options={[
-          { value: 'documentDate', icon: 'calendar', label: t('documents.order.documentDate') },
-          { value: 'dateAdded', icon: 'history', label: t('documents.order.dateAdded') },
-        ]}
-        value={view.order}
-        onSelect={view.setOrder}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ export interface ToolbarAction extends IconAction {
   busy?: boolean;
 }
 
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.15;
 
 /** A screen's `footer`. Falsy entries are skipped. */
 export function Toolbar({ actions }: { actions: (ToolbarAction | false)[] }): ReactElement {
@@ -32,10 +32,10 @@ function ToolbarButton(action: ToolbarAction): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => action.onPress()}
-      style={styles.button}
+      style={[styles.button, destructive && styles.destructiveButton]}
     >
       <View style={styles.icon}>
-        {busy ? <Spinner label={label} /> : <Icon name={icon} size={22} color={color} />}
+        {busy ? <Spinner label={label} /> : <Icon name={icon} color={color} />}
       </View>
       <Text
         variant="tab"
@@ -50,14 +50,18 @@ function ToolbarButton(action: ToolbarAction): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ heights, spacing }) => ({
-  toolbar: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginVertical: -spacing.xs },
+const useStyles = createThemedStyles(({ colors, heights, radius, spacing }) => ({
+  toolbar: { flexDirection: 'row', gap: spacing.sm },
   button: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: heights.touchTarget,
+    minHeight: heights.button,
+    paddingVertical: 6,
+    gap: 2,
+    borderRadius: radius.button,
+    backgroundColor: colors.primaryContainer,
   },
+  destructiveButton: { backgroundColor: colors.errorContainer },
   icon: { height: 24, justifyContent: 'center' },
 }));

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { useRefreshControl, type RefreshProps } from '../layout/refreshControl';
@@ -8,7 +8,10 @@ import { SectionHeader } from '../layout/Section';
 import { createThemedStyles } from '../theme/theme';
 import { flattenSections, type CardListEntry, type CardListSection } from './cardListEntries';
 
+export type CardListRef<Item> = FlashListRef<CardListEntry<Item>>;
+
 export interface CardListProps<Item> extends RefreshProps {
+  ref?: Ref<CardListRef<Item>>;
   sections: readonly CardListSection<Item>[];
   getKey: (item: Item) => string;
   /** Cells are recycled, so a row must not keep state that belongs to its item. */
@@ -22,6 +25,7 @@ export interface CardListProps<Item> extends RefreshProps {
 
 /** A virtualized list that looks like `Section` and `Card`. Use in `<Screen scroll={false}>`. */
 export function CardList<Item>({
+  ref,
   sections,
   getKey,
   renderItem,
@@ -62,6 +66,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={ref}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}

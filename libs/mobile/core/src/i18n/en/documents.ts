@@ -95,6 +95,7 @@ export const documents = {
     title: 'Sort by',
     documentDate: 'Document date',
     dateAdded: 'Date added',
+    sort: 'Sort',
   },
   selection: {
     start: 'Select',
@@ -190,4 +191,5 @@ export const documents = {
       'It only opens in Adobe Reader on a computer, so it can’t be shown or bundled. Print it there, on paper or to PDF, and add that copy.',
     add: 'Add a printed copy',
   },
+  searchPlaceholder: 'Search',
 };

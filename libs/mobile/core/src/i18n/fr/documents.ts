@@ -98,6 +98,7 @@ export const documents: typeof en = {
     title: 'Trier par',
     documentDate: 'Date du document',
     dateAdded: 'Date d’ajout',
+    sort: 'Trier',
   },
   selection: {
     start: 'Sélectionner',
@@ -196,4 +197,5 @@ export const documents: typeof en = {
       'Il ne s’ouvre qu’avec Adobe Reader sur ordinateur et ne peut être ni affiché ni assemblé. Imprimez-le, sur papier ou en PDF, puis ajoutez cette copie.',
     add: 'Ajouter une copie imprimée',
   },
+  searchPlaceholder: 'Rechercher',
 };

@@ -4,6 +4,7 @@ import { countDocumentsBy, DOC_TYPES, useConnections } from '@liasse/features';
 import { Chip, ChipRow, IconTile, Monogram, OptionSheet, type Option } from '@liasse/ui';
 import { useMemo, useState, type ReactElement } from 'react';
 import { DOC_TYPE_TILES } from '../typeIcons';
+import { OrderChip } from './OrderChip';
 import type { LibraryView } from './useLibraryView';
 
 interface FilterChipsProps {
@@ -62,6 +63,7 @@ export function FilterChips({ documents, view }: FilterChipsProps): ReactElement
           }))}
         />
       )}
+      <OrderChip order={view.order} onChange={view.setOrder} />
     </ChipRow>
   );
 }

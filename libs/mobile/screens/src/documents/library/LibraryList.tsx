@@ -2,9 +2,10 @@ import { useIsOnline, useTranslation } from '@liasse/core';
 import { useNewDocumentIds, useIsLibraryPartial, useQueuedUploads } from '@liasse/features';
 import type { LibraryDocument } from '@liasse/features';
 import { CardList, ListState, Notice, PaperStack, StatusPill } from '@liasse/ui';
-import type { EmptyStateProps } from '@liasse/ui';
+import type { CardListRef, EmptyStateProps } from '@liasse/ui';
+import { useScrollToTop } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { QueuedUploads } from '../../intake/QueuedUploads';
 import { useAppNavigation } from '../../navigation/types';
 import { useListState } from '../../shared/QueryState';
@@ -32,6 +33,12 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
   const hasQueuedUploads = useQueuedUploads({ folder, connectionId }).length > 0;
   const newIds = useNewDocumentIds();
   const documents = query.data ?? [];
+  const listRef = useRef<CardListRef<LibraryDocument>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.filters, view.order]);
 
   const noResults: EmptyStateProps = {
     icon: 'search-x',
@@ -77,6 +84,7 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
 
   return (
     <CardList
+      ref={listRef}
       sections={view.sections}
       getKey={getDocumentId}
       renderItem={renderDocument}
