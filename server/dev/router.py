@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from dateutil.relativedelta import relativedelta
 from fastapi import APIRouter, Depends, Query, Response
+from fastapi.responses import HTMLResponse
 from pydantic import Field
 
 from dev.seed.accounts import Login, Scenario, create_account
@@ -16,11 +17,13 @@ from dev.stand_ins.messages import RecordedMessage
 from liasse.accounts.locking import lock_user
 from liasse.auth.sessions import start_session
 from liasse.clock import get_paris_date
+from liasse.connections.unseen import build_digest
 from liasse.database.transaction import begin_transaction
 from liasse.languages import Language
+from liasse.messaging.mail_layout import render_mail
 from liasse.pdf.media_types import MediaType
 from liasse.schemas import ApiModel, Page
-from liasse.web.dependencies import get_services
+from liasse.web.dependencies import PageLanguage, get_services
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 router.include_router(connectors_router)
@@ -49,6 +52,12 @@ def list_messages(
     services: CurrentDevServices, recipient: str | None = None
 ) -> Page[RecordedMessage]:
     return Page(items=services.mail_sender.list_messages(recipient or None))
+
+
+@router.get("/digest-mail")
+def preview_digest_mail(language: PageLanguage) -> HTMLResponse:
+    """Otherwise this e-mail is sent only an hour after a collection."""
+    return HTMLResponse(render_mail("", language, build_digest(language, document_count=3)).html)
 
 
 @router.get("/clock")

@@ -24,7 +24,7 @@
 body {
   max-width: 34rem;
   margin: 0 auto;
-  padding: clamp(24px, 8vh, 72px) 16px 32px;
+  padding: clamp(24px, 6vw, 72px) 16px 32px;
   background: var(--color-background);
   color: var(--color-text);
   font:
@@ -70,7 +70,8 @@ footer {
 }
 
 .card {
-  padding: clamp(16px, 6vw, 32px);
+  --card-padding: clamp(16px, 6vw, 32px);
+  padding: var(--card-padding);
   border: 1px solid var(--color-divider);
   border-radius: var(--radius-card);
   background: var(--color-surface);
@@ -131,8 +132,13 @@ input {
   font: inherit;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input[aria-invalid='true'] {
   border-color: var(--color-error);
+  outline-color: var(--color-error);
 }
 
 .error {

@@ -7,9 +7,24 @@ input.code {
   text-align: center;
 }
 
+.hero {
+  margin: calc(-1px - var(--card-padding));
+  margin-bottom: 0;
+  padding: 28px var(--card-padding) 24px;
+  border-radius: var(--radius-card) var(--radius-card) 0 0;
+  background: var(--color-brand);
+  color: var(--color-on-brand);
+}
+
+.hero h1 {
+  margin-bottom: 12px;
+  text-wrap: balance;
+}
+
 .expiry {
   display: flex;
   gap: 8px;
+  color: var(--color-on-brand-muted);
   font-size: var(--font-size-small);
 }
 
@@ -22,7 +37,7 @@ input.code {
 }
 
 .files {
-  margin: 24px 0 0;
+  margin: 4px 0 0;
   padding: 0;
   list-style: none;
 }
@@ -32,20 +47,17 @@ input.code {
   grid-template-columns: auto minmax(0, 1fr);
   gap: 8px 16px;
   padding: 16px 0;
-  border-top: 1px solid var(--color-divider);
-}
-
-.file:last-child {
   border-bottom: 1px solid var(--color-divider);
 }
 
-.file h2 {
+h2 {
   margin: 0 0 2px;
   font-size: 1rem;
   font-weight: 600;
 }
 
 .thumbnail {
+  position: relative;
   display: grid;
   grid-row: span 2;
   place-items: center;
@@ -60,8 +72,9 @@ input.code {
 }
 
 .thumbnail img {
+  position: absolute;
   width: 100%;
-  height: 98px;
+  height: 100%;
   object-fit: contain;
 }
 
@@ -78,7 +91,7 @@ input.code {
   justify-content: center;
   gap: 6px;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 10px;
   border-radius: var(--radius-button);
   background: var(--color-primary-container);
   color: var(--color-primary);
@@ -95,6 +108,27 @@ input.code {
   opacity: 0.85;
 }
 
+.single-file {
+  text-align: center;
+}
+
+.single-file .thumbnail {
+  width: 164px;
+  height: 232px;
+  margin: 24px auto 16px;
+  box-shadow: 0 8px 24px -8px var(--color-shadow);
+}
+
+.single-file h2 {
+  font-size: 1.125rem;
+}
+
+.button.secondary {
+  margin-top: 8px;
+  background: var(--color-primary-container);
+  color: var(--color-primary);
+}
+
 .archive-size {
   margin-top: 8px;
   text-align: center;
@@ -109,15 +143,11 @@ input.code {
   white-space: nowrap;
 }
 
-@media (max-width: 24em) {
-  .thumbnail {
+@media (max-width: 23em) {
+  .file .thumbnail {
     grid-row: auto;
     width: 52px;
     height: 72px;
-  }
-
-  .thumbnail img {
-    height: 70px;
   }
 
   .actions {

@@ -63,12 +63,12 @@ def _send_digest(transaction: Transaction, user: User) -> None:
     document_count = session.execute(
         select(func.count()).where(CollectedDocument.user_id == user.id, IS_UNSEEN)
     ).scalar_one()
-    content = _build_digest(user.language, document_count)
+    content = build_digest(user.language, document_count)
     queue_message(transaction, user, render_mail(user.email, user.language, content))
     session.merge(DocumentDigest(user_id=user.id, sent_at=transaction.now))
 
 
-def _build_digest(language: Language, document_count: int) -> MailContent:
+def build_digest(language: Language, document_count: int) -> MailContent:
     """Names no document and no organization, since e-mail is not confidential."""
     select_text = language.select_text
     if document_count == 1:

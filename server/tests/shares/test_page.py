@@ -23,8 +23,13 @@ def test_page_is_in_the_language_of_the_browser(client, create_share, accept_lan
     assert expected in page.text
 
 
-def test_every_address_in_the_page_is_served_by_this_server(client, create_share):
-    addresses = re.findall(r'(?:href|src)="(.*?)"', client.get(create_share()["url"]).text)
+@pytest.mark.parametrize("document_count", [1, 2])
+def test_every_address_in_the_page_is_served_by_this_server(
+    client, user, create_share, document_count
+):
+    share = create_share(*(user.add_document() for _ in range(document_count)))
+
+    addresses = re.findall(r'(?:href|src)="(.*?)"', client.get(share["url"]).text)
 
     assert all(re.match(r"/\w", address) for address in addresses)
     assert {client.get(address).status_code for address in addresses} == {200}

@@ -40,7 +40,7 @@ def render_code_form(visit: Visit, language: Language, state: CodeFormState) -> 
 def render_file_list(transaction: Transaction, visit: Visit, language: Language) -> Response:
     files = list_shared_files(transaction, visit)
     return render_page(
-        "shares/templates/file_list.html",
+        f"shares/templates/{'single_file' if len(files) == 1 else 'file_list'}.html",
         language,
         share_path=visit.path,
         files=files,

@@ -1,30 +1,11 @@
-{% extends "shares/templates/base.html" %}
+{% extends "shares/templates/unlocked.html" %}
 {% from "web/templates/icons.html" import render_icon %}
-{% block title %}{{ headline }}{% endblock %}
 {% block content %}
-<p class="expiry">{{ render_icon("clock") }}{{ expiry }}</p>
 <ul class="files">
   {% for file in files %}
-  {% set document = file.document %}
-  {% set file_path = share_path ~ "/files/" ~ document.id %}
+  {% set file_path = share_path ~ "/files/" ~ file.document.id %}
   <li class="file">
-    <div class="thumbnail">
-      {% if document.has_thumbnail %}
-      <img src="{{ share_path }}/thumbnails/{{ document.id }}" alt="" loading="lazy" />
-      {% else %}
-      {{ render_icon("file") }}
-      {% endif %}
-    </div>
-    <div>
-      <h2 dir="auto">{{ file.title }}</h2>
-      <p class="caption">
-        {{ file.media_type.name }} ·
-        {% if file.media_type.name == "PDF" and document.page_count %}
-        {{ document.page_count }}&nbsp;page{{ "s" if document.page_count > 1 }} ·
-        {% endif %}
-        {{ format_size(document.size_bytes) }}
-      </p>
-    </div>
+    {% include "shares/templates/file_summary.html" %}
     <div class="actions">
       <a class="action" href="{{ file_path }}">
         {{ render_icon("eye") }}{{ select_text(fr="Voir", en="View") }}

@@ -14,8 +14,10 @@
   <body>
     <header class="brand"><img src="/assets/logo.svg" alt="" width="36" height="36" />Liasse</header>
     <main class="card">
+      {% block heading %}
       {% block icon %}{% endblock %}
       <h1>{{ self.title() }}</h1>
+      {% endblock %}
       {% block content %}{% endblock %}
     </main>
     <footer class="caption">

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useListState } from '../shared/QueryState';
+import { usePullToRefresh } from '../shared/usePullToRefresh';
 import { ShareRow } from './ShareRow';
 import { groupShares } from './sharesModel';
 import { useDocumentsById } from './useDocumentsById';
@@ -14,6 +15,7 @@ export function SharesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const query = useShares();
+  const pullToRefresh = usePullToRefresh(query.refetch);
   const documentsById = useDocumentsById();
   const sections = groupShares(query.data ?? [], now, t);
 
@@ -42,6 +44,7 @@ export function SharesScreen(): ReactElement {
       }
     >
       <CardList
+        {...pullToRefresh}
         sections={sections}
         getKey={(share) => share.id}
         empty={<ListState {...listState} />}

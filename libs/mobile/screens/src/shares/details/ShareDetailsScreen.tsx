@@ -47,8 +47,8 @@ export function ShareDetailsScreen({
               <ShareHeader share={loadedShare} now={now} isNew={Boolean(creation) && isActive} />
               {isActive && <LinkCard share={loadedShare} code={creation?.code ?? null} />}
               <TrackingSection share={loadedShare} now={now} />
-              <DocumentsSection documentIds={loadedShare.docIds} />
               <RevokeAction shareId={shareId} isActive={isActive} />
+              <DocumentsSection documentIds={loadedShare.docIds} />
             </>
           )
         }

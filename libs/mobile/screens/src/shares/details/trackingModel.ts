@@ -26,6 +26,7 @@ export function getTrackingRows(
 ): TrackingRow[] {
   const { deliveryState, lastViewedAt, failedCodeTries, expiresAt } = share;
   const { formatDate, formatDateTime, formatRelativeTime, formatTime } = formatters;
+  const state = getShareState(share, now);
   const deliveryRow: TrackingRow | null = deliveryState && {
     icon: share.channel === 'sms' ? 'message-square' : 'mail',
     title: getShareAudience(share, t),
@@ -41,9 +42,12 @@ export function getTrackingRows(
   };
   const validityRow: TrackingRow = {
     icon: 'clock',
-    title: getValidityStatus(share, now, t, formatters).text,
+    title:
+      state === 'expired'
+        ? t('shares.state.expired')
+        : getValidityStatus(share, now, t, formatters).text,
     subtitle:
-      getShareState(share, now) === 'active'
+      state === 'active'
         ? t('shares.composer.until', {
             date: formatDate(expiresAt, 'longWeekday'),
             time: formatTime(expiresAt),
