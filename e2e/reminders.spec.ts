@@ -120,3 +120,20 @@ test('an identity expiry starts its renewal', async ({ page, t, api }) => {
 
   await expect(page.getByRole('heading', { name: 'Passport renewal' })).toBeVisible();
 });
+
+test('a task opens its organization, from the list and from Home', async ({ page, t, api }) => {
+  const connection = await api.sendJson<{ id: string }>('POST', '/connections', {
+    orgId: 'foncia',
+  });
+  await api.sendJson('POST', '/tasks', { title: TITLE, connectionId: connection.id });
+  const taskRow = page.getByRole('button', { name: new RegExp(`^${TITLE}`) });
+
+  await taskRow.click();
+  await page.getByRole('button', { name: t('reminders.task.openOrganization') }).click();
+  await expect(page.getByRole('heading', { name: 'Foncia' })).toBeVisible();
+
+  await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+  await taskRow.click();
+  const tasksTab = page.getByRole('tab', { name: t('organizations.sheet.tabs.tasks') });
+  await expect(tasksTab).toHaveAttribute('aria-selected', 'true');
+});

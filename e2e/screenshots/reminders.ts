@@ -55,7 +55,9 @@ test('editor', async ({ page, t, signIn, device, captureScreen }) => {
 });
 
 test('deleted task', async ({ page, t, api, signIn, captureScreen }) => {
-  const { id } = await api.sendJson<{ id: string }>('POST', '/tasks', { title: 'Mutuelle' });
+  const title =
+    'Mutuelle : renvoyer le formulaire de rattachement signé avec l’attestation de droits';
+  const { id } = await api.sendJson<{ id: string }>('POST', '/tasks', { title });
   await signIn();
   await openReminders(page, t);
   await page.getByRole('button', { name: /^Mutuelle/ }).click();
@@ -97,6 +99,17 @@ test.describe('demo account', () => {
     await page.getByRole('checkbox').nth(2).click();
     await page.getByRole('checkbox', { checked: true }).scrollIntoViewIfNeeded();
     await captureScreen('completed');
+  });
+
+  test('Home and organization', async ({ page, t, captureScreen }) => {
+    await page.getByRole('tab', { name: t('common.tabs.home') }).click();
+    const overdueRow = page.getByRole('button', { name: /MAIF/ });
+    await overdueRow.evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await captureScreen('next-reminders');
+
+    await overdueRow.click();
+    await expect(page.getByRole('checkbox')).toBeVisible();
+    await captureScreen('organization-tasks');
   });
 
   test('task', async ({ page, t, captureScreen }) => {

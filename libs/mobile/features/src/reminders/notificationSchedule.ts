@@ -1,8 +1,8 @@
-import type { Task } from '@liasse/api-client';
 import { getParisDate } from '@liasse/core';
 import type { Clock, Formatters, Notifications, ScheduledNotification } from '@liasse/core';
 import type { TFunction } from '@liasse/core';
 import { getReminderTimes } from './reminderTimes';
+import type { ListedTask } from './taskOverlay';
 import { describeTaskDate } from './taskWording';
 
 /** Notifications whose id lacks this prefix belong to other areas. */
@@ -30,8 +30,14 @@ function hashText(text: string): string {
   return hash.toString(36);
 }
 
+function getPressData({ id, procedureId, isProvisional }: ListedTask): Record<string, string> {
+  // A provisional id stops existing once the queue is sent.
+  if (isProvisional && procedureId) return { route: 'Checklist', procedureId };
+  return { route: 'Task', taskId: id };
+}
+
 function buildNotification(
-  task: Task,
+  task: ListedTask,
   triggerTime: number,
   { t, formatters }: ScheduleOptions,
 ): ScheduledNotification {
@@ -46,19 +52,19 @@ function buildNotification(
     body,
     triggerTime,
     channel: { id: 'reminders', name: t('common.tabs.reminders') },
-    data: { route: 'Task', taskId: task.id },
+    data: getPressData(task),
   };
 }
 
 /** The reminders that must be pending: the soonest ones, within the platform's limit. */
 export function computeReminderSchedule(
-  tasks: Task[],
+  tasks: ListedTask[],
   options: ScheduleOptions,
 ): ScheduledNotification[] {
   const { currentTime, pendingIds, maxCount } = options;
   const availableCount = maxCount - pendingIds.filter((id) => !isReminderId(id)).length;
   // Android delivers an inexact alarm late, so one that is due but still pending is kept.
-  const isPending = (task: Task, time: number): boolean =>
+  const isPending = (task: ListedTask, time: number): boolean =>
     pendingIds.some((id) => id.startsWith(`${ID_PREFIX}${task.id}:${time}:`));
 
   return tasks
@@ -79,7 +85,7 @@ interface ReconcileOptions extends Pick<ScheduleOptions, 't' | 'formatters'> {
 
 /** Cancels and schedules only the reminders that differ from the schedule of `tasks`. */
 export async function reconcileReminders(
-  tasks: Task[],
+  tasks: ListedTask[],
   { notifications, clock, signal, ...wording }: ReconcileOptions,
 ): Promise<void> {
   const pendingIds = await notifications.getScheduledIds();

@@ -44,6 +44,12 @@ export function getMorningTime(day: Date | number): number {
   return setHours(startOfDay(day), DEFAULT_HOUR).getTime();
 }
 
+/** True when the user gave no time, which an appointment always has. */
+export function isDefaultTime(kind: Task['kind'], dueAt: string): boolean {
+  const dueTime = Date.parse(dueAt);
+  return kind !== 'appointment' && dueTime === getMorningTime(dueTime);
+}
+
 function getNextMorningTime(time: number): number {
   return getMorningTime(addDays(time, 1));
 }

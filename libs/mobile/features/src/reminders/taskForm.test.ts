@@ -50,3 +50,12 @@ it('keeps the absence of a reminder when the date changes', () => {
     remindAt: null,
   });
 });
+
+it('keeps the time of a procedure’s deadline when its date changes', () => {
+  const task = createTestTask({ procedureId: 'procedure-1', dueAt: getJanuaryInstant(16, 18) });
+  const values = toTaskFormValues(task);
+
+  const changes = getTaskChanges(values, { ...values, date: '2027-01-20' });
+
+  expect(changes.dueAt).toBe(getJanuaryInstant(20, 18));
+});

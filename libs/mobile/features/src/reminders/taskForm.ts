@@ -3,8 +3,7 @@ import { toCalendarDate, type CalendarDate } from '@liasse/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { getLeadTime, getMorningTime, REMINDER_LEADS } from './reminderTimes';
-import { hasDueTime } from './taskWording';
+import { getLeadTime, getMorningTime, isDefaultTime, REMINDER_LEADS } from './reminderTimes';
 import type { TaskChanges, TaskFields } from './taskWrites';
 
 export const REMINDER_CHOICES = ['none', ...REMINDER_LEADS, 'custom'] as const;
@@ -102,7 +101,7 @@ export function toTaskFormValues(task: Task): TaskFormValues {
     connectionId,
     reminder,
     date: dueAt && toCalendarDate(parseISO(dueAt)),
-    time: dueAt && hasDueTime(task) ? format(parseISO(dueAt), 'HH:mm') : null,
+    time: dueAt && !isDefaultTime(kind, dueAt) ? format(parseISO(dueAt), 'HH:mm') : null,
     reminderDate: customDate && toCalendarDate(customDate),
     reminderTime: customDate && format(customDate, 'HH:mm'),
   };

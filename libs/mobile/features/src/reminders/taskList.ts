@@ -25,6 +25,13 @@ export function getTaskSectionKey({ done, dueAt }: Task, currentTime: number): T
   return dayCount < daysInWeek ? 'thisWeek' : 'later';
 }
 
+/** True once the reminder of an identity document's expiry has been reached. */
+export function isRenewalDue(task: Task, currentTime: number): boolean {
+  const { done, renewalTemplateCode, remindAt } = task;
+  if (done || !renewalTemplateCode || !remindAt) return false;
+  return Date.parse(remindAt) <= currentTime;
+}
+
 function compareTasks(first: Task, second: Task): number {
   const getTime = ({ dueAt, createdAt }: Task): number => Date.parse(dueAt ?? createdAt);
   return getTime(first) - getTime(second) || first.title.localeCompare(second.title);

@@ -3,7 +3,7 @@ import { useCurrentTime } from '@liasse/core';
 import { daysInWeek } from 'date-fns/constants';
 import { formatShortDate, getLocalDate, joinDetails, useWordingContext } from '../procedures';
 import type { WordingContext } from '../procedures';
-import { getMorningTime, getReminderTimes, type TaskDates } from './reminderTimes';
+import { getReminderTimes, isDefaultTime, type TaskDates } from './reminderTimes';
 import { getDayCountUntil } from './taskList';
 
 const SOON_DAY_COUNT = 3;
@@ -34,10 +34,8 @@ export function formatTaskInstant(instant: string | number, context: TaskWording
 
 /** False when `dueAt` stands for a whole day. */
 export function hasDueTime({ kind, dueAt, procedureId, documentId }: Task): boolean {
-  if (!dueAt) return false;
-  if (kind === 'appointment') return true;
-  const dueTime = Date.parse(dueAt);
-  return !procedureId && !documentId && dueTime !== getMorningTime(dueTime);
+  if (!dueAt || isDefaultTime(kind, dueAt)) return false;
+  return kind === 'appointment' || (!procedureId && !documentId);
 }
 
 /** "Appointment · 22 Jan, 09:30". */

@@ -16,7 +16,8 @@ export type OrganizationsParams = {
   Credentials: { organization: Organization; connectionId?: string };
   /** An abandoned consent removes the connection if `isNewConnection`. */
   Consent: { connectionId: string; request: ConsentRequest; isNewConnection: boolean };
-  Organization: { connectionId: string };
+  /** `screen` selects the first tab shown. */
+  Organization: { connectionId: string; screen?: 'OrganizationTasks' };
   InfoEditor: { connectionId: string; entry?: LocalInfoEntry };
 };
 

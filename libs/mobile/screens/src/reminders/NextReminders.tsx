@@ -22,9 +22,14 @@ export function NextReminders(): ReactElement {
     onPress: () => navigation.navigate('Tabs', { screen: 'Reminders' }, { pop: true }),
   };
 
-  function openTask({ id, procedureId }: ListedTask): void {
-    if (procedureId) navigation.navigate('Checklist', { procedureId });
-    else navigation.navigate('Task', { taskId: id });
+  function openTask({ id, procedureId, connectionId }: ListedTask): void {
+    if (procedureId) {
+      navigation.navigate('Checklist', { procedureId });
+    } else if (connectionId) {
+      navigation.navigate('Organization', { connectionId, screen: 'OrganizationTasks' });
+    } else {
+      navigation.navigate('Task', { taskId: id });
+    }
   }
 
   function renderTask(task: ListedTask): ReactElement {

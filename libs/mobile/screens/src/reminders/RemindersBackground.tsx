@@ -11,8 +11,9 @@ export function RemindersBackground(): null {
 
   useEffect(
     () =>
-      notifications.subscribeToPress(({ route, taskId, connectionId }) => {
-        if (route === 'Task' && taskId) navigation.navigate('Task', { taskId });
+      notifications.subscribeToPress(({ route, taskId, procedureId, connectionId }) => {
+        if (route === 'Task' && taskId) navigation.navigate(route, { taskId });
+        if (route === 'Checklist' && procedureId) navigation.navigate(route, { procedureId });
         if (route === 'Organization' && connectionId) navigation.navigate(route, { connectionId });
       }),
     [notifications, navigation],

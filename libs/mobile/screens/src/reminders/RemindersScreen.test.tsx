@@ -84,6 +84,14 @@ it('shows that a task is snoozed', async () => {
   expect(screen.getByText('Snoozed until tomorrow, 09:00')).toBeOnTheScreen();
 });
 
+it('says when it is time to renew an identity document', async () => {
+  await renderTasks([
+    createTestTask({ renewalTemplateCode: 'passport_renewal', remindAt: getJanuaryInstant(2) }),
+  ]);
+
+  expect(screen.getByText('Time to renew')).toBeOnTheScreen();
+});
+
 it('links to the settings when notifications are denied', async () => {
   const device = createFakeDevice();
   jest.mocked(device.services.notifications.getPermission).mockResolvedValue('denied');

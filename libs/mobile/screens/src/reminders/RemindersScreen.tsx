@@ -1,10 +1,11 @@
 import { useCurrentTime, useTranslation } from '@liasse/core';
 import { useTasks } from '@liasse/features';
 import { CardList, ListState, Screen } from '@liasse/ui';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useListState } from '../shared/QueryState';
+import { useRefresh } from '../shared/useRefresh';
 import { buildTaskSections } from './taskSections';
 import { usePermissionNotice } from './usePermissionNotice';
 import { useTaskRows } from './useTaskRows';
@@ -15,7 +16,7 @@ export function RemindersScreen(): ReactElement {
   const currentTime = useCurrentTime();
   const query = useTasks();
   const tasks = query.data;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefresh(['tasks']);
   const { renderTask, snoozeSheet } = useTaskRows({ showsOrganization: true });
   const permissionNotice = usePermissionNotice(
     tasks?.some(({ done, remindAt }) => !done && remindAt) ?? false,
@@ -39,12 +40,6 @@ export function RemindersScreen(): ReactElement {
     },
   });
 
-  async function refreshTasks(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
   return (
     <Screen
       title={t('common.tabs.reminders')}
@@ -58,8 +53,7 @@ export function RemindersScreen(): ReactElement {
         renderItem={renderTask}
         header={permissionNotice}
         empty={<ListState {...listState} />}
-        refreshing={isRefreshing && !query.isPaused}
-        onRefresh={() => void refreshTasks()}
+        {...refreshProps}
       />
       {snoozeSheet}
     </Screen>

@@ -1,5 +1,5 @@
 import { describeTaskDate, describeTaskDelay, describeTaskSnooze } from '@liasse/features';
-import type { ListedTask, TaskWordingContext } from '@liasse/features';
+import { isRenewalDue, type ListedTask, type TaskWordingContext } from '@liasse/features';
 import { Checkbox, ListRow, RowIconButton, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { QueuedIcon } from '../procedures/QueuedIcon';
@@ -50,6 +50,11 @@ export function TaskRow(props: TaskRowProps): ReactElement {
       }
       onPress={onOpen}
     >
+      {!snooze && isRenewalDue(task, context.currentTime) && (
+        <Text variant="caption" weight="medium" color="warning">
+          {context.t('reminders.renewal.due')}
+        </Text>
+      )}
       {snooze && (
         <Text variant="caption" weight="medium" color="primary">
           {snooze}

@@ -1,6 +1,11 @@
 import { useTranslation } from '@liasse/core';
-import { getProcedureTitle, useProcedures, type ListedTask } from '@liasse/features';
-import { Card, IconTile, ListRow } from '@liasse/ui';
+import {
+  getProcedureTitle,
+  useConnections,
+  useProcedures,
+  type ListedTask,
+} from '@liasse/features';
+import { Card, IconTile, ListRow, Monogram } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 
@@ -8,10 +13,11 @@ import { useAppNavigation } from '../../navigation/types';
 export function TaskLinks({ task }: { task: ListedTask }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { procedureId, documentId } = task;
+  const { procedureId, connectionId, documentId } = task;
   const procedure = useProcedures().data?.find(({ id }) => id === procedureId);
+  const connection = useConnections().data?.find(({ id }) => id === connectionId);
 
-  if (!procedureId && !documentId) return null;
+  if (!procedureId && !connection && !documentId) return null;
   return (
     <Card>
       {procedureId && (
@@ -21,6 +27,15 @@ export function TaskLinks({ task }: { task: ListedTask }): ReactElement | null {
           title={t('reminders.task.openProcedure')}
           subtitle={procedure && getProcedureTitle(procedure, t)}
           onPress={() => navigation.navigate('Checklist', { procedureId })}
+        />
+      )}
+      {connection && (
+        <ListRow
+          chevron
+          leading={<Monogram name={connection.monogram} universe={connection.universe} />}
+          title={t('reminders.task.openOrganization')}
+          subtitle={connection.orgName}
+          onPress={() => navigation.navigate('Organization', { connectionId: connection.id })}
         />
       )}
       {documentId && (
