@@ -11,7 +11,7 @@ export interface MissingRequirement {
 type DescribeReason = (missing: MissingRequirement, context: WordingContext) => (string | null)[];
 
 /** How a sentence names a document: "your EDF bill", else its quoted title. */
-export function getDocumentMention(document: Document | undefined, t: TFunction): string {
+function getDocumentMention(document: Document | undefined, t: TFunction): string {
   if (!document) return t('procedures.row.deletedDocument');
   const isBill = document.subtype === 'utility_bill' || document.docType === 'phone_bill';
   return isBill && document.issuer
@@ -76,13 +76,14 @@ const DESCRIBERS = {
   ],
   // The row's period pills name what is missing.
   incomplete_series: () => [],
-  not_bundleable: ({ nearestDocument }, { t }) => [
-    t(`procedures.row.${nearestDocument?.isPasswordRequired ? 'locked' : 'notBundleable'}`, {
-      name: getDocumentMention(nearestDocument, t),
-    }),
-  ],
+  not_bundleable: ({ nearestDocument }, { t }) => [describeFileDefect(nearestDocument, t)],
   processing: (_missing, { t }) => [t('procedures.row.reading')],
 } satisfies Record<MissingReason, DescribeReason>;
+
+export function describeFileDefect(document: Document | undefined, t: TFunction): string {
+  const key = document?.isPasswordRequired ? 'locked' : 'notBundleable';
+  return capitalizeText(t(`procedures.row.${key}`, { name: getDocumentMention(document, t) }));
+}
 
 /** Says why a requirement is missing, one sentence a line. */
 export function describeMissingReason(

@@ -1,4 +1,6 @@
 import type { Document, Procedure, ProcedureRequirement } from '@liasse/api-client';
+import { getDocumentTypeLabel } from '../documents/documentTypes';
+import { hasOpenIdCardQuestion } from '../documents/idCardExpiry';
 import { describeMissingReason } from './missingReason';
 import { getRequirementTitle } from './summary';
 import { capitalizeText, formatShortDate, joinDetails } from './wording';
@@ -7,7 +9,7 @@ import type { StatusTone, WordingContext } from './wording';
 export type RequirementFix =
   | { type: 'add'; accessibilityLabel: string }
   | { type: 'include' }
-  | { type: 'setIssueDate' | 'setExpiryDate' | 'unlock'; document: Document };
+  | { type: 'setIssueDate' | 'setExpiryDate' | 'askIdCardQuestion' | 'unlock'; document: Document };
 
 export interface RequirementRowModel {
   title: string;
@@ -86,6 +88,7 @@ function getFix(
 ): RequirementFix | null {
   const { status, reason, needsExpiryDate, isExpiryEstimated } = requirement;
   if (status === 'skipped') return { type: 'include' };
+  if (document && hasOpenIdCardQuestion(document)) return { type: 'askIdCardQuestion', document };
   if (status === 'matched') {
     const isExpiryUnknown = needsExpiryDate || isExpiryEstimated;
     return document && isExpiryUnknown ? { type: 'setExpiryDate', document } : null;
@@ -119,7 +122,7 @@ function describeMatch(
   const hasPeriods = requirement.periods.length > 0;
   const subject =
     documents.length > 1
-      ? t('procedures.row.documents', { count: documents.length })
+      ? t('documents.documentCount', { count: documents.length })
       : describeDocument(requirement, document, context);
   return capitalizeText(
     joinDetails([
@@ -132,10 +135,13 @@ function describeMatch(
 
 function describeDocument(
   requirement: ProcedureRequirement,
-  { title, issuer, issuedAt }: Document,
+  document: Document,
   context: WordingContext,
 ): string {
-  if (requirement.maxAgeMonths === null || !issuedAt) return title;
+  const { title, subtype, issuer, issuedAt } = document;
+  if (requirement.maxAgeMonths === null || !issuedAt) {
+    return subtype ? getDocumentTypeLabel(document, context.t) : title;
+  }
   return [issuer, formatShortDate(issuedAt, context)].filter(Boolean).join(', ');
 }
 
@@ -154,5 +160,5 @@ function describeValidity(
   if (validUntil) {
     return t('procedures.row.goodUntil', { date: formatShortDate(validUntil, context) });
   }
-  return pageCount ? t('procedures.row.pages', { count: pageCount }) : null;
+  return pageCount ? t('documents.pageCount', { count: pageCount }) : null;
 }

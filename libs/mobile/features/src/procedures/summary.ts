@@ -7,8 +7,7 @@ import type {
   TemplateRequirement,
 } from '@liasse/api-client';
 import type { TFunction } from '@liasse/core';
-import { capitalizeText, formatShortDate, getLocalDate, joinDetails } from './wording';
-import type { StatusTone, WordingContext } from './wording';
+import { joinDetails, type StatusTone } from './wording';
 
 export const MAX_BUNDLE_DOCUMENT_COUNT = 100;
 export const MAX_PROCEDURE_LABEL_LENGTH = 200;
@@ -62,33 +61,6 @@ export function getProcedureStatus(
   return procedure.state === 'bundled'
     ? { label: t('procedures.list.built'), tone: 'primary' }
     : { label: t('procedures.list.ready'), tone: 'success' };
-}
-
-/** The label, then the date that matters most: "Rue Oberkampf · due 14 Jan". */
-export function describeProcedure(procedure: Procedure, context: WordingContext): string {
-  const schedule = describeSchedule(procedure, context);
-  return joinDetails([procedure.label, procedure.label ? schedule : capitalizeText(schedule)]);
-}
-
-function describeSchedule(procedure: Procedure, context: WordingContext): string {
-  const { state, closedAt, deadlineAt, appointmentAt, createdAt } = procedure;
-  const { t, today, formatTime } = context;
-  if (state === 'closed') {
-    return t('procedures.list.closedOn', { date: formatShortDate(closedAt ?? today, context) });
-  }
-  const isAppointmentNext =
-    appointmentAt &&
-    getLocalDate(appointmentAt) >= today &&
-    (!deadlineAt || Date.parse(appointmentAt) < Date.parse(deadlineAt));
-  if (isAppointmentNext) {
-    const date = `${formatShortDate(appointmentAt, context)}, ${formatTime(appointmentAt)}`;
-    return t('procedures.list.appointment', { date });
-  }
-  if (deadlineAt) {
-    const key = getLocalDate(deadlineAt) < today ? 'overdue' : 'due';
-    return t(`procedures.list.${key}`, { date: formatShortDate(deadlineAt, context) });
-  }
-  return t('procedures.list.started', { date: formatShortDate(createdAt, context) });
 }
 
 export function describeNextStep(procedure: Procedure, t: TFunction): string {

@@ -1,0 +1,111 @@
+import type { Document, Procedure } from '@liasse/api-client';
+import { useTranslation } from '@liasse/core';
+import {
+  describeFileDefect,
+  isAllowedInProcedure,
+  MAX_BUNDLE_DOCUMENT_COUNT,
+  useDocuments,
+  useEditProcedure,
+} from '@liasse/features';
+import { ActionRow, Card, RowIconButton, Section, showFlashMessage } from '@liasse/ui';
+import { useState, type ReactElement } from 'react';
+import { DocumentChooserSheet } from '../../documents/DocumentChooserSheet';
+import { DocumentRow } from '../../documents/DocumentRow';
+import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
+import { useAppNavigation } from '../../navigation/types';
+
+export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const editProcedure = useEditProcedure();
+  const library = useDocuments().data;
+  const [openSheet, setOpenSheet] = useState<'add' | 'choose'>();
+  const { extraDocIds, orderedDocIds } = procedure;
+  const isClosed = procedure.state === 'closed';
+  // An extra whose write is still queued is only in the library.
+  const extras = extraDocIds.flatMap((docId) => {
+    const hasId = ({ id }: Document): boolean => id === docId;
+    return procedure.documents.find(hasId) ?? library?.find(hasId) ?? [];
+  });
+  const includedIds = new Set([...orderedDocIds, ...extraDocIds]);
+  const freeCount = MAX_BUNDLE_DOCUMENT_COUNT - includedIds.size;
+  if (isClosed && extras.length === 0) return null;
+
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const addExtras = (docIds: string[]): void =>
+    editProcedure(procedure, { type: 'addDocuments', docIds });
+
+  function addUploads(documents: Document[]): void {
+    const allowed = documents.filter((document) => isAllowedInProcedure(procedure, document));
+    if (allowed.length > 0) addExtras(allowed.map(({ id }) => id));
+    if (allowed.length < documents.length) {
+      showFlashMessage({ message: t('errors.document_forbidden'), tone: 'warning' });
+    }
+  }
+
+  function removeExtra(docId: string): void {
+    const changes = { extraDocIds: extraDocIds.filter((id) => id !== docId) };
+    editProcedure(procedure, { type: 'update', changes });
+    showFlashMessage({
+      message: t('procedures.checklist.extraRemoved'),
+      action: { label: t('common.undo'), onPress: () => addExtras([docId]) },
+    });
+  }
+
+  return (
+    <Section title={t('procedures.checklist.extras')} count={extras.length || undefined}>
+      <Card>
+        {extras.map((document) => (
+          <DocumentRow
+            key={document.id}
+            document={document}
+            {...(!document.isBundleable && {
+              subtitle: describeFileDefect(document, t),
+              subtitleTone: 'warning',
+            })}
+            onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
+            trailingAction={
+              !isClosed && (
+                <RowIconButton
+                  icon="circle-minus"
+                  label={t('procedures.checklist.removeExtra', { title: document.title })}
+                  onPress={() => removeExtra(document.id)}
+                />
+              )
+            }
+          />
+        ))}
+        {!isClosed && freeCount > 0 && (
+          <ActionRow
+            icon="plus"
+            label={t('procedures.checklist.addExtra')}
+            onPress={() => setOpenSheet('add')}
+          />
+        )}
+      </Card>
+      <AddDocumentsMenu
+        visible={openSheet === 'add'}
+        onClose={closeSheet}
+        title={t('procedures.checklist.addExtra')}
+        onAdded={addUploads}
+        extraItems={[
+          {
+            icon: 'files',
+            label: t('procedures.row.choose'),
+            onPress: () => setOpenSheet('choose'),
+          },
+        ]}
+      />
+      <DocumentChooserSheet
+        visible={openSheet === 'choose'}
+        onClose={closeSheet}
+        title={t('procedures.checklist.extras')}
+        filter={(document) =>
+          isAllowedInProcedure(procedure, document) && !includedIds.has(document.id)
+        }
+        maxCount={freeCount}
+        onConfirm={addExtras}
+      />
+    </Section>
+  );
+}

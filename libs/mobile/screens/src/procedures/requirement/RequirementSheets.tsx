@@ -1,0 +1,135 @@
+import type { Document, Procedure, ProcedureRequirement } from '@liasse/api-client';
+import type { RequirementChoice } from '@liasse/api-client';
+import {
+  describeAddition,
+  getRequirementTitle,
+  getUploadPreset,
+  isAllowedInProcedure,
+  planAddition,
+  useDocuments,
+  useEditProcedure,
+  useUpdateDocument,
+  useWordingContext,
+} from '@liasse/features';
+import { Card, Sheet, showFlashMessage } from '@liasse/ui';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { DocumentRow } from '../../documents/DocumentRow';
+import type { DocumentDateField } from '../../documents/useDocumentDatePrompt';
+import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
+import { IssueDateButtons } from './IssueDateButtons';
+import { RequirementChooser } from './RequirementChooser';
+import { RequirementDetailsSheet } from './RequirementDetailsSheet';
+
+export type RequirementSheetName = 'details' | 'add' | 'choose';
+
+interface RequirementSheetsProps {
+  procedure: Procedure;
+  requirement: ProcedureRequirement;
+  openSheet: RequirementSheetName | undefined;
+  onChangeSheet: (name: RequirementSheetName | undefined) => void;
+  onPromptForDate: (document: Document, field: DocumentDateField) => void;
+}
+
+/** The sheets of one checklist row, and what follows an upload started from them. */
+export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
+  const { procedure, requirement, openSheet, onChangeSheet, onPromptForDate } = props;
+  const context = useWordingContext();
+  const { t } = context;
+  const editProcedure = useEditProcedure();
+  const updateDocument = useUpdateDocument();
+  const isFocused = useIsFocused();
+  const library = useDocuments().data;
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const closeSheet = (): void => onChangeSheet(undefined);
+
+  const undatedDocument = addedIds
+    .flatMap((addedId) => library?.find(({ id }) => id === addedId) ?? [])
+    .find(
+      ({ issuedAt, isBundleable, processingState }) =>
+        !issuedAt && isBundleable && processingState !== 'pending',
+    );
+
+  function saveChoice(choice: RequirementChoice): void {
+    editProcedure(procedure, { type: 'choose', code: requirement.code, choice });
+  }
+
+  function handleAdded(documents: Document[]): void {
+    const allowed = documents.filter((document) => isAllowedInProcedure(procedure, document));
+    if (allowed.length < documents.length) {
+      showFlashMessage({ message: t('errors.document_forbidden'), tone: 'warning' });
+    }
+    const { documentEdits, choice } = planAddition(requirement, allowed);
+    documentEdits.forEach(({ document, edit }) => updateDocument(document, edit));
+    if (choice) saveChoice(choice);
+    if (requirement.maxAgeMonths !== null) {
+      setAddedIds((ids) => [...ids, ...allowed.map(({ id }) => id)]);
+    }
+  }
+
+  function dismissDateQuestion(): void {
+    setAddedIds(addedIds.filter((id) => id !== undatedDocument?.id));
+  }
+
+  return (
+    <>
+      <RequirementDetailsSheet
+        procedure={procedure}
+        requirement={requirement}
+        visible={openSheet === 'details'}
+        onClose={closeSheet}
+        onAdd={() => onChangeSheet('add')}
+        onChoose={() => onChangeSheet('choose')}
+        onSaveChoice={saveChoice}
+        onPromptForDate={onPromptForDate}
+      />
+      <AddDocumentsMenu
+        visible={openSheet === 'add'}
+        onClose={closeSheet}
+        title={describeAddition(requirement, context)}
+        subtitle={t(`procedures.hints.${requirement.code}`)}
+        preset={getUploadPreset(requirement)}
+        onAdded={handleAdded}
+        extraItems={[
+          {
+            icon: 'files',
+            label: t('procedures.row.choose'),
+            onPress: () => onChangeSheet('choose'),
+          },
+        ]}
+      />
+      <RequirementChooser
+        procedure={procedure}
+        requirement={requirement}
+        visible={openSheet === 'choose'}
+        onClose={closeSheet}
+        onConfirm={(docIds) => saveChoice({ docIds })}
+      />
+      <Sheet
+        visible={undatedDocument !== undefined && isFocused}
+        onClose={dismissDateQuestion}
+        closeLabel={t('common.close')}
+        title={t('procedures.row.dateTitle')}
+        subtitle={t('procedures.row.dateMessage')}
+      >
+        {undatedDocument && (
+          <>
+            <Card>
+              <DocumentRow
+                document={undatedDocument}
+                subtitle={getRequirementTitle(requirement, t)}
+              />
+            </Card>
+            <IssueDateButtons
+              document={undatedDocument}
+              onPickDate={() => {
+                dismissDateQuestion();
+                onPromptForDate(undatedDocument, 'issuedAt');
+              }}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}
