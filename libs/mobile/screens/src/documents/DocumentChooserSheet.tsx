@@ -3,7 +3,7 @@ import { useTranslation } from '@liasse/core';
 import { filterDocuments, useDocuments } from '@liasse/features';
 import { Button, CardList, ListState, Sheet } from '@liasse/ui';
 import type { EmptyStateProps } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useListState } from '../shared/QueryState';
 import { DocumentRow } from './DocumentRow';
 import { DocumentSearchField } from './DocumentSearchField';
@@ -24,6 +24,8 @@ export interface DocumentChooserSheetProps {
   empty?: EmptyStateProps;
   /** Called after `onClose`, with the ids in the order of selection. */
   onConfirm: (documentIds: string[]) => void;
+  /** Controls shown under the search field. */
+  children?: ReactNode;
 }
 
 export function DocumentChooserSheet(props: DocumentChooserSheetProps): ReactElement {

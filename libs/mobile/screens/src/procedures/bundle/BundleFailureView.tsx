@@ -1,11 +1,10 @@
 import type { Procedure } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { useBuildBundle, useEditProcedure } from '@liasse/features';
+import { useBuildBundle, useEditProcedure, useUpgrade } from '@liasse/features';
 import type { BundleFailure, BundleRemedy } from '@liasse/features';
 import { EmptyState, Notice, useAnnouncement, type ButtonAction } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
-import { useUpgrade } from '../../settings/upgrade/useUpgrade';
 import { ErrorNotice } from '../../shared/ErrorNotice';
 import { useRequireOnline } from '../../shared/onlineOnly';
 
