@@ -40,7 +40,9 @@ test('acceptance 6: a rental file lacks a recent proof of address, then yields o
   await openProceduresTab(page, t);
 
   await startProcedure(page, t, 'Rental file');
-  await expect(page.getByText(/is 5 months old\.\sIt must be 3 months old at most\./)).toBeVisible();
+  await expect(
+    page.getByText(/is 5 months old\.\sIt must be 3 months old at most\./),
+  ).toBeVisible();
   await expect(getButton(page, 'Build bundle')).toBeDisabled();
 
   await getExactButton(page, 'Add a recent proof of address').click();

@@ -169,7 +169,9 @@ test('power of attorney', async ({ page, t, api, signIn, captureScreen }) => {
   await closeSheet(page, t);
   await captureScreen('checklist-letter');
   await getExactButton(page, t('procedures.letter.fillIn')).click();
-  await page.getByLabel(t('procedures.letter.principalAddress')).fill('12 rue des Lilas\n69003 Lyon');
+  await page
+    .getByLabel(t('procedures.letter.principalAddress'))
+    .fill('12 rue des Lilas\n69003 Lyon');
   await getExactButton(page, t('common.save')).click();
   await captureScreen('letter-form');
 });

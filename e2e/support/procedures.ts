@@ -7,7 +7,8 @@ import type { TestFile } from './devApi';
 
 /** A one-page PDF with no date. `incompressibleByteCount` survives any size reduction. */
 export function createUndatedPdf(name: string, incompressibleByteCount = 0): TestFile {
-  const line = '(Ce document ne porte aucune date, et son texte suffit a eviter une lecture optique.)';
+  const line =
+    '(Ce document ne porte aucune date, et son texte suffit a eviter une lecture optique.)';
   const comment = randomBytes(incompressibleByteCount).toString('base64');
   const content = `BT /F1 11 Tf 14 TL 60 760 Td ${`${line} ' `.repeat(8)}ET\n%${comment}\n`;
   const objects = [
