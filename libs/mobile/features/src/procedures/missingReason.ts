@@ -19,6 +19,11 @@ function getDocumentMention(document: Document | undefined, t: TFunction): strin
     : t('procedures.row.quotedTitle', { title: document.title });
 }
 
+/** An abbreviated French month ("4 janv.") shares its full stop with the sentence that it ends. */
+function formatSentence(text: string): string {
+  return capitalizeText(text).replace(/\.\.$/, '.');
+}
+
 export function describeAgeLimit(
   { maxAgeMonths, maxYearsExpired, series }: ProcedureRequirement,
   t: TFunction,
@@ -92,6 +97,6 @@ export function describeMissingReason(
 ): string {
   const describeReason: DescribeReason = DESCRIBERS[missing.requirement.reason ?? 'no_candidate'];
   return describeReason(missing, context)
-    .flatMap((sentence) => (sentence ? capitalizeText(sentence) : []))
+    .flatMap((sentence) => (sentence ? formatSentence(sentence) : []))
     .join('\n');
 }

@@ -1,3 +1,4 @@
 export * from './documents';
+export * from './procedures';
 export * from './tasks';
 export * from './shares';
