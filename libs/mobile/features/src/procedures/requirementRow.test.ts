@@ -100,7 +100,12 @@ const MESSAGE_CASES: (RowCase & { name: string } & Record<Language, string>)[] =
     en: 'Your EDF bill can’t be merged. Print it to PDF or scan it, then add that copy.',
     fr: 'Impossible d’assembler votre facture EDF. Ajoutez-en une copie imprimée en PDF ou numérisée.',
   },
-  { name: 'a file being read', requirement: { reason: 'processing' }, en: 'Reading…', fr: 'Lecture…' },
+  {
+    name: 'a file being read',
+    requirement: { reason: 'processing' },
+    en: 'Reading…',
+    fr: 'Lecture…',
+  },
   {
     name: 'a matched bill',
     document: BILL,

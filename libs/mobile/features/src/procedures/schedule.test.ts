@@ -40,5 +40,7 @@ test('a bill that is already too old is not blamed on the appointment', () => {
     createTestRequirement({ reason: 'max_age_exceeded', validUntil: '2026-11-04' }),
   ];
 
-  expect(listRequirementsLapsingBy(createTestProcedure({ requirements }), '2027-03-01')).toEqual([]);
+  expect(listRequirementsLapsingBy(createTestProcedure({ requirements }), '2027-03-01')).toEqual(
+    [],
+  );
 });

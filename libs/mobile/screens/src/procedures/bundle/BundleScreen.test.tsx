@@ -1,5 +1,9 @@
 import type { Procedure } from '@liasse/api-client';
-import { createTestBundle, createTestBundleJob, createTestProcedure } from '@liasse/features/testing';
+import {
+  createTestBundle,
+  createTestBundleJob,
+  createTestProcedure,
+} from '@liasse/features/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderScreen } from '../../testing';
 import { createProcedureStubs } from '../testing';
@@ -24,7 +28,9 @@ test('a finished bundle gives its size and how long it is good', async () => {
 });
 
 test('a running job is polled until it ends with a haptic tick', async () => {
-  const { api, device } = await renderBundle({ bundleJob: createTestBundleJob({ state: 'running' }) });
+  const { api, device } = await renderBundle({
+    bundleJob: createTestBundleJob({ state: 'running' }),
+  });
   await screen.findByText('Building your file…');
 
   api.addStubs(createProcedureStubs(createTestProcedure(FINISHED)));

@@ -24,7 +24,9 @@ async function renderChecklist(values: Partial<Procedure> = {}, library: Documen
 }
 
 async function expectRequest(api: FakeApi, route: string, body: unknown) {
-  await waitFor(() => expect(api.getRequests(route).map((request) => request.body)).toEqual([body]));
+  await waitFor(() =>
+    expect(api.getRequests(route).map((request) => request.body)).toEqual([body]),
+  );
 }
 
 test('a missing required document disables the build', async () => {
@@ -125,7 +127,9 @@ test('the suggested deadline is set from its chip', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: /26 Jan/ }));
   await pressButton('Save');
 
-  await expectRequest(api, `PATCH ${PATH}`, { deadlineAt: new Date(2027, 0, 26, 18).toISOString() });
+  await expectRequest(api, `PATCH ${PATH}`, {
+    deadlineAt: new Date(2027, 0, 26, 18).toISOString(),
+  });
 });
 
 test('an appointment names the documents that will be too old', async () => {
