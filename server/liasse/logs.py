@@ -2,6 +2,7 @@
 
 import logging
 import sys
+import threading
 import traceback
 
 import structlog
@@ -22,6 +23,17 @@ def _summarize_exception(logger: WrappedLogger, method_name: str, event: EventDi
             for frame in traceback.extract_tb(error.__traceback__)
         ]
     return event
+
+
+def _log_uncaught_exception(error: BaseException | None) -> None:
+    structlog.get_logger().critical("uncaught_exception", exc_info=error)
+
+
+def redirect_interpreter_output() -> None:
+    """Log warnings and uncaught exceptions, which Python would print as text, with messages."""
+    logging.captureWarnings(True)
+    sys.excepthook = lambda _type, error, _traceback: _log_uncaught_exception(error)
+    threading.excepthook = lambda arguments: _log_uncaught_exception(arguments.exc_value)
 
 
 def configure_logging(*, is_development: bool = False) -> None:
@@ -50,3 +62,5 @@ def configure_logging(*, is_development: bool = False) -> None:
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     for name in _VERBOSE_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.WARNING)
+    # Its warnings quote bytes of a malformed body.
+    logging.getLogger("python_multipart").setLevel(logging.CRITICAL)

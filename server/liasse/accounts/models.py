@@ -18,7 +18,8 @@ class User(Base):
     __tablename__ = "users"
 
     id: Mapped[PrimaryId]
-    email: Mapped[str] = mapped_column(String(254), unique=True)
+    # The default collation ignores accents: "zoé@" and "zoe@" would be one account.
+    email: Mapped[str] = mapped_column(String(254, collation="utf8mb4_bin"), unique=True)
     password_hash: Mapped[str] = mapped_column(String(255))
     encrypted_full_name: Mapped[bytes | None]
     language: Mapped[Language]

@@ -13,7 +13,9 @@ def parse_database_url(database_url: str | URL) -> URL:
 
 
 def create_database_engine(
-    database_url: str | URL, ssl_context: SSLContext | None = None
+    database_url: str | URL,
+    ssl_context: SSLContext | None = None,
+    query_timeout_seconds: int | None = None,
 ) -> Engine:
     """With `ssl_context`, a server that offers no TLS is refused."""
     url = parse_database_url(database_url)
@@ -24,6 +26,8 @@ def create_database_engine(
         connect_args={
             "charset": "utf8mb4",
             "connect_timeout": 5,
+            "read_timeout": query_timeout_seconds,
+            "write_timeout": query_timeout_seconds,
             "ssl": ssl_context,
             "ssl_disabled": ssl_context is None and is_loopback(url.host),
         },

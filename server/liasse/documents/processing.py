@@ -22,6 +22,7 @@ from liasse.pdf.derivation import derive_assets
 from liasse.pdf.errors import FileRejectedError, ParserFailedError
 from liasse.services import Services
 from liasse.storage.encrypted_store import EncryptedStore
+from liasse.storage.object_store import ObjectNotFoundError
 from liasse.tasks.identity_expiry import update_expiry_reminder
 
 logger = structlog.get_logger()
@@ -52,12 +53,12 @@ def queue_processing(transaction: Transaction, document: Document) -> None:
 def process_document(services: Services, document_id: str) -> None:
     if not (pending := _load_pending_document(services, document_id)):
         return
-    content = pending.store.read_file(pending.document.readable_key)
     try:
+        content = pending.store.read_file(pending.document.readable_key)
         assets = services.parser_pool.run(
             derive_assets, content, timeout_seconds=_PARSER_TIMEOUT_SECONDS
         )
-    except (FileRejectedError, ParserFailedError):
+    except (FileRejectedError, ObjectNotFoundError, ParserFailedError):
         logger.exception("processing_failed", document_id=document_id)
         with _lock_pending_document(services, pending) as (_, _, document):
             if document:

@@ -1,5 +1,7 @@
 """Celery's worker and beat, started without Celery's command line."""
 
+import sys
+import time
 from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
@@ -64,10 +66,14 @@ def _bind_handler(
     services: Services, job: Job, handler: Callable[..., None]
 ) -> Callable[..., None]:
     def run_job(*record_ids: str) -> None:
-        try:
-            handler(services, *record_ids)
-        except Exception:
-            logger.exception("job_failed", job=job.name)
+        start_time = time.perf_counter()
+        with structlog.contextvars.bound_contextvars(job=job.name, record_ids=record_ids):
+            try:
+                handler(services, *record_ids)
+            except Exception:
+                logger.exception("job_failed")
+            else:
+                logger.info("job", duration_ms=round((time.perf_counter() - start_time) * 1000))
 
     return run_job
 
@@ -77,7 +83,7 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
     if profile.parser_modules:
         services.parser_pool.warm_up(profile.parser_modules)
     # Threads suffice: CPU-bound work runs in the parser pool's processes.
-    create_worker(services, broker).Worker(
+    worker = create_worker(services, broker).Worker(
         hostname=f"{queue_name}@%h",
         queues=[queue_name.value],
         pool_cls="threads",
@@ -86,7 +92,9 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
         without_gossip=True,
         without_heartbeat=True,
         without_mingle=True,
-    ).start()
+    )
+    worker.start()
+    sys.exit(worker.exitcode)
 
 
 def run_beat(broker: Broker, state_path: Path) -> None:

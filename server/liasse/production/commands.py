@@ -17,10 +17,10 @@ from liasse.database.migration import migrate_database
 from liasse.documents.integrity import check_integrity
 from liasse.jobs import worker
 from liasse.jobs.job import QueueName
-from liasse.logs import configure_logging
+from liasse.logs import configure_logging, redirect_interpreter_output
 from liasse.pdf import inspection
 from liasse.pdf.parser_pool import ParserPool
-from liasse.production.services import build_broker, build_services
+from liasse.production.services import build_broker, build_engine, build_services
 from liasse.production.settings import Settings
 from liasse.services import Services
 
@@ -48,7 +48,7 @@ def _load_settings() -> Settings:
         sys.exit(f"Invalid settings: {error}")
     except ValidationError as error:
         lines = [
-            f"  {'.'.join(map(str, failure['loc'])).upper()} {failure['msg']}"
+            f"  {'__'.join(map(str, failure['loc'])).upper()} {failure['msg']}"
             for failure in error.errors()
         ]
         sys.exit("\n".join(["Invalid settings:", *lines]))
@@ -78,6 +78,10 @@ def main() -> None:
     arguments = _parse_arguments()
     settings = _load_settings()
     configure_logging()
+    if arguments.command == "migrate":
+        # No query timeout: altering a large table can take longer.
+        migrate_database(build_engine(settings, query_timeout_seconds=None))
+        return
     parser_pool = (
         worker.WORKER_PROFILES[arguments.queue].create_parser_pool()
         if arguments.command == "worker"
@@ -87,6 +91,7 @@ def main() -> None:
         services = build_services(settings, parser_pool)
     except ConnectorConfigurationError as error:
         sys.exit(f"Invalid CONNECTORS_FILE {error}")
+    redirect_interpreter_output()
     match arguments.command:
         case "api":
             _serve_api(settings, services)
@@ -94,8 +99,6 @@ def main() -> None:
             worker.run_worker(services, build_broker(settings), arguments.queue)
         case "beat":
             worker.run_beat(build_broker(settings), arguments.state_path)
-        case "migrate":
-            migrate_database(services.engine)
         case "rotate-keys":
             print(f"Rewrapped {rewrap_data_keys(services)} data keys.")
         case "check-integrity":

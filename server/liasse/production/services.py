@@ -1,6 +1,8 @@
 import ssl
 
-from liasse.billing.stores.settings import BillingSettings, create_receipt_verifiers
+from sqlalchemy import Engine
+
+from liasse.billing.stores.settings import create_receipt_verifiers
 from liasse.clock import SystemClock
 from liasse.connections.connectors.configuration import load_connector_registry
 from liasse.database.engine import create_database_engine
@@ -12,6 +14,15 @@ from liasse.pdf.parser_pool import ParserPool
 from liasse.production.settings import Settings
 from liasse.services import Services
 from liasse.storage.s3 import S3ObjectStore
+
+# Above InnoDB's lock wait of 50 s. Without it, a failover leaves threads waiting on dead sockets.
+_QUERY_TIMEOUT_SECONDS = 60
+
+
+def build_engine(settings: Settings, query_timeout_seconds: int | None) -> Engine:
+    ca_file = settings.database_ca_file
+    ssl_context = ssl.create_default_context(cafile=ca_file) if ca_file else None
+    return create_database_engine(settings.database_url, ssl_context, query_timeout_seconds)
 
 
 def build_broker(settings: Settings) -> Broker:
@@ -28,14 +39,11 @@ def build_broker(settings: Settings) -> Broker:
 
 def build_services(settings: Settings, parser_pool: ParserPool) -> Services:
     broker = build_broker(settings)
-    ca_file = settings.database_ca_file
     master_keys = {key_id: bytes.fromhex(key) for key_id, key in settings.master_keys.items()}
     return Services(
         public_url=settings.public_url.rstrip("/"),
         token_secret=settings.token_secret,
-        engine=create_database_engine(
-            settings.database_url, ssl.create_default_context(cafile=ca_file) if ca_file else None
-        ),
+        engine=build_engine(settings, _QUERY_TIMEOUT_SECONDS),
         keyring=Keyring(master_keys, settings.master_key_id),
         object_store=S3ObjectStore(
             endpoint_url=settings.s3_endpoint_url,
@@ -47,7 +55,7 @@ def build_services(settings: Settings, parser_pool: ParserPool) -> Services:
         job_queue=CeleryJobQueue(broker),
         event_bus=BrokerEventBus(broker),
         parser_pool=parser_pool,
-        receipt_verifiers=create_receipt_verifiers(BillingSettings(), SystemClock()),
+        receipt_verifiers=create_receipt_verifiers(settings, SystemClock()),
         mail_sender=SmtpMailSender(
             host=settings.smtp_host,
             port=settings.smtp_port,

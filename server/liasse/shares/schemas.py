@@ -27,7 +27,7 @@ class ShareCreation(ApiModel):
     request_id: RecordId | None = Field(
         None, description="A repeated request returns the first one's share, and sends nothing."
     )
-    doc_ids: list[str] = Field(min_length=1, max_length=MAX_DOCUMENT_COUNT)
+    doc_ids: list[RecordId] = Field(min_length=1, max_length=MAX_DOCUMENT_COUNT)
     mode: ShareMode
     channel: ShareChannel
     recipient: str | None = Field(None, max_length=254, validate_default=True)

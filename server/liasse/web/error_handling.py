@@ -13,6 +13,8 @@ from starlette.requests import ClientDisconnect
 from liasse.errors import ApiError, ErrorCode
 from liasse.schemas import ErrorResponse
 from liasse.storage.object_store import ObjectStoreUnavailableError
+from liasse.web.dependencies import get_page_language
+from liasse.web.pages import render_page
 
 logger = structlog.get_logger()
 
@@ -73,10 +75,14 @@ def register_error_handlers(app: FastAPI) -> None:
         message = "The connection closed before the end of the body."
         return create_error_response(ApiError(ErrorCode.VALIDATION_FAILED, message))
 
+    @app.exception_handler(exc.InterfaceError)
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     @app.exception_handler(ObjectStoreUnavailableError)
     async def handle_outage(request: Request, error: Exception) -> Response:
         logger.error("dependency_unavailable", exc_info=error)
+        if "text/html" in request.headers.get("accept", ""):
+            language = await get_page_language(request)
+            return render_page("web/templates/unavailable.html", language, 503)
         message = "The database or the object store did not answer. Retry the request."
         return create_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, message))

@@ -8,6 +8,10 @@ def test_address_ignores_case_and_surrounding_spaces(user, sign_in):
     assert sign_in("Camille@Example.com ").status_code == 200
 
 
+def test_address_with_another_accent_is_another_account(user, sign_in):
+    assert get_error(sign_in("camillé@example.com")) == (401, "invalid_credentials")
+
+
 def test_unknown_address_and_wrong_password_get_the_same_response(user, sign_in):
     unknown, wrong = sign_in("nobody@example.com"), sign_in(user.email, "wrong")
 

@@ -130,3 +130,12 @@ def test_lost_job_is_requeued(user, services, run_jobs):
     run_jobs()
 
     assert get_document(user, document)["processingState"] == "ready"
+
+
+def test_document_whose_object_is_missing_does_not_stay_pending(services, user, run_jobs):
+    document = user.upload_file().json()
+    services.object_store.delete_object(next(services.object_store.list_objects()).key)
+
+    run_jobs()
+
+    assert get_document(user, document)["processingState"] == "failed"

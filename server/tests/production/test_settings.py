@@ -38,6 +38,8 @@ def test_mail_is_encrypted_by_default():
         ({"s3_endpoint_url": "http://s3.liasse.test"}, "must use https"),
         ({"broker_url": "amqp://broker.liasse.test"}, "must use amqps"),
         ({"database_url": "mysql://liasse@db.liasse.test/liasse"}, "DATABASE_CA_FILE"),
+        ({"broker_url": "amqps://guest:guest@broker.liasse.test"}, "BROKER_URL holds"),
+        ({"s3_secret_access_key": "change-me"}, "S3_SECRET_ACCESS_KEY holds"),
         ({"smtp_security": "none"}, "SMTP_SECURITY"),
     ],
 )

@@ -12,11 +12,20 @@ def test_health_is_200_when_the_database_answers(client):
     assert client.get("/health").status_code == 200
 
 
-def test_health_is_503_when_the_database_does_not(client, app, services, database_url):
+@pytest.fixture
+def database_outage(client, app, services, database_url):
     engine = create_database_engine(database_url.set(database="liasse_missing_database"))
     app.state.services = replace(services, engine=engine)
 
+
+def test_health_is_503_when_the_database_does_not(client, database_outage):
     assert get_error(client.get("/health")) == (503, "service_unavailable")
+
+
+def test_browser_gets_a_page_during_an_outage(client, database_outage):
+    response = client.get("/s/any", headers={"Accept": "text/html", "Accept-Language": "en"})
+
+    assert (response.status_code, "briefly unavailable" in response.text) == (503, True)
 
 
 def test_unknown_route_has_the_error_body(client):
