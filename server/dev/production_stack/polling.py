@@ -1,0 +1,15 @@
+import time
+from collections.abc import Callable
+from typing import TypeVar
+
+ResultT = TypeVar("ResultT")
+
+
+def wait_until(get_result: Callable[[], ResultT | None], timeout_seconds: float = 90) -> ResultT:
+    """Return the first truthy result of `get_result`."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (result := get_result()):
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"{get_result!r} stayed falsy for {timeout_seconds} s")
+        time.sleep(0.05)
+    return result
