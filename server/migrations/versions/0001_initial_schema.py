@@ -27,7 +27,7 @@ def upgrade() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.String(length=36), nullable=False),
-        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
         sa.Column("password_hash", sa.String(length=255), nullable=False),
         sa.Column("encrypted_full_name", sa.LargeBinary(), nullable=True),
         sa.Column(
