@@ -1,3 +1,4 @@
+export * from './connections';
 export * from './documents';
 export * from './procedures';
 export * from './tasks';

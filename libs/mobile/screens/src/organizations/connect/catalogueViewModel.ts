@@ -12,7 +12,7 @@ function splitWords(text: string): string[] {
   return normalizeSearchText(text).split(/[ .'-]+/);
 }
 
-/** A search covers every universe, and also matches a monogram or a universe's name. */
+/** A search covers every universe, and also matches an id, a monogram or a universe's name. */
 export function getCatalogueSections(
   organizations: Organization[],
   filter: CatalogueFilter,
@@ -25,7 +25,9 @@ export function getCatalogueSections(
   return universes.flatMap((universe) => {
     const title = t(`organizations.universes.${universe}`);
     const items = organizations.filter((organization) => {
-      const text = `${splitWords(organization.name).join('')} ${normalizeSearchText(`${organization.monogram} ${title}`)}`;
+      const { id, name, monogram } = organization;
+      // Each field loses its separators, so that "labanquepostale" matches too.
+      const text = [id, name, monogram, title].map((field) => splitWords(field).join('')).join(' ');
       return organization.universe === universe && terms.every((term) => text.includes(term));
     });
     return items.length > 0 ? [{ key: universe, title, count: items.length, items }] : [];
