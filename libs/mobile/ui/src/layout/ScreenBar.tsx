@@ -29,6 +29,7 @@ export function ScreenBar({
 }: ScreenBarProps): ReactElement {
   const styles = useStyles();
   const leadingAction = back ?? cancel;
+  const hasTrailingAction = Boolean(barActions ?? menu);
   return (
     <View style={styles.bar}>
       <View style={[styles.side, Boolean(barTitle) && styles.sideOfTitle]}>
@@ -57,7 +58,15 @@ export function ScreenBar({
           {barTitle}
         </Heading>
       ) : null}
-      <View style={[styles.trailing, Boolean(barTitle) && [styles.side, styles.sideOfTitle]]}>
+      <View
+        style={[
+          styles.trailing,
+          Boolean(barTitle) && [
+            styles.side,
+            hasTrailingAction ? styles.sideOfTitle : styles.emptySide,
+          ],
+        ]}
+      >
         {barActions}
         {menu && <IconButton icon="ellipsis" {...menu} />}
       </View>
@@ -68,7 +77,9 @@ export function ScreenBar({
 const useStyles = createThemedStyles(({ heights, spacing }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: heights.touchTarget },
   side: { flex: 1, flexDirection: 'row' },
-  sideOfTitle: { minWidth: 100 },
+  sideOfTitle: { minWidth: 104 },
+  // A long title moves off centre before it is cut.
+  emptySide: { minWidth: spacing.gutter },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   leadingAction: {
     flexShrink: 1,

@@ -7,6 +7,8 @@ import { createThemedStyles, useIsLargeText } from '../theme/theme';
 
 export interface ScreenTitleProps {
   title: string;
+  /** A title is otherwise cut after 3 lines. Needs a screen that scrolls. */
+  showsFullTitle?: boolean;
   subtitle?: string;
   /** Drawn before the title, which is then smaller, as on an organization's sheet. */
   titleLeading?: ReactNode;
@@ -18,6 +20,7 @@ const LONG_TITLE_LENGTH = 22;
 
 export function ScreenTitle({
   title,
+  showsFullTitle,
   subtitle,
   titleLeading,
   actions,
@@ -38,7 +41,7 @@ export function ScreenTitle({
           <Heading
             level={1}
             variant={isCompact ? 'headline' : 'display'}
-            numberOfLines={3}
+            numberOfLines={showsFullTitle ? undefined : 3}
             style={styles.title}
           >
             {title}

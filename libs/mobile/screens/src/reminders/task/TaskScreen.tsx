@@ -45,6 +45,7 @@ function TaskView({ task }: { task: ListedTask }): ReactElement {
       back={useBackAction()}
       banner={<ConnectionStrip />}
       title={task.title}
+      showsFullTitle
       subtitle={t(`reminders.kinds.${task.kind}`)}
       footer={
         !isProvisional && (
