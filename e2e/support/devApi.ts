@@ -29,6 +29,7 @@ export type SpecimenOptions = {
   monthsAgo?: number;
   format?: 'pdf' | 'jpeg';
   paddedSizeBytes?: number;
+  password?: string;
 };
 
 /** The shape that Playwright takes for a file chooser and for a multipart part. */

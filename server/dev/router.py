@@ -11,7 +11,7 @@ from pydantic import Field
 
 from dev.seed.accounts import Login, Scenario, create_account
 from dev.services import DevServices
-from dev.specimens import SpecimenKind, photograph_page, render_specimen
+from dev.specimens import SpecimenKind, encrypt_pdf, photograph_page, render_specimen
 from dev.stand_ins.connectors.router import router as connectors_router
 from dev.stand_ins.messages import RecordedMessage
 from liasse.accounts.locking import lock_user
@@ -94,9 +94,12 @@ def get_specimen(
     months_ago: Annotated[int, Query(alias="monthsAgo")] = 0,
     file_format: Annotated[Literal["pdf", "jpeg"], Query(alias="format")] = "pdf",
     padded_size_bytes: Annotated[int, Query(alias="paddedSizeBytes", le=100_000_000)] = 0,
+    password: str | None = None,
 ) -> Response:
     issued_at = get_paris_date(services.clock.get_now()) - relativedelta(months=months_ago)
     content, media_type = render_specimen(kind, issued_at).content, MediaType.PDF
     if file_format == "jpeg":
         content, media_type = photograph_page(content, seed=months_ago), MediaType.JPEG
+    elif password:
+        content = encrypt_pdf(content, password)
     return Response(content.ljust(padded_size_bytes, b"\n"), media_type=media_type)

@@ -49,3 +49,14 @@ it('times out 15 s after the last progress event', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
 });
+
+it('adds processingTimeMs to the timeout', async () => {
+  jest.useFakeTimers();
+  const { transfers, uploadFiles } = await startTransfers();
+  uploadFiles.mockReturnValue(new Promise(() => {}));
+
+  void transfers.uploadFiles({ ...UPLOAD, processingTimeMs: 5_000 });
+  await jest.advanceTimersByTimeAsync(19_999);
+
+  expect(uploadFiles.mock.lastCall?.[0].signal?.aborted).toBe(false);
+});

@@ -7,10 +7,11 @@ export type QueuedUpload = QueuedWrite<UploadPayload>;
 /** One file of a submitted form: the record id of its queued write, or why it was not queued. */
 export type BatchEntry = { recordId: string } | RejectedFile;
 
-export type BatchItem =
+export type BatchItem = { key: string } & (
   | { state: 'queued'; upload: QueuedUpload }
   | { state: 'confirmed'; result: UploadResult }
-  | { state: 'rejected'; file: RejectedFile };
+  | { state: 'rejected'; file: RejectedFile }
+);
 
 export interface BatchSummary {
   status: 'sending' | 'waiting' | 'saved' | 'duplicate' | 'partial' | 'failed';
@@ -30,12 +31,13 @@ export function getBatchItems(
   uploads: QueuedUpload[],
   results: UploadResult[],
 ): BatchItem[] {
-  return entries.flatMap((entry): BatchItem[] => {
-    if ('reason' in entry) return [{ state: 'rejected', file: entry }];
+  return entries.flatMap((entry, index): BatchItem[] => {
+    const key = String(index);
+    if ('reason' in entry) return [{ key, state: 'rejected', file: entry }];
     const result = results.find(({ recordId }) => recordId === entry.recordId);
-    if (result) return [{ state: 'confirmed', result }];
+    if (result) return [{ key, state: 'confirmed', result }];
     const upload = uploads.find(({ recordId }) => recordId === entry.recordId);
-    return upload ? [{ state: 'queued', upload }] : [];
+    return upload ? [{ key, state: 'queued', upload }] : [];
   });
 }
 

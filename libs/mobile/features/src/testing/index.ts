@@ -1,5 +1,6 @@
 export * from './connections';
 export * from './documents';
 export * from './procedures';
-export * from './tasks';
 export * from './shares';
+export * from './tasks';
+export * from './uploads';

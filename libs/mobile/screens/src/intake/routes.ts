@@ -10,7 +10,7 @@ type FormParams = { batchId: string; preset?: UploadPreset };
 export type IntakeParams = {
   Upload: FormParams;
   Scan: FormParams;
-  UploadProgress: { entries: BatchEntry[] };
+  UploadProgress: { batchId: string; entries: BatchEntry[] };
 };
 
 export const intakeArea: Area<IntakeParams> = {

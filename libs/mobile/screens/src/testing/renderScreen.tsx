@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { AppProviders } from '../app/AppProviders';
-import type { RootParams } from '../navigation/types';
+import type { Area, RootParams } from '../navigation/types';
 
 const Stack = createNativeStackNavigator();
 const EmptyScreen = (): null => null;
@@ -17,9 +17,11 @@ interface RenderOptions extends TestRuntimeOptions {
   params?: object;
   /** The routes that the screen may open. They render nothing. */
   destinations?: (keyof RootParams)[];
+  /** Routes that do render, for a flow of several screens. */
+  screens?: Partial<Area<RootParams>['screens']>;
 }
 
-interface RenderedScreen extends TestRuntime {
+export interface RenderedScreen extends TestRuntime {
   /** The route is named `Subject` at first, and `Previous` after going back. */
   getCurrentRoute: () => Route<string> | undefined;
 }
@@ -32,7 +34,7 @@ export async function renderWithRuntime(runtime: Runtime, element: ReactElement)
 /** Renders one screen, signed in and unlocked, on the real runtime and a fake device and API. */
 export async function renderScreen(
   component: ComponentType<never>,
-  { params, destinations = [], ...options }: RenderOptions = {},
+  { params, destinations = [], screens = {}, ...options }: RenderOptions = {},
 ): Promise<RenderedScreen> {
   const testRuntime = await startSignedInRuntime(options);
   const navigation = createNavigationContainerRef<ParamListBase>();
@@ -44,7 +46,9 @@ export async function renderScreen(
       <NavigationContainer ref={navigation} initialState={initialState}>
         <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Subject" component={component as ComponentType} />
+            {Object.entries({ Subject: component, ...screens }).map(([name, screenComponent]) => (
+              <Stack.Screen key={name} name={name} component={screenComponent as ComponentType} />
+            ))}
             {['Previous', ...destinations].map((name) => (
               <Stack.Screen key={name} name={name} component={EmptyScreen} />
             ))}

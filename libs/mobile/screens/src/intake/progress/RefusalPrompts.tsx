@@ -12,12 +12,10 @@ export function RefusalPrompts({ uploads }: { uploads: QueuedUpload[] }): ReactE
   const isFocused = useIsFocused();
   // Each refusal is a new object, so a wrong password asks again.
   const [answeredUploads, setAnsweredUploads] = useState<QueuedUpload[]>([]);
-  const protectedUpload = uploads.find(
-    (upload) =>
-      upload.errorCode &&
-      getUploadRemedy(upload.errorCode) === 'enter_password' &&
-      !answeredUploads.includes(upload),
+  const protectedUploads = uploads.filter(
+    ({ errorCode }) => errorCode && getUploadRemedy(errorCode) === 'enter_password',
   );
+  const promptedUpload = protectedUploads.find((upload) => !answeredUploads.includes(upload));
   const isSafeFull = uploads.some(({ errorCode }) => errorCode === 'quota_storage');
 
   useEffect(() => {
@@ -29,11 +27,11 @@ export function RefusalPrompts({ uploads }: { uploads: QueuedUpload[] }): ReactE
 
   return (
     <>
-      {uploads.map((upload) => (
+      {protectedUploads.map((upload) => (
         <PasswordSheet
           key={upload.id}
           upload={upload}
-          visible={isFocused && upload === protectedUpload}
+          visible={isFocused && upload === promptedUpload}
           onClose={() => setAnsweredUploads([...answeredUploads, upload])}
         />
       ))}

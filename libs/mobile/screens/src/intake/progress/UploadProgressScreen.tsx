@@ -1,7 +1,7 @@
 import { useIsOnline, useTranslation } from '@liasse/core';
 import { getBatchItems, summarizeBatch, useQueuedUploads } from '@liasse/features';
 import { useUploadResults, type BatchItem } from '@liasse/features';
-import { Button, Card, Screen, useHaptics } from '@liasse/ui';
+import { Button, CardList, Screen, useHaptics } from '@liasse/ui';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { QueuedUploadRow } from '../queue/QueuedUploadRow';
@@ -22,21 +22,29 @@ export function UploadProgressScreen(props: ScreenProps<'UploadProgress'>): Reac
   }, [isSaved, playHaptic]);
 
   return (
-    <Screen footer={<Button label={t('common.done')} onPress={() => props.navigation.goBack()} />}>
-      <BatchHeader summary={summary} />
-      {items.length > 0 && <Card>{items.map(renderItem)}</Card>}
+    <Screen
+      scroll={false}
+      footer={<Button label={t('common.done')} onPress={() => props.navigation.goBack()} />}
+    >
+      <CardList
+        header={<BatchHeader summary={summary} />}
+        sections={[{ key: 'files', items }]}
+        getKey={({ key }) => key}
+        renderItem={renderItem}
+      />
       <RefusalPrompts uploads={items.flatMap((item) => ('upload' in item ? item.upload : []))} />
     </Screen>
   );
 }
 
-function renderItem(item: BatchItem, index: number): ReactElement {
+function renderItem(item: BatchItem): ReactElement {
   switch (item.state) {
     case 'queued':
-      return <QueuedUploadRow key={item.upload.recordId} upload={item.upload} />;
+      // The key resets the row's open sheet when its cell is recycled.
+      return <QueuedUploadRow key={item.key} upload={item.upload} />;
     case 'confirmed':
-      return <ResultRow key={item.result.recordId} result={item.result} />;
+      return <ResultRow result={item.result} />;
     case 'rejected':
-      return <FileRow key={index} file={item.file} />;
+      return <FileRow file={item.file} />;
   }
 }

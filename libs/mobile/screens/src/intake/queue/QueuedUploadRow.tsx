@@ -2,12 +2,17 @@ import { useIsOnline, useTranslation, useWriteQueue } from '@liasse/core';
 import { useUpgrade, type QueuedUpload, type UploadRemedy } from '@liasse/features';
 import { Button, DocumentThumbnail, ListRow, ProgressBar, RowIconButton, Stack } from '@liasse/ui';
 import type { Action } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { DiscardWriteSheet } from '../../shared/DiscardWriteSheet';
 import { PasswordSheet } from './PasswordSheet';
 import { getUploadRowModel } from './uploadRowModel';
 
-export function QueuedUploadRow({ upload }: { upload: QueuedUpload }): ReactElement {
+/** Memoized: each progress event renders the whole list, but changes one upload. */
+export const QueuedUploadRow = memo(function QueuedUploadRow({
+  upload,
+}: {
+  upload: QueuedUpload;
+}): ReactElement {
   const { t } = useTranslation();
   const queue = useWriteQueue();
   const { showUpgrade } = useUpgrade();
@@ -86,4 +91,4 @@ export function QueuedUploadRow({ upload }: { upload: QueuedUpload }): ReactElem
       />
     </>
   );
-}
+});

@@ -14,12 +14,13 @@ import { PageEditor } from './PageEditor';
 import { ScanFooter } from './ScanFooter';
 
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
+  const { batchId, preset = {} } = route.params;
   const { t } = useTranslation();
   const { scanner, links } = usePlatform();
   const today = useFormatters().formatDate(useToday(), 'medium');
   const [draft, dispatch] = useReducer(reduceScanDraft, EMPTY_SCAN_DRAFT);
-  const [metadata, setMetadata] = useState<UploadMetadata>(route.params.preset ?? {});
-  const queueScan = useQueueScan(route.params.batchId);
+  const [metadata, setMetadata] = useState<UploadMetadata>(preset);
+  const queueScan = useQueueScan(batchId);
   const scan = useInitialCapture({
     capture: () => scanner.scanPages(),
     isCancelled: ({ status }) => status === 'cancelled',
@@ -44,7 +45,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
       {
         onSuccess: (entry) => {
           allowLeaving();
-          navigation.replace('UploadProgress', { entries: [entry] });
+          navigation.replace('UploadProgress', { batchId, entries: [entry] });
         },
       },
     );

@@ -13,11 +13,12 @@ import { useInitialCapture } from '../useInitialCapture';
 import { FileRow } from './FileRow';
 
 export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): ReactElement {
+  const { batchId, preset = {} } = route.params;
   const { t } = useTranslation();
   const { filePicker } = usePlatform();
   const [files, setFiles] = useState<CheckedFile[]>([]);
-  const [metadata, setMetadata] = useState<UploadMetadata>(route.params.preset ?? {});
-  const queueFiles = useQueueFiles(route.params.batchId);
+  const [metadata, setMetadata] = useState<UploadMetadata>(preset);
+  const queueFiles = useQueueFiles(batchId);
   const picker = useInitialCapture({
     capture: () => filePicker.pickFiles({ allowsMultiple: true }),
     isCancelled: (pickedFiles) => pickedFiles.length === 0,
@@ -37,7 +38,7 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
       {
         onSuccess: (entries) => {
           allowLeaving();
-          navigation.replace('UploadProgress', { entries });
+          navigation.replace('UploadProgress', { batchId, entries });
         },
       },
     );
