@@ -30,7 +30,7 @@ export function getPlanMeters(
     limit: number | null,
     formatAmount: (amount: number) => string = String,
   ): MeterProps {
-    const used = formatAmount(usedAmount);
+    const used = usedAmount === 0 ? '0' : formatAmount(usedAmount);
     if (limit === null) return { label, valueLabel: t('settings.plan.unlimited', { used }) };
     const valueLabel = t('settings.plan.usage', { used, limit: formatAmount(limit) });
     return { label, valueLabel, progress: usedAmount / limit };

@@ -53,10 +53,6 @@ export function UpgradeSheet(): ReactElement {
     playHaptic?.('success');
     showFlashMessage({ message: t('settings.upgrade.active'), tone: 'success', icon: 'crown' });
     request?.onUpgraded?.();
-    queue.writes
-      .getValue()
-      .filter(({ errorCode }) => errorCode === 'quota_storage')
-      .forEach((write) => queue.retry(write));
   });
 
   return (
