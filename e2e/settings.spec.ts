@@ -3,11 +3,49 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { API_ORIGIN, enterPin, expect, submitSignIn, test } from './support';
+import {
+  allowConsent,
+  openCatalogue,
+  selectOrganization,
+  waitUntilConnected,
+} from './support/organizations';
 import { getPlan, openSettings } from './support/plan';
 
 interface Manifest {
   documents: { path: string; sha256: string }[];
 }
+
+test('acceptance 3: a second bank is refused, then accepted once the trial has started', async ({
+  page,
+  t,
+  api,
+  device,
+  signIn,
+}) => {
+  await signIn();
+  await openCatalogue(page, t);
+  await selectOrganization(page, t, 'Crédit Agricole');
+  await allowConsent(page);
+  await waitUntilConnected(page, t, 'Crédit Agricole');
+  await device.restartApp();
+  await enterPin(page);
+
+  await openCatalogue(page, t);
+  await selectOrganization(page, t, 'BNP Paribas');
+  await expect(page.getByRole('dialog', { name: t('settings.upgrade.title.banks') })).toBeVisible();
+  expect(await api.getJson('/connections')).toMatchObject({
+    items: [{ orgId: 'credit-agricole' }],
+  });
+
+  await page.getByRole('button', { name: t('settings.upgrade.startTrial') }).click();
+  await allowConsent(page);
+
+  await waitUntilConnected(page, t, 'BNP Paribas');
+  expect(await getPlan(api)).toBe('trial');
+  expect(await api.getJson('/connections')).toMatchObject({
+    items: [{ state: 'active' }, { state: 'active' }],
+  });
+});
 
 test('a purchase made while the server is unreachable survives a restart', async ({
   page,

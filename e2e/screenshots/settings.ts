@@ -1,4 +1,5 @@
 import { API_ORIGIN, expect, test } from '../support';
+import { openCatalogue, selectOrganization } from '../support/organizations';
 import { openSettings } from '../support/plan';
 
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: '', details: {} } };
@@ -29,6 +30,24 @@ test.describe('demo account', () => {
         .getByRole('button', { name: t('common.close') })
         .click();
     }
+  });
+
+  test('limits', async ({ page, t, device, signIn, captureScreen }) => {
+    await signIn();
+    await openCatalogue(page, t);
+    for (const [limit, name] of [
+      ['banks', 'BNP Paribas'],
+      ['connections', 'SFR'],
+    ] as const) {
+      await selectOrganization(page, t, name);
+      const sheet = page.getByRole('dialog', { name: t(`settings.upgrade.title.${limit}`) });
+      await expect(sheet.getByRole('radio').first()).toBeVisible();
+      await captureScreen(`upgrade-${limit}`);
+      if (limit === 'banks') await sheet.getByRole('button', { name: t('common.close') }).click();
+    }
+
+    await device.setState({ isOnline: false });
+    await captureScreen('upgrade-offline');
   });
 
   test('activity', async ({ page, t, signIn, captureScreen }) => {
@@ -97,7 +116,7 @@ test('purchase', async ({ page, t, device, signIn, captureScreen }) => {
   }
 
   await done.click();
-  await expect(done).toBeHidden();
+  await expect(page.getByText(t('settings.upgrade.pending'))).toHaveCount(0);
   await page.getByRole('button', { name: t('settings.plan.tryPremium') }).click();
   await device.setState({ purchaseOutcome: 'purchased' });
   await page.route(`${API_ORIGIN}/billing/receipts`, (route) => route.abort());
