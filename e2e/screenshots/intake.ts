@@ -46,7 +46,7 @@ test('upload form', async ({ page, t, api, devApi, device, captureScreen }) => {
   await pressButton(page, t('common.cancel'));
   await captureScreen('upload-discard');
 
-  await pressButton(page, t('common.form.keepEditing'));
+  await pressButton(page, t('intake.upload.keepFiles'));
   for (const file of [payslip, photo, emptyFile]) {
     await pressButton(page, t('intake.upload.removeFile', { name: file.name }));
   }
@@ -156,7 +156,7 @@ test('scan review', async ({ page, t, device, captureScreen }) => {
   await pressButton(page, t('common.cancel'));
   await captureScreen('scan-discard');
 
-  await pressButton(page, t('common.form.keepEditing'));
+  await pressButton(page, t('intake.scan.keepPages'));
   await device.setState({ scanPageCount: 99 });
   await pressButton(page, t('intake.scan.addPages'));
   await expect(page.getByRole('alert')).toBeVisible({ timeout: 60_000 });

@@ -10,11 +10,7 @@ export const intake: typeof en = {
   },
   fields: {
     destination: 'Enregistrer dans',
-    myDocuments: 'Mes documents',
-    folders: 'Dossiers',
     organizations: 'Organismes',
-    newFolder: 'Nouveau dossier',
-    folderName: 'Nom du dossier',
     type: 'Type',
     detectType: 'Détecter automatiquement',
     detectTypeDescription: 'Liasse lit le document pour trouver son type',
@@ -41,6 +37,7 @@ export const intake: typeof en = {
     submit_zero: 'Importer',
     submit_one: 'Importer {{count}} fichier',
     submit_other: 'Importer {{count}} fichiers',
+    keepFiles: 'Garder les fichiers',
     discardTitle: 'Abandonner cet import ?',
     discardMessage: 'Les fichiers choisis n’ont pas été enregistrés dans votre coffre.',
   },
@@ -57,7 +54,7 @@ export const intake: typeof en = {
     openSettings: 'Ouvrir les réglages',
     unavailableTitle: 'Le scanner est indisponible',
     unavailableMessage:
-      'Ce téléphone ne peut pas ouvrir le scanner. Prenez le document en photo, puis importez-la.',
+      'Ce téléphone ne peut pas ouvrir le scanner. Prenez le document en photo, puis importez l’image.',
     uploadInstead: 'Importer un fichier',
     pages: 'Pages',
     page: 'Page {{number}}',
@@ -77,6 +74,7 @@ export const intake: typeof en = {
     tooManyPages_other: 'Un scan compte {{limit}} pages au plus. Retirez {{count}} pages.',
     tooLarge: 'Ce scan pèse {{size}}, pour une limite de 50 Mo. Retirez des pages.',
     submit: 'Enregistrer dans mon coffre',
+    keepPages: 'Garder les pages',
     discardTitle: 'Abandonner ce scan ?',
     discardMessage_one: 'La page scannée n’a pas été enregistrée et sera perdue.',
     discardMessage_other:

@@ -1,6 +1,6 @@
 import { useTranslation } from '@liasse/core';
 import { MAX_DOCUMENT_NAME_LENGTH, useConnections, useDocuments } from '@liasse/features';
-import type { UploadDestination } from '@liasse/features';
+import { listFolders, resolveFolderName, type UploadDestination } from '@liasse/features';
 import { ActionRow, Card, ListRow, Monogram, Section, SelectField, Sheet } from '@liasse/ui';
 import { TextPromptSheet } from '@liasse/ui';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -16,13 +16,9 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
   const [openSheet, setOpenSheet] = useState<'destinations' | 'new_folder'>();
   const connections = useConnections().data ?? [];
   const documents = useDocuments().data;
-  const folders = useMemo(
-    () =>
-      [...new Set([value.folder ?? '', ...(documents ?? []).map(({ folder }) => folder)])]
-        .filter(Boolean)
-        .sort((first, second) => first.localeCompare(second)),
-    [documents, value.folder],
-  );
+  const folders = useMemo(() => listFolders(documents ?? []), [documents]);
+  // A folder that was just named has no document yet.
+  const folderNames = new Set([...folders.map(({ name }) => name), value.folder ?? '']);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function selectDestination(destination: UploadDestination): void {
@@ -38,7 +34,7 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
         value={
           value.connectionId
             ? connections.find(({ id }) => id === value.connectionId)?.orgName
-            : value.folder || t('intake.fields.myDocuments')
+            : value.folder || t('documents.myDocuments')
         }
         onPress={() => setOpenSheet('destinations')}
       />
@@ -51,15 +47,15 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
         <Card>
           <ListRow
             icon="files"
-            title={t('intake.fields.myDocuments')}
+            title={t('documents.myDocuments')}
             selectionRole="radio"
             selected={!value.connectionId && !value.folder}
             onPress={() => selectDestination({})}
           />
         </Card>
-        <Section title={t('intake.fields.folders')}>
+        <Section title={t('documents.folders')}>
           <Card>
-            {folders.map((folder) => (
+            {[...folderNames].filter(Boolean).map((folder) => (
               <ListRow
                 key={folder}
                 icon="folder"
@@ -71,7 +67,7 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
             ))}
             <ActionRow
               icon="folder-plus"
-              label={t('intake.fields.newFolder')}
+              label={t('documents.move.newFolder')}
               onPress={() => setOpenSheet('new_folder')}
             />
           </Card>
@@ -96,11 +92,11 @@ export function DestinationField({ value, onChange }: DestinationFieldProps): Re
       <TextPromptSheet
         visible={openSheet === 'new_folder'}
         onClose={closeSheet}
-        title={t('intake.fields.newFolder')}
+        title={t('documents.move.newFolder')}
         closeLabel={t('common.close')}
-        field={{ label: t('intake.fields.folderName'), maxLength: MAX_DOCUMENT_NAME_LENGTH }}
+        field={{ label: t('documents.move.folderName'), maxLength: MAX_DOCUMENT_NAME_LENGTH }}
         submitLabel={t('common.done')}
-        onSubmit={(folder) => selectDestination({ folder })}
+        onSubmit={(name) => selectDestination({ folder: resolveFolderName(name, folders) })}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from '@liasse/core';
 import { DOC_TYPE_BY_SUBTYPE, getDocumentTypeLabel, type UploadPreset } from '@liasse/features';
-import { Card, IconTile, ListRow, SelectField } from '@liasse/ui';
+import { Card, ListRow, SelectField } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { DocumentTypeSheet } from '../../documents/DocumentTypeSheet';
 import { DOC_TYPE_TILES } from '../../documents/typeIcons';
@@ -39,7 +39,7 @@ export function TypeField({ value, onChange }: TypeFieldProps): ReactElement {
           <ListRow
             title={t('intake.fields.detectType')}
             subtitle={t('intake.fields.detectTypeDescription')}
-            leading={<IconTile icon="sparkles" tone="primary" />}
+            icon="sparkles"
             selectionRole="radio"
             selected={!kind}
             onPress={() => {

@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { PageImage } from './PageImage';
 import { PageStrip } from './PageStrip';
 
-const PREVIEW_HEIGHT_RATIO = 0.36;
+const PREVIEW_HEIGHT_RATIO = 0.31;
 
 interface PageEditorProps {
   draft: ScanDraft;

@@ -2,7 +2,7 @@ import { useFormatters, usePlatform, useToday, useTranslation } from '@liasse/co
 import { EMPTY_SCAN_DRAFT, MAX_DOCUMENT_NAME_LENGTH, reduceScanDraft } from '@liasse/features';
 import { useQueueScan, type UploadMetadata } from '@liasse/features';
 import { hideFlashMessage, Notice, Screen, Spinner, Stack, Text, TextField } from '@liasse/ui';
-import { useReducer, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { ErrorNotice } from '../../shared/ErrorNotice';
@@ -33,13 +33,15 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
   const { discardSheet, allowLeaving } = useDiscardGuard(pages.length > 0, {
     title: t('intake.scan.discardTitle'),
     message: t('intake.scan.discardMessage', { count: pages.length }),
+    cancelLabel: t('intake.scan.keepPages'),
   });
+
+  // A removed page cannot be restored once this screen has closed.
+  useEffect(() => hideFlashMessage, []);
 
   function submitScan(): void {
     const title = metadata.title?.trim();
     const label = title || t('intake.scan.defaultLabel', { date: today });
-    // A removed page can no longer be restored.
-    hideFlashMessage();
     queueScan.mutate(
       { pages, label, metadata: { ...metadata, title } },
       {

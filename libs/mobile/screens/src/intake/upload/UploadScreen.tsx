@@ -30,6 +30,7 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
   const { discardSheet, allowLeaving } = useDiscardGuard(acceptedCount > 0, {
     title: t('intake.upload.discardTitle'),
     message: t('intake.upload.discardMessage'),
+    cancelLabel: t('intake.upload.keepFiles'),
   });
 
   function submitFiles(): void {
