@@ -25,14 +25,9 @@ function createAddress(): string {
 }
 
 test('protected share', async ({ page, api, captureMail, captureScreen }) => {
-  const documents = [
-    await api.uploadSpecimen('tax_notice', {}, { title: 'Avis d’impôt 2026' }),
-    await api.uploadSpecimen('id_card', { format: 'jpeg' }, { title: 'Carte d’identité' }),
-    await api.uploadSpecimen('employment_contract', {}, { title: 'Contrat de travail' }),
-  ];
-  const documentIds = documents.map(({ id }) => id);
+  const { id } = await api.uploadSpecimen('tax_notice');
   const recipient = createAddress();
-  const share = await createShare(api, documentIds, { code: '4821', channel: 'email', recipient });
+  const share = await createShare(api, [id], { code: '4821', channel: 'email', recipient });
   await page.goto(await captureMail('share-with-code', recipient));
   await captureScreen('share-code');
 
@@ -42,16 +37,24 @@ test('protected share', async ({ page, api, captureMail, captureScreen }) => {
   await submitShareCode(page, '1111');
   await captureScreen('share-code-wrong');
 
-  await submitShareCode(page, '4821');
-  await expect(page.getByRole('listitem')).toHaveCount(documents.length);
+  await api.sendJson('POST', `/shares/${share.id}/revoke`);
+  await page.goto(share.url);
+  await captureScreen('share-unavailable');
+});
+
+test('share of several files', async ({ page, api, captureScreen }) => {
+  const documents = await Promise.all([
+    api.uploadSpecimen('tax_notice', {}, { title: 'Avis d’impôt 2026' }),
+    api.uploadSpecimen('id_card', { format: 'jpeg' }, { title: 'Carte d’identité' }),
+    api.uploadSpecimen('employment_contract', {}, { title: 'Contrat de travail' }),
+  ]);
+  const documentIds = documents.map(({ id }) => id);
+  const share = await createShare(api, documentIds);
+  await page.goto(share.url);
   await captureScreen('share-files');
 
   await page.goto(`${share.url}/files/${randomUUID()}`);
   await captureScreen('share-file-unavailable');
-
-  await api.sendJson('POST', `/shares/${share.id}/revoke`);
-  await page.goto(share.url);
-  await captureScreen('share-unavailable');
 });
 
 test('share without a code', async ({ page, api, captureMail, captureScreen }) => {

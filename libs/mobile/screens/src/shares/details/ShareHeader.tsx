@@ -1,7 +1,8 @@
 import type { Share, ShareState } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
 import { getShareState } from '@liasse/features';
-import { Heading, IconTile, Stack, StatusPill, Text, type IconName, type Tone } from '@liasse/ui';
+import { Heading, IconTile, Stack, StatusPill, Text, useIsLargeText } from '@liasse/ui';
+import type { IconName, Tone } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { getShareTitle } from '../sharesModel';
 import { useDocumentsById } from '../useDocumentsById';
@@ -20,13 +21,14 @@ interface ShareHeaderProps {
 
 export function ShareHeader({ share, now, isNew }: ShareHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const title = getShareTitle(share, useDocumentsById().get(share.docIds[0] ?? ''), t);
   const state = getShareState(share, now);
   const { icon, tone } = STATE_STYLES[state];
 
   return (
     <Stack direction="row">
-      <IconTile icon={isNew ? 'check' : icon} tone={tone} size={56} />
+      {!isLargeText && <IconTile icon={isNew ? 'check' : icon} tone={tone} size={56} />}
       <Stack fill gap="xs" align="flex-start">
         <Heading>{isNew ? t('shares.details.readyTitle') : title}</Heading>
         {isNew ? (
