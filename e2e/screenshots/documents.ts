@@ -6,6 +6,8 @@ import { getDocumentRow, getPreviewPages, openDocument } from '../support/docume
 import { openDocumentsTab, pressViewerMenuItem } from '../support/documents';
 
 const CHANGES_URL = `${API_ORIGIN}/document-changes*`;
+/** The server replaces it with a detected title. */
+const GENERIC_TITLE = { title: 'IMG_2041' };
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error' } };
 
 /** Shows states that the specimens never reach, by changing the documents of the given titles. */
@@ -100,7 +102,7 @@ test('loading library', async ({ page, t, signIn, device, captureScreen }) => {
 });
 
 test('partly loaded library', async ({ page, t, api, signIn, captureScreen }) => {
-  await api.uploadSpecimen('payslip');
+  await api.uploadSpecimen('payslip', {}, GENERIC_TITLE);
   const json = { ...(await api.getJson<DocumentChanges>('/document-changes')), hasMore: true };
   await page.route(CHANGES_URL, (route) => {
     if (route.request().url().includes('sinceRevision=0')) void route.fulfill({ json });
@@ -111,8 +113,17 @@ test('partly loaded library', async ({ page, t, api, signIn, captureScreen }) =>
   await captureScreen('partly-loaded');
 });
 
+test('several pages', async ({ page, t, api, signIn, captureScreen }) => {
+  const { title } = await api.uploadSpecimen('employment_contract', {}, GENERIC_TITLE);
+  await signIn();
+  await openDocumentsTab(page, t);
+  await openDocument(page, title);
+  await expect(getPreviewPages(page).nth(1)).toBeAttached();
+  await captureScreen('viewer-pages');
+});
+
 test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
-  const { id, title } = await api.uploadSpecimen('energy_bill');
+  const { id, title } = await api.uploadSpecimen('energy_bill', {}, GENERIC_TITLE);
   await api.sendJson('POST', '/procedures', { templateCode: 'rental_file' });
   await api.sendJson('POST', '/shares', {
     docIds: [id],
@@ -152,8 +163,8 @@ test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
 });
 
 test('dates', async ({ page, t, api, signIn, captureScreen }) => {
-  const payslip = await api.uploadSpecimen('payslip');
-  const card = await api.uploadSpecimen('id_card');
+  const payslip = await api.uploadSpecimen('payslip', {}, GENERIC_TITLE);
+  const card = await api.uploadSpecimen('id_card', {}, GENERIC_TITLE);
   await overrideDocuments(page, {
     [card.title]: { issuedAt: '2013-03-05', expiresAt: '2023-03-04' },
   });
@@ -176,7 +187,7 @@ test('dates', async ({ page, t, api, signIn, captureScreen }) => {
 });
 
 test('documents that need attention', async ({ page, t, api, signIn, captureScreen }) => {
-  const titles = { reading: 'IMG_2041', failed: 'Scan 12', form: 'Cerfa 12100', locked: 'MGEN' };
+  const titles = { reading: 'Bail', failed: 'Devis', form: 'Cerfa 12100', locked: 'MGEN' };
   for (const [index, title] of Object.values(titles).entries()) {
     await api.uploadSpecimen('rent_receipt', { monthsAgo: index }, { title });
   }
@@ -222,8 +233,8 @@ test('documents that need attention', async ({ page, t, api, signIn, captureScre
 });
 
 test('offline', async ({ page, t, api, signIn, device, captureScreen }) => {
-  const { title } = await api.uploadSpecimen('energy_bill');
-  await api.uploadSpecimen('tax_notice');
+  const { title } = await api.uploadSpecimen('energy_bill', {}, GENERIC_TITLE);
+  await api.uploadSpecimen('tax_notice', {}, GENERIC_TITLE);
   await signIn();
   await openDocumentsTab(page, t);
   await expect(getDocumentRow(page, title)).toBeVisible();

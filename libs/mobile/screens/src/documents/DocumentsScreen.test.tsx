@@ -118,6 +118,18 @@ test('a selection is handed to the share composer', async () => {
   expect(getCurrentRoute()?.params).toEqual({ documentIds: ['bill', 'notice'] });
 });
 
+test('selecting all stops at the limit and says so', async () => {
+  await renderLibrary(
+    Array.from({ length: 101 }, (_, index) => ({ ...bill, id: `bill-${index}` })),
+  );
+  await pressButton('Select');
+
+  await pressButton('All');
+
+  expect(screen.getByText('100 selected')).toBeOnTheScreen();
+  expect(screen.getByText('You can select 100 documents at a time.')).toBeOnTheScreen();
+});
+
 test('a deletion made offline hides the document at once', async () => {
   const { device } = await renderLibrary();
   await selectBill();

@@ -8,7 +8,7 @@ import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { DocumentSearchField } from './DocumentSearchField';
 import { LibraryList } from './library/LibraryList';
 import { useLibraryView } from './library/useLibraryView';
-import { useSelection } from './library/useSelection';
+import { MAX_SELECTION_COUNT, useSelection } from './library/useSelection';
 import { useSelectionActions } from './library/useSelectionActions';
 import { getDocumentId } from './selection';
 
@@ -31,7 +31,9 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
     navigation.setParams({ focusSearch: false });
   }, [shouldFocusSearch, navigation]);
 
-  const isAllSelected = view.matches.every(({ id }) => selection.ids.has(id));
+  const isAllSelected = view.matches
+    .slice(0, MAX_SELECTION_COUNT)
+    .every(({ id }) => selection.ids.has(id));
   const selectionHeader = {
     cancel: { label: t('common.cancel'), onPress: selection.endSelection },
     barTitle: t('documents.selection.count', { count: selection.documents.length }),

@@ -103,6 +103,7 @@ export const documents = {
     none: 'None',
     count_one: '{{count}} selected',
     count_other: '{{count}} selected',
+    limit: 'You can select {{maxCount}} documents at a time.',
   },
   actions: {
     share: 'Share',

@@ -106,6 +106,7 @@ export const documents: typeof en = {
     none: 'Aucun',
     count_one: '{{count}} choisi',
     count_other: '{{count}} choisis',
+    limit: 'Vous pouvez sélectionner {{maxCount}} documents à la fois.',
   },
   actions: {
     share: 'Partager',

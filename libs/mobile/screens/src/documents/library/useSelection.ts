@@ -1,8 +1,12 @@
+import { useTranslation } from '@liasse/core';
 import type { LibraryDocument } from '@liasse/features';
-import { useAndroidBackPress, useHaptics } from '@liasse/ui';
+import { showFlashMessage, useAndroidBackPress, useHaptics } from '@liasse/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { toggleId } from '../selection';
+
+/** A share and a bundle take no more, and each selected document becomes one queued write. */
+export const MAX_SELECTION_COUNT = 100;
 
 export interface Selection {
   isActive: boolean;
@@ -15,6 +19,7 @@ export interface Selection {
 }
 
 export function useSelection(library: LibraryDocument[] | undefined): Selection {
+  const { t } = useTranslation();
   const playHaptic = useHaptics();
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const ids = useMemo(() => new Set(selectedIds), [selectedIds]);
@@ -23,10 +28,19 @@ export function useSelection(library: LibraryDocument[] | undefined): Selection 
   const endSelection = (): void => setSelectedIds(undefined);
   useAndroidBackPress(useIsFocused() && isActive, endSelection);
 
-  function toggleDocument(id: string): void {
-    playHaptic?.('selection');
-    setSelectedIds((currentIds = []) => toggleId(currentIds, id));
+  function selectIds(newIds: string[]): void {
+    if (newIds.length > MAX_SELECTION_COUNT) {
+      showFlashMessage({
+        message: t('documents.selection.limit', { maxCount: MAX_SELECTION_COUNT }),
+      });
+    }
+    setSelectedIds(newIds.slice(0, MAX_SELECTION_COUNT));
   }
 
-  return { isActive, ids, documents, selectIds: setSelectedIds, toggleDocument, endSelection };
+  function toggleDocument(id: string): void {
+    playHaptic?.('selection');
+    selectIds(toggleId(selectedIds ?? [], id));
+  }
+
+  return { isActive, ids, documents, selectIds, toggleDocument, endSelection };
 }

@@ -1,6 +1,6 @@
 import type { Document } from '@liasse/api-client';
 import { useFormatters, useTranslation } from '@liasse/core';
-import { Card, ListRow, RowIconButton, Section, Sheet, StatusPill } from '@liasse/ui';
+import { Card, ListRow, RowIconButton, Section, Sheet } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useOrganizationNames } from '../useOrganizationNames';
 import { FIELD_ICONS } from './fieldIcons';
@@ -64,13 +64,11 @@ function FieldRow(props: FieldValue & { editor: FieldEditor }): ReactElement {
 
   return (
     <ListRow
-      icon={FIELD_ICONS[field]}
+      icon={isDetected ? 'sparkles' : FIELD_ICONS[field]}
       title={text ?? t('documents.details.notSet')}
       titleColor={text === null ? 'textMuted' : 'text'}
-      subtitle={label}
-      trailing={
-        isDetected && <StatusPill tone="primary" icon="sparkles" label={t('documents.detected')} />
-      }
+      subtitle={isDetected ? `${label} · ${t('documents.detected')}` : label}
+      subtitleTone={isDetected ? 'primary' : undefined}
       chevron={!isClearable}
       trailingAction={
         isClearable && (

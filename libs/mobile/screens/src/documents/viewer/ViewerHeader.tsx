@@ -9,8 +9,8 @@ import { FIELD_ICONS } from './fieldIcons';
 import type { FieldEditor } from './useFieldEditor';
 import { getFileSummary, getMatchingFields, type FieldValue } from './viewerModel';
 
-/** With large text the header scrolls, so that the page keeps most of the screen. */
-const MAX_HEIGHT_FRACTION = 0.35;
+/** With large text the header scrolls, so that the page keeps part of the screen. */
+const MAX_HEIGHT_FRACTION = 0.42;
 
 interface ViewerHeaderProps {
   document: LibraryDocument;
