@@ -31,6 +31,9 @@ export function DocumentPreview({ documentId, saveAction }: DocumentPreviewProps
     <View style={styles.canvas}>
       <View style={styles.blankPage}>
         <ProgressBar progress={progress} accessibilityLabel={t('common.loading')} />
+        <Text variant="caption" color="textMuted" align="center" aria-hidden>
+          {t('common.loading')}
+        </Text>
       </View>
     </View>
   );
@@ -87,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   blankPage: {
     flex: 1,
     justifyContent: 'center',
+    gap: spacing.sm,
     margin: spacing.md,
     paddingHorizontal: '25%',
     borderRadius: 4,
