@@ -38,29 +38,24 @@ def update_expiry_reminder(transaction: Transaction, user: User, document: Docum
     task = transaction.session.scalar(select(Task).where(Task.document_id == document.id))
     if expires_at != document.reminded_expires_at:
         document.reminded_expires_at = expires_at
-        if task:
-            transaction.session.delete(task)
-        task = None
         if expires_at and expires_at >= transaction.today:
-            task = _build_task(
-                transaction, document, datetime.combine(expires_at, _TIME_OF_DAY, PARIS)
-            )
+            # The task keeps its id: it may be open on a phone, or have a queued edit.
+            task = task or Task(user_id=user.id, document_id=document.id, kind=TaskKind.DEADLINE)
+            _schedule_task(transaction, task, datetime.combine(expires_at, _TIME_OF_DAY, PARIS))
             _describe_task(transaction, user, task, document.subtype)
             transaction.session.add(task)
+        elif task:
+            transaction.session.delete(task)
     elif task and task.renewal_template_code != _TEMPLATE_BY_SUBTYPE.get(document.subtype):
         _describe_task(transaction, user, task, document.subtype)
     transaction.publish_event(user.id, Topic.TASKS)
 
 
-def _build_task(transaction: Transaction, document: Document, due_at: datetime) -> Task:
-    return Task(
-        user_id=document.user_id,
-        document_id=document.id,
-        kind=TaskKind.DEADLINE,
-        due_at=due_at,
-        remind_at=due_at - _LEAD,
-        created_at=transaction.now,
-    )
+def _schedule_task(transaction: Transaction, task: Task, due_at: datetime) -> None:
+    task.due_at, task.remind_at = due_at, due_at - _LEAD
+    task.snoozed_until, task.done = None, False
+    # The app sends a reminder that is already past on the morning after `created_at`.
+    task.created_at = transaction.now
 
 
 def _describe_task(

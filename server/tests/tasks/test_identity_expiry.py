@@ -28,6 +28,14 @@ def test_corrected_expiry_moves_the_reminder(user, passport_url):
     assert [task["dueAt"][:10] for task in list_tasks(user)] == ["2061-05-10"]
 
 
+def test_corrected_expiry_keeps_the_task_id(user, passport_url):
+    [task] = list_tasks(user)
+
+    user.patch(passport_url, json={"expiresAt": "2061-05-10"})
+
+    assert list_tasks(user)[0]["id"] == task["id"]
+
+
 def test_deleted_reminder_does_not_return_on_a_rename(user, passport_url):
     user.delete(f"/tasks/{list_tasks(user)[0]['id']}")
 

@@ -32,7 +32,7 @@ export function ScreenBar({
   const hasTrailingAction = Boolean(barActions ?? menu);
   return (
     <View style={styles.bar}>
-      <View style={[styles.side, Boolean(barTitle) && styles.sideOfTitle]}>
+      <View style={[styles.side, Boolean(barTitle) && styles.leadingSide]}>
         {leadingAction && (
           <Touchable
             aria-label={back?.accessibilityLabel ?? leadingAction.label}
@@ -63,7 +63,7 @@ export function ScreenBar({
           styles.trailing,
           Boolean(barTitle) && [
             styles.side,
-            hasTrailingAction ? styles.sideOfTitle : styles.emptySide,
+            hasTrailingAction ? styles.trailingSide : styles.emptySide,
           ],
         ]}
       >
@@ -77,7 +77,8 @@ export function ScreenBar({
 const useStyles = createThemedStyles(({ heights, spacing }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: heights.touchTarget },
   side: { flex: 1, flexDirection: 'row' },
-  sideOfTitle: { minWidth: 104 },
+  leadingSide: { minWidth: 112 },
+  trailingSide: { minWidth: 100 },
   // A long title moves off centre before it is cut.
   emptySide: { minWidth: spacing.gutter },
   trailing: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
