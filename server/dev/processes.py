@@ -1,5 +1,7 @@
 """The processes that `python -m dev` starts."""
 
+import logging
+
 import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -51,6 +53,8 @@ def run_api(settings: DevSettings) -> None:
 
 def run_worker(settings: DevSettings, queue_name: QueueName) -> None:
     configure_logging(is_development=True)
+    # A line per periodic job would flood the terminal.
+    logging.getLogger(worker.__name__).setLevel(logging.WARNING)
     services = build_services(settings, worker.WORKER_PROFILES[queue_name].create_parser_pool())
     worker.run_worker(services, create_filesystem_broker(settings.broker_directory), queue_name)
 

@@ -1,5 +1,9 @@
+from collections.abc import Iterable
+from contextlib import suppress
+
 from sqlalchemy import delete, select
 
+from liasse.accounts.locking import lock_user
 from liasse.accounts.models import User
 from liasse.auth.link_tokens import revoke_tokens
 from liasse.auth.sessions import end_all_sessions
@@ -7,6 +11,7 @@ from liasse.billing.models import Subscription
 from liasse.connections.service import stop_all_collection
 from liasse.database.transaction import Transaction, begin_transaction
 from liasse.documents.models import Document
+from liasse.errors import NotFoundError
 from liasse.jobs.job import Job
 from liasse.messaging.models import OutgoingMessage
 from liasse.services import Services
@@ -28,6 +33,16 @@ def request_deletion(transaction: Transaction, user: User) -> None:
     user.email = f"deleted:{user.id}"
     user.deletion_requested_at = transaction.now
     transaction.enqueue_job(ERASE_ACCOUNT, user.id)
+
+
+def delete_accounts(services: Services, user_ids: Iterable[str]) -> int:
+    """Repeat the deletions that a restore undid, and return how many of `user_ids` existed."""
+    deleted_count = 0
+    for user_id in user_ids:
+        with suppress(NotFoundError), begin_transaction(services) as transaction:
+            request_deletion(transaction, lock_user(transaction, user_id))
+            deleted_count += 1
+    return deleted_count
 
 
 def erase_account(services: Services, user_id: str) -> None:

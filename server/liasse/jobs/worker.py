@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import structlog
-from celery import Celery
+from celery import Celery, signals
 
 from liasse.jobs.broker import Broker
 from liasse.jobs.job import Job, QueueName
@@ -16,6 +16,9 @@ from liasse.pdf.parser_pool import ParserPool
 from liasse.services import Services
 
 logger = structlog.get_logger()
+
+# With a receiver, Celery leaves logging alone. It would otherwise raise the root level to WARNING.
+signals.setup_logging.connect(lambda **_: None, weak=False)
 
 
 @dataclass(frozen=True)
@@ -52,8 +55,6 @@ def create_worker(services: Services, broker: Broker) -> Celery:
     celery = broker.create_celery()
     celery.conf.update(
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
-        worker_redirect_stdouts=False,
         # The thread pool acknowledges late, and a full prefetch window would stall a burst.
         worker_prefetch_multiplier=256,
     )
@@ -100,7 +101,6 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
 def run_beat(broker: Broker, state_path: Path) -> None:
     """`state_path` keeps each job's last run, so that restarts do not postpone a weekly job."""
     celery = broker.create_celery()
-    celery.conf.worker_hijack_root_logger = False
     celery.conf.beat_schedule = {
         job.name: {
             "task": job.name,
@@ -110,4 +110,4 @@ def run_beat(broker: Broker, state_path: Path) -> None:
         for job in HANDLERS
         if job.interval
     }
-    celery.Beat(schedule=str(state_path), quiet=True, redirect_stdouts=False).run()
+    celery.Beat(schedule=str(state_path), quiet=True).run()

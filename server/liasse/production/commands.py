@@ -10,6 +10,7 @@ import uvicorn
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
 
+from liasse.accounts.deletion import delete_accounts
 from liasse.accounts.key_rotation import rewrap_data_keys
 from liasse.app import create_app
 from liasse.connections.connectors.configuration import ConnectorConfigurationError
@@ -38,6 +39,10 @@ def _parse_arguments() -> argparse.Namespace:
     commands.add_parser("migrate", help="bring the database schema up to date")
     commands.add_parser("rotate-keys", help="wrap every data key with MASTER_KEY_ID")
     commands.add_parser("check-integrity", help="compare the database with the object store")
+    deletion_parser = commands.add_parser(
+        "delete-accounts", help="repeat deletions after a restore"
+    )
+    deletion_parser.add_argument("user_ids", nargs="*")
     return parser.parse_args()
 
 
@@ -101,5 +106,7 @@ def main() -> None:
             worker.run_beat(build_broker(settings), arguments.state_path)
         case "rotate-keys":
             print(f"Rewrapped {rewrap_data_keys(services)} data keys.")
+        case "delete-accounts":
+            print(f"Deleted {delete_accounts(services, arguments.user_ids)} accounts.")
         case "check-integrity":
             _report_integrity(services)

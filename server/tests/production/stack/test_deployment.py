@@ -1,10 +1,12 @@
 import hashlib
 import json
 import secrets
+from uuid import uuid4
 
 import pytest
 
 from dev.production_stack.client import wait_for_link
+from dev.production_stack.polling import wait_until
 from dev.production_stack.process import run_command
 from tests.guards.records import SHARE_CODE, build_share_body
 from tests.production.stack.helpers import (
@@ -90,3 +92,12 @@ def test_files_are_readable_without_the_old_master_key_after_a_rotation(stack, u
     # The running processes know only the first key.
     run_command(["rotate-keys"], stack.environment | both_keys)
     assert result.returncode == 0, result.stderr
+
+
+def test_deletion_command_erases_known_accounts_and_skips_the_others(stack, user):
+    user.add_document(create_text_pdf())
+
+    result = run_command(["delete-accounts", str(uuid4()), user.id], stack.environment)
+
+    assert result.stdout == "Deleted 1 accounts.\n"
+    wait_until(lambda: not list(stack.services.object_store.list_objects(user.id)))
