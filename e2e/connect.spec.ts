@@ -137,3 +137,14 @@ test('a manual organization gets a sheet without collection', async ({ page, t, 
 
   await expect(page.getByText('Upload or scan the documents that Foncia sends you.')).toBeVisible();
 });
+
+test('Reconnect after a stopped first sync shows the form again', async ({ page, t, signIn }) => {
+  await signIn();
+  await openCatalogue(page, t);
+  await selectOrganization(page, t, 'EDF');
+  await submitCredentials(page, t, 'consent-expired');
+
+  await page.getByRole('button', { name: 'Reconnect' }).click();
+
+  await expect(page.getByLabel('E-mail address')).toHaveValue('camille@example.com');
+});

@@ -76,7 +76,7 @@ test('consent', async ({ page, t, signIn, captureScreen }) => {
 test('consent page unreachable', async ({ page, t, signIn, captureScreen }) => {
   await signIn();
   await openCatalogue(page, t);
-  await page.route(/code_challenge/, (route) => route.abort());
+  await page.route(/[?&]state=/, (route) => route.abort());
   await selectOrganization(page, t, 'Alan');
   await expect(page.getByText(t('organizations.consent.pageFailedTitle'))).toBeVisible();
   await captureScreen('consent-page-failed');

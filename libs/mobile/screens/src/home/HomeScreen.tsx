@@ -84,6 +84,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       <AddDocumentsMenu
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
+        title={t('home.addTitle')}
         extraItems={[
           {
             icon: 'plug',

@@ -1,6 +1,7 @@
 export const home = {
   search: 'Search your documents',
   add: 'Add',
+  addTitle: 'Add to your safe',
   connectHint: 'Its documents arrive on their own',
   universes: 'Universes',
   universeLabel_zero: '{{universe}}, no organization',

@@ -36,7 +36,7 @@ export const organizations = {
   catalogue: {
     search: 'Search for an organization',
     all: 'All',
-    usage: 'Free plan: {{used}} of {{limit}} organizations. Partners are unlimited.',
+    usage: 'Free plan: {{used}} of {{limit}} used. Partners don’t count.',
     connected: 'Connected',
     added: 'Added',
     kinds: {

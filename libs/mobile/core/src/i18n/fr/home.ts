@@ -3,6 +3,7 @@ import type { home as en } from '../en/home';
 export const home: typeof en = {
   search: 'Rechercher dans vos documents',
   add: 'Ajouter',
+  addTitle: 'Ajouter à votre coffre',
   connectHint: 'Ses documents arrivent tout seuls',
   universes: 'Univers',
   universeLabel_zero: '{{universe}}, aucun organisme',

@@ -38,7 +38,7 @@ export const organizations: typeof en = {
   catalogue: {
     search: 'Rechercher un organisme',
     all: 'Tous',
-    usage: 'Offre gratuite : {{used}} sur {{limit}} organismes. Les partenaires sont illimités.',
+    usage: 'Offre gratuite : {{used}} sur {{limit}}, hors partenaires.',
     connected: 'Connecté',
     added: 'Ajouté',
     kinds: {

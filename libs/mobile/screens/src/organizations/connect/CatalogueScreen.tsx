@@ -101,7 +101,7 @@ export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>)
               value={filter.universe}
               onChange={selectUniverse}
             />
-            <QuotaNotice />
+            {filter.searchText === '' && <QuotaNotice />}
           </>
         }
         empty={<ListState {...listState} />}

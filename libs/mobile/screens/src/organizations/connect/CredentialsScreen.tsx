@@ -9,7 +9,7 @@ import {
   useUpgrade,
 } from '@liasse/features';
 import { Monogram, Notice, Screen, Stack, Text } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ErrorNotice } from '../../shared/ErrorNotice';
 import { FormPasswordField, FormTextField, useZodForm } from '../../shared/form';
@@ -31,6 +31,10 @@ export function CredentialsScreen({ route }: ScreenProps<'Credentials'>): ReactE
   const connection = useConnection(connect.data?.id).data ?? connect.data;
   const isRejected = connection && getConnectionIssue(connection) === 'credentials_rejected';
   const { discardSheet } = useDiscardGuard(form.formState.isDirty && !connection);
+
+  // Reconnect, on the progress view, navigates to this same route: show the form again.
+  const { reset: resetConnect } = connect;
+  useEffect(() => resetConnect(), [route.params, resetConnect]);
 
   function sendCredentials(credentials: LoginCredentials): void {
     connect.mutate(

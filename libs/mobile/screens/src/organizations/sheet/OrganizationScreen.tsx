@@ -1,7 +1,7 @@
 import type { Connection } from '@liasse/api-client';
 import { useCurrentTime, useFormatters, useTranslation } from '@liasse/core';
 import { useClearNewMarks, useConnection } from '@liasse/features';
-import { ListState, Monogram, Screen, StatusPill } from '@liasse/ui';
+import { ListState, Monogram, Screen, StatusPill, useIsLargeText } from '@liasse/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
 import { HomeScene } from '../../navigation/MainTabBar';
@@ -13,6 +13,9 @@ import { getStatusPill, getSyncSubtitle } from '../statusViewModel';
 import { useConnectionActions } from '../useConnectionActions';
 import { OrganizationMenu } from './OrganizationMenu';
 import { OrganizationTabs } from './OrganizationTabs';
+
+/** A longer name leaves no room for the status pill on a narrow phone. */
+const SHORT_NAME_LENGTH = 6;
 
 export function OrganizationScreen({ route }: ScreenProps<'Organization'>): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
   const back = useBackAction(
     isAboveUniverse ? t(`organizations.universes.${connection.universe}`) : undefined,
   );
+  const isTitleWide = useIsLargeText() || connection.orgName.length > SHORT_NAME_LENGTH;
   // Re-renders every minute, which keeps "Synced 2 minutes ago" current.
   useCurrentTime();
 
@@ -64,6 +68,7 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
     [navigation, clearNewMarks, connection.id],
   );
 
+  const statusPill = <StatusPill {...getStatusPill(connection, t)} />;
   const closeMenu = (): void => setOpenMenu(undefined);
   const addDocumentAction = {
     label: t('organizations.sheet.addDocument'),
@@ -81,7 +86,8 @@ function OrganizationSheet({ connection }: { connection: Connection }): ReactEle
       titleLeading={
         <Monogram name={connection.monogram} universe={connection.universe} size={56} />
       }
-      actions={<StatusPill {...getStatusPill(connection, t)} />}
+      actions={isTitleWide ? undefined : statusPill}
+      barActions={isTitleWide && statusPill}
       banner={<ConnectionStrip />}
     >
       <OrganizationTabs {...contentProps} />
