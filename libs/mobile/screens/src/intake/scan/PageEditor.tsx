@@ -1,10 +1,10 @@
 import { useTranslation } from '@liasse/core';
 import type { ScanAction, ScanDraft, ScanPage } from '@liasse/features';
-import { Card, createThemedStyles, hideFlashMessage, Icon, IconButton } from '@liasse/ui';
-import { showFlashMessage, Text, Touchable, useAnnouncement, useIsLargeText } from '@liasse/ui';
-import type { IconAction } from '@liasse/ui';
+import { Card, createThemedStyles, hideFlashMessage, IconButton } from '@liasse/ui';
+import { showFlashMessage, useAnnouncement } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Toolbar } from '../../documents/Toolbar';
 import { PageImage } from './PageImage';
 import { PageStrip } from './PageStrip';
 
@@ -59,29 +59,31 @@ export function PageEditor(props: PageEditorProps): ReactElement {
             <PageImage page={selectedPage} width={previewWidth} height={previewHeight} />
           </View>
         </View>
-        <View style={styles.toolbar}>
-          <ToolButton
-            icon="rotate-cw"
-            label={t('intake.scan.rotate')}
-            onPress={() => dispatch({ type: 'rotate' })}
-          />
-          <ToolButton
-            icon="arrow-left"
-            label={t('intake.scan.moveEarlier')}
-            accessibilityLabel={t('intake.scan.moveEarlierLabel')}
-            disabled={selectedIndex === 0}
-            onPress={() => dispatch({ type: 'move', offset: -1 })}
-          />
-          <ToolButton
-            icon="arrow-right"
-            label={t('intake.scan.moveLater')}
-            accessibilityLabel={t('intake.scan.moveLaterLabel')}
-            disabled={number === pages.length}
-            onPress={() => dispatch({ type: 'move', offset: 1 })}
-          />
-          <ToolButton icon="trash" label={t('intake.scan.remove')} onPress={removePage} />
-        </View>
       </Card>
+      <Toolbar
+        actions={[
+          {
+            icon: 'rotate-cw',
+            label: t('intake.scan.rotate'),
+            onPress: () => dispatch({ type: 'rotate' }),
+          },
+          {
+            icon: 'arrow-left',
+            label: t('intake.scan.moveEarlier'),
+            accessibilityLabel: t('intake.scan.moveEarlierLabel'),
+            disabled: selectedIndex === 0,
+            onPress: () => dispatch({ type: 'move', offset: -1 }),
+          },
+          {
+            icon: 'arrow-right',
+            label: t('intake.scan.moveLater'),
+            accessibilityLabel: t('intake.scan.moveLaterLabel'),
+            disabled: number === pages.length,
+            onPress: () => dispatch({ type: 'move', offset: 1 }),
+          },
+          { icon: 'trash', label: t('intake.scan.remove'), destructive: true, onPress: removePage },
+        ]}
+      />
       <View style={styles.strip}>
         <PageStrip {...draft} onSelect={(index) => dispatch({ type: 'select', index })} />
         <IconButton
@@ -96,33 +98,8 @@ export function PageEditor(props: PageEditorProps): ReactElement {
   );
 }
 
-function ToolButton({
-  icon,
-  label,
-  accessibilityLabel = label,
-  ...props
-}: IconAction & { accessibilityLabel?: string; disabled?: boolean }): ReactElement {
-  const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  return (
-    <Touchable
-      {...props}
-      aria-label={accessibilityLabel}
-      style={[styles.tool, isLargeText && styles.largeTextTool]}
-    >
-      <Icon name={icon} />
-      <Text variant="caption" weight="medium">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   preview: { padding: spacing.md, backgroundColor: colors.divider },
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap' },
-  tool: { width: '25%', alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  largeTextTool: { width: '50%' },
   strip: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   addButton: { width: 52, height: 66, borderRadius: 8, backgroundColor: colors.primaryContainer },
 }));

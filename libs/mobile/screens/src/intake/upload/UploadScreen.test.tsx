@@ -80,6 +80,16 @@ it('refuses a file over 50 MB before any transfer', async () => {
   expect(screen.getByRole('button', { name: 'Upload' })).toBeDisabled();
 });
 
+it('explains a cloud file that could not be copied', async () => {
+  const { device } = await renderIntake();
+  const { pickFiles } = jest.mocked(device.services.filePicker);
+  pickFiles.mockResolvedValue([{ status: 'failed', name: 'Lease.pdf' }]);
+
+  await pressButton(/^Upload/);
+
+  expect(await screen.findByText(/couldn’t be copied/)).toBeVisible();
+});
+
 it('adds more files to those already chosen', async () => {
   await openForm();
 
