@@ -56,8 +56,11 @@ export function useEditProcedure(): (
 ) => void {
   const queue = useWriteQueue();
   return useCallback(
-    ({ id, templateCode }, edit) =>
-      void queue.enqueue(procedureWrite, { recordId: id, payload: { ...edit, templateCode } }),
+    ({ id, templateCode }, edit) => {
+      // A refused write would block the deletion, which is queued after it.
+      if (edit.type === 'delete') queue.discardRefusedWrites(id);
+      void queue.enqueue(procedureWrite, { recordId: id, payload: { ...edit, templateCode } });
+    },
     [queue],
   );
 }

@@ -34,6 +34,7 @@ export function ProcedureLoader({ procedureId, children }: ProcedureLoaderProps)
   if (procedure) return children(procedure);
 
   const isLoading = query.isFetching || (isOnline && creation?.hasFailed === false);
+  const settledStatus = creation ? 'empty' : listState.status;
   return (
     <Screen
       back={back}
@@ -41,7 +42,7 @@ export function ProcedureLoader({ procedureId, children }: ProcedureLoaderProps)
       subtitle={creation?.label ?? undefined}
       banner={<ConnectionStrip />}
     >
-      <ListState {...listState} status={isLoading ? 'loading' : listState.status} />
+      <ListState {...listState} status={isLoading ? 'loading' : settledStatus} />
     </Screen>
   );
 }

@@ -6,16 +6,18 @@ import type { ReactElement } from 'react';
 
 interface ProcedureRingProps extends Pick<ProgressRingProps, 'size' | 'onBrand'> {
   procedure: Procedure;
+  /** Shows a check instead of "2/2". */
+  checkWhenComplete?: boolean;
 }
 
-export function ProcedureRing({ procedure, ...props }: ProcedureRingProps): ReactElement {
+export function ProcedureRing({ procedure, checkWhenComplete, ...props }: ProcedureRingProps): ReactElement {
   const { t } = useTranslation();
   const { satisfiedCount, requiredCount, missingCount } = getProcedureProgress(procedure);
   return (
     <ProgressRing
       {...props}
       progress={satisfiedCount / requiredCount}
-      label={missingCount > 0 ? `${satisfiedCount}/${requiredCount}` : undefined}
+      label={checkWhenComplete && missingCount === 0 ? undefined : `${satisfiedCount}/${requiredCount}`}
       accessibilityLabel={t('procedures.list.progress', { satisfiedCount, requiredCount })}
     />
   );

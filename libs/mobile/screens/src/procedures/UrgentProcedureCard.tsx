@@ -16,7 +16,7 @@ export function UrgentProcedureCard(): ReactElement | null {
     <HeroCard
       title={getTemplateTitle(procedure.templateCode, t)}
       subtitle={describeNextStep(procedure, t)}
-      leading={<ProcedureRing procedure={procedure} size={48} onBrand />}
+      leading={<ProcedureRing procedure={procedure} size={48} onBrand checkWhenComplete />}
       onPress={() => navigation.navigate('Checklist', { procedureId: procedure.id })}
     />
   );

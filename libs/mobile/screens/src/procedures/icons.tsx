@@ -14,7 +14,7 @@ export const REQUIREMENT_ICONS = {
   identity: 'id-card',
   proof_of_address: 'house',
   fiscal_stamp: 'stamp',
-  rent_receipts: 'receipt',
+  rent_receipts: 'key-round',
   payslips: 'banknote',
   tax_notice: 'receipt-euro',
   employment: 'briefcase',

@@ -121,6 +121,7 @@ export const procedures = {
     syncFailed: '{{name}} couldn’t be synced.',
     reconnect: 'Reconnect',
     choose: 'Choose from the safe',
+    chooseHint: 'A document that you already have',
     addNew: 'Upload or scan',
     suitableOnly: 'Suitable types only',
     noSuitable: 'No document of this type',

@@ -123,6 +123,7 @@ export const procedures: typeof en = {
     syncFailed: '{{name}} : la synchronisation a échoué.',
     reconnect: 'Reconnecter',
     choose: 'Choisir dans le coffre',
+    chooseHint: 'Un document que vous avez déjà',
     addNew: 'Importer ou numériser',
     suitableOnly: 'Types acceptés uniquement',
     noSuitable: 'Aucun document de ce type',

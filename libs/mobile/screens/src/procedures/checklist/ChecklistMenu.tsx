@@ -7,7 +7,7 @@ import {
   useEditProcedure,
 } from '@liasse/features';
 import { ConfirmSheet, MenuSheet, showFlashMessage, TextPromptSheet } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useSaveCopies } from '../../documents/useSaveCopies';
 import { useAppNavigation } from '../../navigation/types';
 
@@ -25,6 +25,11 @@ export function ChecklistMenu({ procedure, visible, onClose }: ChecklistMenuProp
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete'>();
   const separateFiles = listSeparateFiles(procedure, t);
   const closeSheet = (): void => setOpenSheet(undefined);
+
+  // The menu has closed by then, so it cannot show the download's progress.
+  useEffect(() => {
+    if (isSaving) showFlashMessage({ message: t('procedures.bundle.saving'), icon: 'download' });
+  }, [isSaving, t]);
 
   function setIsClosed(isClosed: boolean): void {
     editProcedure(procedure, { type: 'update', changes: { isClosed } });

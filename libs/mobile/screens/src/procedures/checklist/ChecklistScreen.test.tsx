@@ -49,7 +49,7 @@ test('adding a missing month presets the type and the month', async () => {
   const { getCurrentRoute } = await renderChecklist({ requirements });
 
   await pressButton('Add November 2026');
-  await pressButton(/Upload a file/);
+  await pressButton(/^Upload/);
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'Upload',

@@ -11,8 +11,8 @@ import { ActionRow, Card, RowIconButton, Section, showFlashMessage } from '@lias
 import { useState, type ReactElement } from 'react';
 import { DocumentChooserSheet } from '../../documents/DocumentChooserSheet';
 import { DocumentRow } from '../../documents/DocumentRow';
-import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
 import { useAppNavigation } from '../../navigation/types';
+import { AddToChecklistMenu } from '../AddToChecklistMenu';
 
 export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactElement | null {
   const { t } = useTranslation();
@@ -34,14 +34,6 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
   const closeSheet = (): void => setOpenSheet(undefined);
   const addExtras = (docIds: string[]): void =>
     editProcedure(procedure, { type: 'addDocuments', docIds });
-
-  function addUploads(documents: Document[]): void {
-    const allowed = documents.filter((document) => isAllowedInProcedure(procedure, document));
-    if (allowed.length > 0) addExtras(allowed.map(({ id }) => id));
-    if (allowed.length < documents.length) {
-      showFlashMessage({ message: t('errors.document_forbidden'), tone: 'warning' });
-    }
-  }
 
   function removeExtra(docId: string): void {
     const changes = { extraDocIds: extraDocIds.filter((id) => id !== docId) };
@@ -83,18 +75,13 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
           />
         )}
       </Card>
-      <AddDocumentsMenu
+      <AddToChecklistMenu
+        procedure={procedure}
         visible={openSheet === 'add'}
         onClose={closeSheet}
         title={t('procedures.checklist.addExtra')}
-        onAdded={addUploads}
-        extraItems={[
-          {
-            icon: 'files',
-            label: t('procedures.row.choose'),
-            onPress: () => setOpenSheet('choose'),
-          },
-        ]}
+        onAdded={(documents) => addExtras(documents.map(({ id }) => id))}
+ onChoose={() => setOpenSheet('choose')}
       />
       <DocumentChooserSheet
         visible={openSheet === 'choose'}

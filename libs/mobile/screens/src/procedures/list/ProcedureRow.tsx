@@ -28,7 +28,7 @@ export function ProcedureRow({ procedure }: { procedure: Procedure }): ReactElem
         isClosed ? (
           <TemplateTile code={procedure.templateCode} />
         ) : (
-          <ProcedureRing procedure={procedure} />
+          <ProcedureRing procedure={procedure} checkWhenComplete />
         )
       }
       trailing={

@@ -9,11 +9,11 @@ import {
   useQueuedProcedureCreations,
   useStartProcedure,
 } from '@liasse/features';
-import { Card, ListRow, Screen, Section } from '@liasse/ui';
+import { Card, ListRow, ListState, Screen, Section } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
-import { QueryState } from '../../shared/QueryState';
+import { useListState } from '../../shared/QueryState';
 import { TemplateTile } from '../icons';
 import { QueuedIcon } from '../QueuedIcon';
 import { ProcedureRow } from './ProcedureRow';
@@ -35,9 +35,18 @@ export function ProceduresScreen(): ReactElement {
   const openCount = openProcedures.length + creations.length;
   const closedCount = procedures.length - openProcedures.length;
 
+  const listState = useListState(proceduresQuery.data ? templatesQuery : proceduresQuery, {
+    loading: { rowCount: 5 },
+  });
+  const retry = { label: t('common.retry'), onPress: () => void refetchLists() };
+
+  async function refetchLists(): Promise<void> {
+    await Promise.all([proceduresQuery.refetch(), templatesQuery.refetch()]);
+  }
+
   async function refreshLists(): Promise<void> {
     setIsRefreshing(true);
-    await Promise.all([proceduresQuery.refetch(), templatesQuery.refetch()]);
+    await refetchLists();
     setIsRefreshing(false);
   }
 
@@ -55,11 +64,6 @@ export function ProceduresScreen(): ReactElement {
       onRefresh={() => void refreshLists()}
       refreshing={isRefreshing && isOnline}
     >
-      {templatesQuery.data && !proceduresQuery.data && (
-        <QueryState query={proceduresQuery} loading={{ rowCount: 1, leading: 'circle' }}>
-          {() => null}
-        </QueryState>
-      )}
       {openCount > 0 && (
         <Section title={t('procedures.list.inProgress')} count={openCount}>
           <Card>
@@ -79,11 +83,10 @@ export function ProceduresScreen(): ReactElement {
           </Card>
         </Section>
       )}
-      <Section title={t('procedures.list.start')}>
-        <QueryState query={templatesQuery} loading={{ rowCount: 5 }}>
-          {(templates) => (
-            <Card>
-              {templates.map((template) => (
+<ListState {...listState} error={{ ...listState.error, retry }}>
+<Section title={t('procedures.list.start')}>
+<Card>
+{templatesQuery.data?.map((template) => (
                 <ListRow
                   key={template.code}
                   leading={<TemplateTile code={template.code} />}
@@ -94,9 +97,8 @@ export function ProceduresScreen(): ReactElement {
                 />
               ))}
             </Card>
-          )}
-        </QueryState>
-      </Section>
+</Section>
+</ListState>
       {closedCount > 0 && (
         <Card>
           <ListRow

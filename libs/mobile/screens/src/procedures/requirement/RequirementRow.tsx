@@ -46,7 +46,7 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
   const [openSheet, setOpenSheet] = useState<RequirementSheetName>();
   const row = buildRequirementRow(procedure, requirement, context);
   const fix: RequirementFix | null = isQueued ? null : row.fix;
-  const { code, isRequired, syncConnectionId } = requirement;
+  const { code, isRequired, reason, syncConnectionId } = requirement;
 
   function renderAction(): ReactElement | null {
     switch (fix?.type) {
@@ -80,7 +80,7 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
   function renderFooter(): ReactElement | null {
     switch (fix?.type) {
       case 'add':
-        return syncConnectionId ? <SyncOffer connectionId={syncConnectionId} /> : null;
+        return reason === 'max_age_exceeded' && syncConnectionId ? <SyncOffer connectionId={syncConnectionId} /> : null;
       case 'setIssueDate':
         return (
           <IssueDateButtons

@@ -4,19 +4,18 @@ import {
   describeAddition,
   getRequirementTitle,
   getUploadPreset,
-  isAllowedInProcedure,
   planAddition,
   useDocuments,
   useEditProcedure,
   useUpdateDocument,
   useWordingContext,
 } from '@liasse/features';
-import { Card, Sheet, showFlashMessage } from '@liasse/ui';
+import { Card, Sheet } from '@liasse/ui';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { DocumentRow } from '../../documents/DocumentRow';
 import type { DocumentDateField } from '../../documents/useDocumentDatePrompt';
-import { AddDocumentsMenu } from '../../intake/AddDocumentsMenu';
+import { AddToChecklistMenu } from '../AddToChecklistMenu';
 import { IssueDateButtons } from './IssueDateButtons';
 import { RequirementChooser } from './RequirementChooser';
 import { RequirementDetailsSheet } from './RequirementDetailsSheet';
@@ -54,16 +53,12 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
     editProcedure(procedure, { type: 'choose', code: requirement.code, choice });
   }
 
-  function handleAdded(documents: Document[]): void {
-    const allowed = documents.filter((document) => isAllowedInProcedure(procedure, document));
-    if (allowed.length < documents.length) {
-      showFlashMessage({ message: t('errors.document_forbidden'), tone: 'warning' });
-    }
-    const { documentEdits, choice } = planAddition(requirement, allowed);
+  function applyAddedDocuments(documents: Document[]): void {
+    const { documentEdits, choice } = planAddition(requirement, documents);
     documentEdits.forEach(({ document, edit }) => updateDocument(document, edit));
     if (choice) saveChoice(choice);
     if (requirement.maxAgeMonths !== null) {
-      setAddedIds((ids) => [...ids, ...allowed.map(({ id }) => id)]);
+      setAddedIds((ids) => [...ids, ...documents.map(({ id }) => id)]);
     }
   }
 
@@ -83,20 +78,15 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
         onSaveChoice={saveChoice}
         onPromptForDate={onPromptForDate}
       />
-      <AddDocumentsMenu
+      <AddToChecklistMenu
+        procedure={procedure}
         visible={openSheet === 'add'}
         onClose={closeSheet}
         title={describeAddition(requirement, context)}
         subtitle={t(`procedures.hints.${requirement.code}`)}
         preset={getUploadPreset(requirement)}
-        onAdded={handleAdded}
-        extraItems={[
-          {
-            icon: 'files',
-            label: t('procedures.row.choose'),
-            onPress: () => onChangeSheet('choose'),
-          },
-        ]}
+        onAdded={applyAddedDocuments}
+        onChoose={() => onChangeSheet('choose')}
       />
       <RequirementChooser
         procedure={procedure}
