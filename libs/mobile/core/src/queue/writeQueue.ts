@@ -98,6 +98,14 @@ export class WriteQueue {
     await this.removeWrite(write);
   }
 
+  /** Call it before queuing a deletion, which a refused write to the same record would block. */
+  discardRefusedWrites(recordId: string): void {
+    this.writes
+      .getValue()
+      .filter((write) => write.recordId === recordId && write.status === 'refused')
+      .forEach((write) => void this.discard(write));
+  }
+
   /** Ends every backoff: the network is back, or the app is in the foreground again. */
   resume(): void {
     this.commitWrites(

@@ -44,11 +44,7 @@ export function useUpdateDocument(): (document: DocumentReference, edit: Documen
 export function useDeleteDocument(): (document: DocumentReference) => void {
   const queue = useWriteQueue();
   return ({ id, title }) => {
-    // A refused write would block the deletion, which is queued after it.
-    queue.writes
-      .getValue()
-      .filter(({ recordId, status }) => recordId === id && status === 'refused')
-      .forEach((write) => void queue.discard(write));
+    queue.discardRefusedWrites(id);
     void queue.enqueue(deleteDocumentWrite, { recordId: id, payload: { title } });
   };
 }

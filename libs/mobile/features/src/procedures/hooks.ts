@@ -57,7 +57,6 @@ export function useEditProcedure(): (
   const queue = useWriteQueue();
   return useCallback(
     ({ id, templateCode }, edit) => {
-      // A refused write would block the deletion, which is queued after it.
       if (edit.type === 'delete') queue.discardRefusedWrites(id);
       void queue.enqueue(procedureWrite, { recordId: id, payload: { ...edit, templateCode } });
     },

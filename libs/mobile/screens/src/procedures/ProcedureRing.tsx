@@ -10,14 +10,20 @@ interface ProcedureRingProps extends Pick<ProgressRingProps, 'size' | 'onBrand'>
   checkWhenComplete?: boolean;
 }
 
-export function ProcedureRing({ procedure, checkWhenComplete, ...props }: ProcedureRingProps): ReactElement {
+export function ProcedureRing({
+  procedure,
+  checkWhenComplete,
+  ...props
+}: ProcedureRingProps): ReactElement {
   const { t } = useTranslation();
   const { satisfiedCount, requiredCount, missingCount } = getProcedureProgress(procedure);
   return (
     <ProgressRing
       {...props}
       progress={satisfiedCount / requiredCount}
-      label={checkWhenComplete && missingCount === 0 ? undefined : `${satisfiedCount}/${requiredCount}`}
+      label={
+        checkWhenComplete && missingCount === 0 ? undefined : `${satisfiedCount}/${requiredCount}`
+      }
       accessibilityLabel={t('procedures.list.progress', { satisfiedCount, requiredCount })}
     />
   );

@@ -81,7 +81,7 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
         onClose={closeSheet}
         title={t('procedures.checklist.addExtra')}
         onAdded={(documents) => addExtras(documents.map(({ id }) => id))}
- onChoose={() => setOpenSheet('choose')}
+        onChoose={() => setOpenSheet('choose')}
       />
       <DocumentChooserSheet
         visible={openSheet === 'choose'}

@@ -83,22 +83,22 @@ export function ProceduresScreen(): ReactElement {
           </Card>
         </Section>
       )}
-<ListState {...listState} error={{ ...listState.error, retry }}>
-<Section title={t('procedures.list.start')}>
-<Card>
-{templatesQuery.data?.map((template) => (
-                <ListRow
-                  key={template.code}
-                  leading={<TemplateTile code={template.code} />}
-                  title={getTemplateTitle(template.code, t)}
-                  subtitle={describeTemplateReadiness(template, t)}
-                  chevron
-                  onPress={() => setSelectedTemplate(template)}
-                />
-              ))}
-            </Card>
-</Section>
-</ListState>
+      <ListState {...listState} error={{ ...listState.error, retry }}>
+        <Section title={t('procedures.list.start')}>
+          <Card>
+            {templatesQuery.data?.map((template) => (
+              <ListRow
+                key={template.code}
+                leading={<TemplateTile code={template.code} />}
+                title={getTemplateTitle(template.code, t)}
+                subtitle={describeTemplateReadiness(template, t)}
+                chevron
+                onPress={() => setSelectedTemplate(template)}
+              />
+            ))}
+          </Card>
+        </Section>
+      </ListState>
       {closedCount > 0 && (
         <Card>
           <ListRow

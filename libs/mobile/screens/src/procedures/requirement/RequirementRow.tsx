@@ -80,7 +80,9 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
   function renderFooter(): ReactElement | null {
     switch (fix?.type) {
       case 'add':
-        return reason === 'max_age_exceeded' && syncConnectionId ? <SyncOffer connectionId={syncConnectionId} /> : null;
+        return reason === 'max_age_exceeded' && syncConnectionId ? (
+          <SyncOffer connectionId={syncConnectionId} />
+        ) : null;
       case 'setIssueDate':
         return (
           <IssueDateButtons
