@@ -40,7 +40,7 @@ const MESSAGE_CASES: (RowCase & { name: string } & Record<Language, string>)[] =
     requirement: { reason: 'max_age_exceeded', nearestAgeMonths: 5, validUntil: '2026-11-04' },
     document: BILL,
     en: 'Your EDF bill is 5 months old. It must be 3 months old at most.',
-    fr: 'Votre facture EDF date de 5 mois. La limite est de 3 mois.',
+    fr: 'Votre facture EDF a 5 mois. La limite est de 3 mois.',
   },
   {
     name: 'a bill that is too old by a few days',
@@ -98,7 +98,7 @@ const MESSAGE_CASES: (RowCase & { name: string } & Record<Language, string>)[] =
     requirement: { reason: 'not_bundleable' },
     document: BILL,
     en: 'Your EDF bill can’t be merged. Print it to PDF or scan it, then add that copy.',
-    fr: 'Impossible d’assembler votre facture EDF. Ajoutez-en une copie imprimée en PDF ou numérisée.',
+    fr: 'Impossible d’assembler votre facture EDF. Ajoutez-en une copie imprimée en PDF ou scannée.',
   },
   {
     name: 'a file being read',
@@ -135,7 +135,7 @@ describe.each(['en', 'fr'] as const)('the message in %s', (language) => {
 
 test.each([
   ['en', ['Oct', 'Nov missing', 'Dec']],
-  ['fr', ['Oct.', 'Nov. manquant', 'Déc.']],
+  ['fr', ['Oct.', 'Nov. absent', 'Déc.']],
 ] as const)('an incomplete series names its missing month in %s', (language, expectedLabels) => {
   const { periods } = buildRow({ requirement: createTestPayslips() }, language);
 

@@ -1,6 +1,6 @@
 import type { Procedure, ProcedureRequirement } from '@liasse/api-client';
 import { parseCalendarDate, type CalendarDate } from '@liasse/core';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { capitalizeText, formatShortDate, getLocalDate, joinDetails } from './wording';
 import type { StatusTone, WordingContext } from './wording';
 

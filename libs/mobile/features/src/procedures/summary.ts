@@ -39,7 +39,10 @@ export function describeTemplateReadiness(
   }
   return readiness.satisfiedCount === 0
     ? t('procedures.list.hasNone', { count: readiness.requiredCount })
-    : t('procedures.list.hasSome', { ...readiness });
+    : t('procedures.list.hasSome', {
+        count: readiness.satisfiedCount,
+        total: readiness.requiredCount,
+      });
 }
 
 /** The power of attorney's letter counts as one more required document. */

@@ -1,6 +1,6 @@
 import { toCalendarDate, useFormatters, useToday, useTranslation } from '@liasse/core';
 import type { CalendarDate, Formatters, TFunction } from '@liasse/core';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 /** What the view models of this area need to word a sentence. */
 export interface WordingContext extends Formatters {

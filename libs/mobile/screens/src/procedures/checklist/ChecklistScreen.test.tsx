@@ -77,6 +77,18 @@ test('a match is changed to a document from the safe', async () => {
   await expectRequest(api, `PUT ${PATH}/requirements/proof_of_address`, { docIds: ['gas'] });
 });
 
+test('a document of another type is listed once the type filter is off', async () => {
+  await renderChecklist({}, [
+    createTestDocument({ id: 'letter', title: 'Letter', docType: 'other' }),
+  ]);
+  await pressButton(/Proof of address/);
+  await pressButton('Choose from the safe');
+
+  await userEvent.press(await screen.findByRole('checkbox', { name: 'Suitable types only' }));
+
+  expect(await screen.findByRole('radio', { name: /Letter/ })).toBeOnTheScreen();
+});
+
 test('automatic matching is restored after a pick', async () => {
   const requirements = [createTestRequirement({ isPicked: true, pickedDocIds: ['document-1'] })];
   const { api } = await renderChecklist({ requirements });
