@@ -24,7 +24,7 @@ export interface DocumentChooserSheetProps {
   empty?: EmptyStateProps;
   /** Called after `onClose`, with the ids in the order of selection. */
   onConfirm: (documentIds: string[]) => void;
-  /** Controls shown under the search field. */
+  /** Controls shown above the list. */
   children?: ReactNode;
 }
 
@@ -106,6 +106,7 @@ function ChooserList(props: ChooserListProps): ReactElement {
         key={searchText}
         sections={[{ key: 'documents', items: documents }]}
         getKey={getDocumentId}
+        header={props.children}
         empty={<ListState {...listState} />}
         renderItem={(document) => (
           <DocumentRow
