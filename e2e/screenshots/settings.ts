@@ -155,3 +155,20 @@ test('change of password', async ({ page, t, signIn, captureScreen }) => {
   await expect(page.getByText(t('errors.account_password_incorrect'))).toBeVisible();
   await captureScreen('password-wrong');
 });
+
+test('refused receipt, then Premium', async ({ page, t, signIn, captureScreen }) => {
+  const refusal = { code: 'receipt_other_account', message: '', details: {} };
+  await signIn();
+  await openSettings(page, t, t('settings.plan.tryPremium'));
+  await page.route(`${API_ORIGIN}/billing/receipts`, (route) =>
+    route.fulfill({ status: 409, json: refusal }),
+  );
+  await page.getByRole('button', { name: t('settings.upgrade.startTrial') }).click();
+  await expect(page.getByText(t('errors.receipt_other_account'))).toBeVisible();
+  await captureScreen('upgrade-refused');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: t('settings.upgrade.subscribe') }).click();
+  await expect(page.getByText(t('settings.upgrade.active'))).toBeVisible();
+  await captureScreen('premium');
+});

@@ -10,6 +10,7 @@ from liasse.accounts.models import User
 from liasse.billing.models import Subscription
 from liasse.billing.service import (
     REFRESH_SUBSCRIPTION,
+    RENEWAL_WINDOW,
     RETRY_INTERVAL,
     apply_store_state,
     get_verifier,
@@ -20,9 +21,6 @@ from liasse.database.transaction import Transaction, begin_transaction
 from liasse.errors import ApiError
 from liasse.jobs.job import Job, JobHandlers
 from liasse.services import Services
-
-# How long after its expiry a renewing subscription keeps the plan while its store does not answer.
-OUTAGE_TOLERANCE = timedelta(days=1)
 
 logger = structlog.get_logger()
 
@@ -78,8 +76,8 @@ def _handle_failed_lookup(
     if isinstance(error, InvalidReceiptError):
         subscription.expires_at = min(subscription.expires_at, transaction.now)
         subscription.next_lookup_at = None
-    elif subscription.is_renewing and transaction.now < subscription.expires_at + OUTAGE_TOLERANCE:
-        return
+    elif subscription.is_renewing and transaction.now < subscription.expires_at + RENEWAL_WINDOW:
+        return  # An outage of the store must not end a plan that it has probably renewed.
     update_plan(transaction, user)
 
 

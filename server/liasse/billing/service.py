@@ -23,6 +23,8 @@ REFRESH_SUBSCRIPTION = Job("billing.refresh_subscription")
 TRIAL_DURATION = relativedelta(months=1)
 LOOKUP_INTERVAL = timedelta(hours=6)
 RETRY_INTERVAL = timedelta(minutes=10)
+# How long after the end of access a renewal is still expected at any moment.
+RENEWAL_WINDOW = timedelta(days=1)
 # Covers both stores' 60 days of billing retry, and Google Play's pause of up to 3 months.
 LOOKUP_PERIOD_AFTER_EXPIRY = timedelta(days=100)
 
@@ -104,5 +106,8 @@ def _schedule_lookup(transaction: Transaction, user: User, subscription: Subscri
     if now > subscription.expires_at + LOOKUP_PERIOD_AFTER_EXPIRY:
         subscription.next_lookup_at = None
         return
-    instants = (now + LOOKUP_INTERVAL, subscription.expires_at, get_access_end(user, subscription))
+    access_end = get_access_end(user, subscription)
+    is_renewal_late = subscription.is_renewing and access_end <= now < access_end + RENEWAL_WINDOW
+    interval = RETRY_INTERVAL if is_renewal_late else LOOKUP_INTERVAL
+    instants = (now + interval, subscription.expires_at, access_end)
     subscription.next_lookup_at = min(instant for instant in instants if instant > now)

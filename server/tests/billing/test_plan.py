@@ -151,6 +151,20 @@ def test_renewal_turns_the_trial_into_premium(user, fake_store, run_lookups):
     assert get_plan(user) == "premium"
 
 
+def test_late_renewal_is_found_within_minutes(user, services, fake_store, run_lookups):
+    submit_purchase(user)
+    fake_store.update_subscription("first", is_renewing=True)
+    expires_at = fake_store.fetch_subscription("first").expires_at
+    user.advance_clock(expires_at - services.clock.get_now())
+    run_lookups()
+    fake_store.update_subscription("first", expires_at=expires_at + timedelta(days=30))
+
+    user.advance_clock(timedelta(minutes=11))
+    run_lookups()
+
+    assert get_plan(user) == "premium"
+
+
 def test_refund_ends_the_plan(user, services, fake_store, run_jobs, run_lookups):
     submit_purchase(user)
     run_jobs()

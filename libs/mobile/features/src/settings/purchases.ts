@@ -23,6 +23,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { accountQuery } from '../account';
 
+const OFFERS_QUERY_KEY = ['offers'];
 // Ask to Buy expires after a day, and Google Play's deferred payments after a few.
 const PENDING_PURCHASE_LIFETIME_MS = 7 * 24 * 3600 * 1000;
 
@@ -67,9 +68,8 @@ async function restorePurchases(billing: Billing, queryClient: QueryClient): Pro
 export function useOffers(): UseQueryResult<Offer[]> {
   const { billing } = usePlatform();
   return useQuery({
-    queryKey: ['offers'],
+    queryKey: OFFERS_QUERY_KEY,
     queryFn: billing ? () => billing.getOffers() : skipToken,
-    // A purchase changes the eligibility for a trial.
     staleTime: 0,
   });
 }
@@ -79,13 +79,15 @@ export function usePurchase(
   billing: Billing,
 ): UseMutationResult<PurchaseResult['status'], Error, Offer> {
   const { clock } = usePlatform();
-  const { accountId, store, writeQueue } = useAccountScope();
+  const { accountId, queryClient, store, writeQueue } = useAccountScope();
   return useMutation({
     async mutationFn({ productId }) {
       store.setValue(purchaseStartTime, clock.getTime());
       const result = await billing.purchase(productId, accountId);
       if (result.status === 'purchased') {
         await writeQueue.enqueue(receiptWrite, { payload: result.receipt });
+        // A purchase ends the store account's eligibility for a trial.
+        void queryClient.invalidateQueries({ queryKey: OFFERS_QUERY_KEY });
       }
       if (result.status !== 'pending') store.setValue(purchaseStartTime, null);
       return result.status;

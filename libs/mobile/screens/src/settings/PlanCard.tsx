@@ -1,19 +1,26 @@
 import type { Account } from '@liasse/api-client';
 import { useFormatters, usePlatform, useQueuedWrites, useTranslation } from '@liasse/core';
 import { receiptWrite, useConnectionUsage, useOffers, useUpgrade } from '@liasse/features';
-import { Button, Card, Heading, Meter, Notice, Stack, Text } from '@liasse/ui';
+import { Button, Card, Heading, Meter, Notice, Stack, Text, useTheme } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { getPlanMeters, getPlanStatus, SUBSCRIPTION_URLS } from './planViewModel';
 
 export function PlanCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const formatters = useFormatters();
   const usage = useConnectionUsage().data;
   const status = getPlanStatus(account, t, formatters);
 
   return (
     <Card padded>
-      <Stack direction="row" justify="space-between" gap="xs" wrap>
+      <Stack
+        direction="row"
+        justify="space-between"
+        gap="none"
+        wrap
+        style={{ columnGap: spacing.md }}
+      >
         <Heading>{t(`settings.plan.name.${account.plan}`)}</Heading>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {account.email}

@@ -23,7 +23,7 @@ export const settings: typeof en = {
     banks: 'Banques suivies',
     usage: '{{used}} sur {{limit}}',
     unlimited: '{{used}} · Illimité',
-    tryPremium: 'Essayer Premium, 1 mois offert',
+    tryPremium: 'Essayer Premium, 1 mois offert',
     upgrade: 'Passer à Premium',
     manage: 'Gérer l’abonnement',
     unconfirmed: 'Votre achat est enregistré et attend sa confirmation.',
@@ -37,10 +37,10 @@ export const settings: typeof en = {
     },
     reason: {
       none: 'Tous vos papiers, sans aucune limite.',
-      storage: 'L’offre gratuite conserve 5 Go. Avec Premium :',
+      storage: 'L’offre gratuite conserve 5 Go. Avec Premium :',
       connections:
-        'L’offre gratuite collecte auprès de 5 organismes, en plus des partenaires. Avec Premium :',
-      banks: 'L’offre gratuite permet de suivre 1 banque. Avec Premium :',
+        'L’offre gratuite collecte auprès de 5 organismes, en plus des partenaires. Avec Premium :',
+      banks: 'L’offre gratuite permet de suivre 1 banque. Avec Premium :',
     },
     benefit: {
       storage: 'Stockage illimité',
