@@ -15,6 +15,7 @@ async function renderConsent(isNewConnection = true) {
       [`POST ${CONSENT_PATH}`]: connection,
     },
   });
+  await screen.findByRole('heading', { name: connection.orgName });
   const webView = rendered.device.services.views.WebView as jest.Mock;
   return { ...rendered, getWebViewProps: () => webView.mock.lastCall[0] };
 }

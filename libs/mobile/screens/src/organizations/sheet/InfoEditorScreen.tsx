@@ -1,4 +1,4 @@
-import { useTranslation, useWriteQueue } from '@liasse/core';
+import { createUuid, usePlatform, useTranslation, useWriteQueue } from '@liasse/core';
 import { deleteInfoEntryWrite, infoEntrySchema, saveInfoEntryWrite } from '@liasse/features';
 import { Button, Chip, ChipRow, ConfirmSheet, Screen, Stack } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
@@ -12,6 +12,9 @@ export function InfoEditorScreen({ route, navigation }: ScreenProps<'InfoEditor'
   const { connectionId, entry } = route.params;
   const { t } = useTranslation();
   const queue = useWriteQueue();
+  const { cryptography } = usePlatform();
+  // Fixed for the screen's lifetime, so that a double tap on Save creates one entry.
+  const [recordId] = useState(() => entry?.id ?? createUuid(cryptography));
   const form = useZodForm(infoEntrySchema, {
     label: entry?.label ?? '',
     value: entry?.value ?? '',
@@ -21,16 +24,16 @@ export function InfoEditorScreen({ route, navigation }: ScreenProps<'InfoEditor'
 
   function closeEditor(): void {
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const submitForm = form.handleSubmit(async (values) => {
     const payload = { ...values, connectionId };
-    await queue.enqueue(saveInfoEntryWrite, { recordId: entry?.id, payload });
+    await queue.enqueue(saveInfoEntryWrite, { recordId, payload });
     closeEditor();
   });
 
-  function deleteEntry(recordId: string, label: string): void {
+  function deleteEntry(label: string): void {
     setIsDeleteOpen(false);
     void queue.enqueue(deleteInfoEntryWrite, { recordId, payload: { label } });
     closeEditor();
@@ -88,7 +91,7 @@ export function InfoEditorScreen({ route, navigation }: ScreenProps<'InfoEditor'
             message={t('organizations.info.deleteMessage')}
             confirm={{
               label: t('common.delete'),
-              onPress: () => deleteEntry(entry.id, entry.label),
+              onPress: () => deleteEntry(entry.label),
             }}
             cancelLabel={t('common.cancel')}
             closeLabel={t('common.close')}

@@ -1,7 +1,8 @@
 import { usePlatform, useTranslation } from '@liasse/core';
 import { useInfoEntries, type LocalInfoEntry } from '@liasse/features';
 import {
-  Button,
+  ActionRow,
+  Card,
   CardList,
   Icon,
   ListRow,
@@ -73,7 +74,9 @@ export function InfoTab({ connectionId }: { connectionId: string }): ReactElemen
         entries.length > 0 && (
           <>
             <Notice plain icon="copy" message={t('organizations.info.copyHint')} />
-            <Button variant="secondary" icon="plus" {...addAction} />
+            <Card>
+              <ActionRow icon="plus" {...addAction} />
+            </Card>
           </>
         )
       }
