@@ -30,6 +30,10 @@ export const deleteInfoEntryWrite: WriteOperation<{ label: string }> = {
     }),
 };
 
+function isPending({ status }: QueuedWrite): boolean {
+  return status !== 'refused';
+}
+
 function overlayWrites(
   entries: InfoEntry[],
   saves: QueuedWrite<InfoEntryFields>[],
@@ -38,10 +42,10 @@ function overlayWrites(
   const entriesById = new Map<string, LocalInfoEntry>(
     entries.map((entry) => [entry.id, { ...entry, isQueued: false }]),
   );
-  for (const { recordId, payload } of saves) {
+  for (const { recordId, payload } of saves.filter(isPending)) {
     entriesById.set(recordId, { ...payload, id: recordId, isQueued: true });
   }
-  for (const { recordId } of deletions) entriesById.delete(recordId);
+  for (const { recordId } of deletions.filter(isPending)) entriesById.delete(recordId);
   return [...entriesById.values()];
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useListState } from '../shared/QueryState';
-import { usePullToRefresh } from '../shared/usePullToRefresh';
+import { useRefresh } from '../shared/useRefresh';
 import { ShareRow } from './ShareRow';
 import { groupShares } from './sharesModel';
 import { useDocumentsById } from './useDocumentsById';
@@ -15,7 +15,7 @@ export function SharesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const query = useShares();
-  const pullToRefresh = usePullToRefresh(query.refetch);
+  const pullToRefresh = useRefresh(['shares']);
   const documentsById = useDocumentsById();
   const sections = groupShares(query.data ?? [], now, t);
 
