@@ -24,13 +24,19 @@ function formatSentence(text: string): string {
   return capitalizeText(text).replace(/\.\.$/, '.');
 }
 
-export function describeAgeLimit(
+function describeAgeLimit(
   { maxAgeMonths, maxYearsExpired, series }: ProcedureRequirement,
   t: TFunction,
 ): string | null {
   if (maxYearsExpired) return t('procedures.row.maxYearsExpired', { count: maxYearsExpired });
   if (maxAgeMonths === null) return null;
   return t(`procedures.row.${series ? 'newestMaxAge' : 'maxAge'}`, { count: maxAgeMonths });
+}
+
+/** What to provide, and how recent it must be. */
+export function describeRequirement(requirement: ProcedureRequirement, t: TFunction): string {
+  const hint = t(`procedures.hints.${requirement.code}`);
+  return [hint, describeAgeLimit(requirement, t)].filter(Boolean).join(' ');
 }
 
 function describeAge(missing: MissingRequirement, context: WordingContext): string {
@@ -64,10 +70,7 @@ function describeExpiry(missing: MissingRequirement, context: WordingContext): s
 }
 
 const DESCRIBERS = {
-  no_candidate: ({ requirement }, { t }) => [
-    t('procedures.row.none'),
-    requirement.isRequired ? describeAgeLimit(requirement, t) : null,
-  ],
+  no_candidate: (_missing, { t }) => [t('procedures.row.none')],
   max_age_exceeded: (missing, context) => [
     describeAge(missing, context),
     describeAgeLimit(missing.requirement, context.t),

@@ -26,7 +26,7 @@ export function findProcedureDocuments(procedure: Procedure, docIds: string[]): 
   return docIds.flatMap((docId) => procedure.documents.find(({ id }) => id === docId) ?? []);
 }
 
-export function findNearestDocument(
+function findNearestDocument(
   procedure: Procedure,
   { nearestDocId }: ProcedureRequirement,
 ): Document | undefined {
@@ -147,7 +147,7 @@ function describeDocument(
 
 function describeValidity(
   { validUntil, maxYearsExpired }: ProcedureRequirement,
-  { expiresAt, pageCount }: Document,
+  { issuedAt, expiresAt, pageCount }: Document,
   context: WordingContext,
 ): string | null {
   const { t, today } = context;
@@ -158,7 +158,11 @@ function describeValidity(
       : t('procedures.row.validUntil', { date: formatShortDate(expiresAt, context) });
   }
   if (validUntil) {
-    return t('procedures.row.goodUntil', { date: formatShortDate(validUntil, context) });
+    // After "28 Jul 2026", a bare "28 Sep" would be read as 2026 too.
+    const date = issuedAt?.startsWith(today.slice(0, 4))
+      ? formatShortDate(validUntil, context)
+      : context.formatDate(validUntil);
+    return t('procedures.row.goodUntil', { date });
   }
   return pageCount ? t('documents.pageCount', { count: pageCount }) : null;
 }

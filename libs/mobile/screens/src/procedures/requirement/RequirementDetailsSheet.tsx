@@ -1,7 +1,7 @@
 import type { Document, Procedure, ProcedureRequirement } from '@liasse/api-client';
 import type { RequirementChoice } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { describeAgeLimit, findProcedureDocuments, getRequirementTitle } from '@liasse/features';
+import { describeRequirement, findProcedureDocuments, getRequirementTitle } from '@liasse/features';
 import { Card, ListRow, Sheet, type MenuItem } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { DocumentRow } from '../../documents/DocumentRow';
@@ -23,7 +23,7 @@ export function RequirementDetailsSheet(props: RequirementDetailsSheetProps): Re
   const { procedure, requirement, visible, onClose, onSaveChoice, onPromptForDate } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { code, docIds, pickedDocIds, nearestDocId, isRequired } = requirement;
+  const { docIds, pickedDocIds, nearestDocId, isRequired } = requirement;
   const documentIds = new Set([
     ...docIds,
     ...pickedDocIds,
@@ -71,7 +71,7 @@ export function RequirementDetailsSheet(props: RequirementDetailsSheetProps): Re
       onClose={onClose}
       closeLabel={t('common.close')}
       title={getRequirementTitle(requirement, t)}
-      subtitle={[t(`procedures.hints.${code}`), describeAgeLimit(requirement, t)].join(' ').trim()}
+      subtitle={describeRequirement(requirement, t)}
     >
       {documents.length > 0 && (
         <Card>

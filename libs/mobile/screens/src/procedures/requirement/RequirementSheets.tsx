@@ -2,6 +2,7 @@ import type { Document, Procedure, ProcedureRequirement } from '@liasse/api-clie
 import type { RequirementChoice } from '@liasse/api-client';
 import {
   describeAddition,
+  describeRequirement,
   getRequirementTitle,
   getUploadPreset,
   planAddition,
@@ -83,7 +84,7 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
         visible={openSheet === 'add'}
         onClose={closeSheet}
         title={describeAddition(requirement, context)}
-        subtitle={t(`procedures.hints.${requirement.code}`)}
+        subtitle={describeRequirement(requirement, t)}
         preset={getUploadPreset(requirement)}
         onAdded={applyAddedDocuments}
         onChoose={() => onChangeSheet('choose')}
