@@ -13,16 +13,15 @@ from pypdf import PageObject
 from pypdf.generic import DictionaryObject, NameObject, PdfObject, StreamObject
 
 from liasse.pdf.bundle.pages import (
-    PageGeometry,
     create_dictionary,
     create_image_page,
     create_stream,
-    get_dictionary,
-    get_encoded_data,
     select_entries,
 )
 from liasse.pdf.bundle.raster import PDFIUM_LOCK, render_pixels
 from liasse.pdf.images.encoding import build_jpeg_xobject
+from liasse.pdf.normalization.geometry import read_geometry
+from liasse.pdf.normalization.objects import get_dictionary, get_encoded_data
 
 _MIN_REDUCIBLE_BYTES = 16_000
 _PIXEL_FORMAT_BY_MODE = {"RGB": "rgb0", "L": "gray"}
@@ -187,7 +186,7 @@ def _measure_full_pages(
     for page_index in page_indexes:
         page = pages[page_index]
         size = _get_pixel_size(next(_list_images(page, set())))
-        yield size, _compute_dpi(size, PageGeometry.from_page(page).displayed_size)
+        yield size, _compute_dpi(size, read_geometry(page).displayed_size)
 
 
 def _compute_dpi(size: PixelSize, drawn_size: tuple[float, float]) -> float:

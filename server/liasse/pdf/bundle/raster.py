@@ -6,11 +6,9 @@ import pypdfium2 as pdfium
 from PIL import Image
 from pypdf import PageObject
 
-from liasse.pdf.bundle.pages import (
-    PageGeometry,
-    create_image_page,
-)
+from liasse.pdf.bundle.pages import create_image_page
 from liasse.pdf.images.encoding import build_jpeg_xobject
+from liasse.pdf.normalization.geometry import read_geometry
 from liasse.pdf.writing import create_writer, serialize_pdf
 
 # pdfium is not thread-safe, even across documents.
@@ -34,7 +32,7 @@ def render_pixels(page: PageObject, scale: float) -> Image.Image:
 
 def rasterize_page(page: PageObject) -> PageObject:
     """Return a page of the same displayed size that holds only a picture of `page`."""
-    width, height = PageGeometry.from_page(page).displayed_size
+    width, height = read_geometry(page).displayed_size
     unit = float(page.user_unit)
     scale = min(_A4_LONG_SIDE_PIXELS_AT_200_DPI / max(width, height), _MAX_DPI / 72 * unit)
     return create_image_page(

@@ -6,14 +6,11 @@ from datetime import date
 from io import BytesIO
 
 from pypdf import PageObject, PdfReader, Transformation
-from pypdf.generic import ArrayObject, FloatObject, NameObject, PdfObject, StreamObject
+from pypdf.generic import FloatObject, NameObject, PdfObject, RectangleObject, StreamObject
 
 from liasse.pdf.bundle.pages import (
-    PageGeometry,
     create_dictionary,
     create_stream,
-    get_dictionary,
-    get_encoded_data,
     select_entries,
 )
 from liasse.pdf.bundle.typography import (
@@ -25,6 +22,9 @@ from liasse.pdf.bundle.typography import (
     format_french_date,
     wrap_text,
 )
+from liasse.pdf.normalization.content_streams import read_page_content
+from liasse.pdf.normalization.geometry import PageGeometry, read_geometry
+from liasse.pdf.normalization.objects import get_dictionary, get_encoded_data, get_entry
 
 _ANGLE_DEGREES = 30
 _FORM_EXTENT = 2 * PAGE_WIDTH
@@ -86,16 +86,14 @@ def draw_watermark(text: str, built_on: date, style: WatermarkStyle) -> Watermar
 
 
 def apply_watermark(page: PageObject, watermark: Watermark) -> None:
-    geometry = PageGeometry.from_page(page)
+    geometry = read_geometry(page)
+    left, bottom, right, top = geometry.crop_box
     scale = min(geometry.displayed_size) / PAGE_WIDTH
     placement = (
         Transformation()
         .scale(scale)
         .rotate(geometry.rotation)
-        .translate(
-            (geometry.left + geometry.right) / 2,
-            (geometry.bottom + geometry.top) / 2,
-        )
+        .translate((left + right) / 2, (bottom + top) / 2)
     )
     matrix = " ".join(f"{value:f}" for value in placement.ctm)
     # A nested form with no resources of its own reads the page's, so those are kept.
@@ -124,13 +122,12 @@ def _convert_to_form(page: PageObject, geometry: PageGeometry) -> StreamObject:
     entries: dict[str, PdfObject] = {
         "/Type": NameObject("/XObject"),
         "/Subtype": NameObject("/Form"),
-        "/BBox": geometry.box,
+        "/BBox": RectangleObject(geometry.crop_box),
         **select_entries(page, "/Resources"),
     }
-    contents = page["/Contents"] if "/Contents" in page else None  # noqa: SIM401
+    contents = get_entry(page, "/Contents")
     if isinstance(contents, StreamObject):
         encoding = select_entries(contents, "/Filter", "/DecodeParms")
         return create_stream(get_encoded_data(contents), entries | encoding)
-    parts = [part.get_object() for part in contents] if isinstance(contents, ArrayObject) else []
-    data = b"\n".join(part.get_data() for part in parts if isinstance(part, StreamObject))
-    return create_stream(zlib.compress(data, 3), entries | {"/Filter": NameObject("/FlateDecode")})
+    data = zlib.compress(read_page_content(page), 3)
+    return create_stream(data, entries | {"/Filter": NameObject("/FlateDecode")})

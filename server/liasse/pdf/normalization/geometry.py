@@ -16,6 +16,12 @@ class PageGeometry:
     crop_box: Rectangle
     rotation: int
 
+    @property
+    def displayed_size(self) -> tuple[float, float]:
+        left, bottom, right, top = self.crop_box
+        width, height = right - left, top - bottom
+        return (height, width) if self.rotation % 180 else (width, height)
+
 
 def read_geometry(page: DictionaryObject) -> PageGeometry:
     media_box = get_rectangle(page, "/MediaBox") or _US_LETTER
