@@ -5,11 +5,9 @@ from liasse.database.transaction import Transaction
 from liasse.detection.result import Detection
 from liasse.detection.titles import build_title
 from liasse.documents.models import DetectableField, Document
-from liasse.documents.taxonomy import DocType
 from liasse.encryption.cipher import Cipher
 from liasse.pdf.bundle.request import BundleRequest, BundleSource, PowerOfAttorney
 from liasse.procedures.evaluation import Evaluation
-from liasse.procedures.rules import Requirement, RequirementCode
 from liasse.procedures.schemas import BundleOptions
 
 _EXTRAS_SECTION_TITLE = "Pièces complémentaires"
@@ -19,11 +17,13 @@ def plan_bundle(
     transaction: Transaction, user: User, evaluation: Evaluation, options: BundleOptions
 ) -> BundleRequest:
     cipher = transaction.get_cipher(user)
-    requirements = {rule.code: rule for rule in evaluation.template.requirements}
-    requirement_by_doc_id: dict[str, Requirement] = {}
+    section_titles = {rule.code: rule.french_title for rule in evaluation.template.requirements}
+    section_title_by_doc_id: dict[str, str] = {}
     for match in evaluation.checklist.matches:
         for doc_id in match.doc_ids:
-            requirement_by_doc_id.setdefault(doc_id, requirements[match.code])
+            section_title_by_doc_id.setdefault(doc_id, section_titles[match.code])
+    documents = [evaluation.documents_by_id[id_] for id_ in evaluation.checklist.bundle_doc_ids]
+    identity_doc_ids = evaluation.identity_doc_ids
     form = evaluation.form
     owner_name = cipher.decrypt_optional_text(user.encrypted_full_name)
     return BundleRequest(
@@ -31,26 +31,19 @@ def plan_bundle(
         owner_name=form.principal_name if form else owner_name,
         built_on=transaction.today,
         sources=tuple(
-            _plan_source(cipher, evaluation.documents_by_id[id_], requirement_by_doc_id.get(id_))
-            for id_ in evaluation.checklist.bundle_doc_ids
+            BundleSource(
+                document_id=document.id,
+                section_title=section_title_by_doc_id.get(document.id, _EXTRAS_SECTION_TITLE),
+                title=_get_french_title(cipher, document),
+                page_count=document.page_count or 0,
+                is_identity=document.id in identity_doc_ids,
+            )
+            for document in documents
         ),
         max_size_bytes=options.max_size_bytes,
         has_cover_page=options.has_cover_page,
         watermark_text=options.watermark_text,
         power_of_attorney=PowerOfAttorney(**form.model_dump()) if form else None,
-    )
-
-
-def _plan_source(
-    cipher: Cipher, document: Document, requirement: Requirement | None
-) -> BundleSource:
-    is_picked_as_identity = requirement is not None and requirement.code is RequirementCode.IDENTITY
-    return BundleSource(
-        document_id=document.id,
-        section_title=requirement.french_title if requirement else _EXTRAS_SECTION_TITLE,
-        title=_get_french_title(cipher, document),
-        page_count=document.page_count or 0,
-        is_identity=is_picked_as_identity or document.doc_type is DocType.ID_DOCUMENT,
     )
 
 

@@ -27,7 +27,7 @@ from liasse.pdf.derivation import derive_assets
 from liasse.pdf.errors import ParserFailedError
 from liasse.procedures.bundle_plan import plan_bundle
 from liasse.procedures.bundle_storage import store_bundle
-from liasse.procedures.evaluation import BundleRecipe, evaluate_procedure, read_options
+from liasse.procedures.evaluation import BundleManifest, evaluate_procedure, read_options
 from liasse.procedures.models import BundleErrorCode, BundleJob, BundleJobState, Procedure
 from liasse.services import Services
 from liasse.storage.encrypted_store import EncryptedStore
@@ -53,7 +53,7 @@ class _Attempt:
     attempt_number: int
     user_id: str
     request: BundleRequest
-    recipe: BundleRecipe
+    manifest: BundleManifest
     documents_by_id: Mapping[str, Document]
     store: EncryptedStore
 
@@ -66,7 +66,7 @@ def run_bundle_job(services: Services, job_id: str) -> None:
         with _lock_attempt(services, attempt) as (transaction, user, job):
             if job:
                 procedure = transaction.session.get_one(Procedure, job.procedure_id)
-                store_bundle(transaction, user, procedure, bundle, attempt.recipe)
+                store_bundle(transaction, user, procedure, bundle, attempt.manifest)
                 job.state, job.progress_percent = BundleJobState.SUCCEEDED, 100
     except Exception as error:
         with _lock_attempt(services, attempt) as (_, _, job):
@@ -101,7 +101,7 @@ def _start_attempt(services: Services, job_id: str) -> _Attempt | None:
             attempt_number=job.attempt_count,
             user_id=user.id,
             request=plan_bundle(transaction, user, evaluation, options),
-            recipe=evaluation.create_recipe(options),
+            manifest=evaluation.create_manifest(options),
             documents_by_id=evaluation.documents_by_id,
             store=open_store(transaction, user),
         )

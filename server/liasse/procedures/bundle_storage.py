@@ -11,14 +11,18 @@ from liasse.documents.models import Document, DocumentSource
 from liasse.documents.service import delete_document
 from liasse.pdf.bundle.request import Bundle
 from liasse.pdf.inspection import Inspection
-from liasse.procedures.evaluation import BundleRecipe
+from liasse.procedures.evaluation import BundleManifest
 from liasse.procedures.models import Procedure
 from liasse.procedures.templates import TEMPLATES
 from liasse.shares.queries import is_document_shared
 
 
 def store_bundle(
-    transaction: Transaction, user: User, procedure: Procedure, bundle: Bundle, recipe: BundleRecipe
+    transaction: Transaction,
+    user: User,
+    procedure: Procedure,
+    bundle: Bundle,
+    manifest: BundleManifest,
 ) -> None:
     """`user` must be locked."""
     # Deleting first frees the earlier bundle's quota. A failure below rolls the deletion back.
@@ -37,7 +41,7 @@ def store_bundle(
     )
     document, _ = store_document(transaction, user, file)
     procedure.bundle_doc_id = document.id
-    procedure.encrypted_bundle_recipe = cipher.encrypt_text(recipe.model_dump_json())
+    procedure.encrypted_bundle_manifest = cipher.encrypt_text(manifest.model_dump_json())
 
 
 def _is_replaceable(

@@ -11,6 +11,7 @@ from liasse.accounts.models import User
 from liasse.clock import get_paris_date
 from liasse.database.transaction import Transaction
 from liasse.documents.models import Document
+from liasse.documents.taxonomy import DocType
 from liasse.encryption.cipher import Cipher
 from liasse.procedures.checklist import Candidate, Checklist, Choices
 from liasse.procedures.matching import match_template
@@ -25,10 +26,11 @@ from liasse.tasks.models import Task, TaskKind
 CHECKLIST_ADAPTER = TypeAdapter(Checklist)
 
 
-class BundleRecipe(BaseModel):
+class BundleManifest(BaseModel):
     """What a bundle was built from."""
 
     doc_ids: list[str]
+    identity_doc_ids: list[str]
     form: PowerOfAttorneyForm | None
     options: BundleOptions
     valid_until: date | None
@@ -43,7 +45,7 @@ class Evaluation:
     deadline_at: datetime | None
     appointment_at: datetime | None
     job: BundleJob | None
-    recipe: BundleRecipe | None
+    manifest: BundleManifest | None
     # May hold other procedures' documents too.
     documents_by_id: Mapping[str, Document]
 
@@ -60,12 +62,32 @@ class Evaluation:
         return self.checklist.missing_required_count == 0 and not self.is_form_missing
 
     @property
+    def identity_doc_ids(self) -> list[str]:
+        """The bundled documents whose watermark is burnt into the pixels."""
+        doc_ids = {
+            doc_id
+            for match in self.checklist.matches
+            if match.code is RequirementCode.IDENTITY
+            for doc_id in match.doc_ids
+        }
+        for doc_id in self.checklist.bundle_doc_ids:
+            document = self.documents_by_id.get(doc_id)
+            if document and document.doc_type is DocType.ID_DOCUMENT:
+                doc_ids.add(doc_id)
+        return sorted(doc_ids)
+
+    @property
     def is_bundle_current(self) -> bool:
         return (
             self.is_ready
-            and self.recipe is not None
-            and self.recipe.doc_ids == self.checklist.bundle_doc_ids
-            and self.recipe.form == self.form
+            and self.manifest is not None
+            and self.manifest.doc_ids == self.checklist.bundle_doc_ids
+            and self.manifest.form == self.form
+            # A document that was typed as an ID after the build has a removable watermark.
+            and (
+                self.manifest.options.watermark_text is None
+                or set(self.identity_doc_ids) <= set(self.manifest.identity_doc_ids)
+            )
         )
 
     @property
@@ -76,10 +98,11 @@ class Evaluation:
             return ProcedureState.BUNDLED
         return ProcedureState.READY if self.is_ready else ProcedureState.DRAFT
 
-    def create_recipe(self, options: BundleOptions) -> BundleRecipe:
+    def create_manifest(self, options: BundleOptions) -> BundleManifest:
         first_to_lapse = self.checklist.find_first_to_lapse()
-        return BundleRecipe(
+        return BundleManifest(
             doc_ids=self.checklist.bundle_doc_ids,
+            identity_doc_ids=self.identity_doc_ids,
             form=self.form,
             options=options,
             valid_until=first_to_lapse.valid_until if first_to_lapse else None,
@@ -121,7 +144,7 @@ def evaluate_procedures(
             deadline_at=_get_due_at(tasks, procedure, TaskKind.DEADLINE),
             appointment_at=_get_due_at(tasks, procedure, TaskKind.APPOINTMENT),
             job=jobs.get(procedure.id),
-            recipe=_read_recipe(cipher, procedure),
+            manifest=_read_manifest(cipher, procedure),
             documents_by_id=documents_by_id,
         )
         for procedure, checklist in zip(procedures, checklists, strict=True)
@@ -138,10 +161,12 @@ def read_options(cipher: Cipher, job: BundleJob) -> BundleOptions:
     return BundleOptions.model_validate_json(cipher.decrypt_text(job.encrypted_options))
 
 
-def _read_recipe(cipher: Cipher, procedure: Procedure) -> BundleRecipe | None:
-    if procedure.bundle_doc_id is None or procedure.encrypted_bundle_recipe is None:
+def _read_manifest(cipher: Cipher, procedure: Procedure) -> BundleManifest | None:
+    if procedure.bundle_doc_id is None or procedure.encrypted_bundle_manifest is None:
         return None
-    return BundleRecipe.model_validate_json(cipher.decrypt_text(procedure.encrypted_bundle_recipe))
+    return BundleManifest.model_validate_json(
+        cipher.decrypt_text(procedure.encrypted_bundle_manifest)
+    )
 
 
 def _load_open_candidates(

@@ -43,8 +43,8 @@ class Procedure(Base):
     bundle_doc_id: Mapped[str | None] = mapped_column(
         ForeignKey("documents.id", ondelete="SET NULL")
     )
-    # The `BundleRecipe` of `bundle_doc_id`.
-    encrypted_bundle_recipe: Mapped[bytes | None]
+    # The `BundleManifest` of `bundle_doc_id`.
+    encrypted_bundle_manifest: Mapped[bytes | None]
     frozen_checklist: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     closed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

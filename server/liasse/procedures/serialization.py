@@ -147,17 +147,17 @@ def _serialize_readiness(checklist: Checklist) -> schemas.Readiness:
 
 def _serialize_bundle(cipher: Cipher, evaluation: Evaluation) -> schemas.BuiltBundle | None:
     document = evaluation.documents_by_id.get(evaluation.procedure.bundle_doc_id or "")
-    recipe = evaluation.recipe
-    if document is None or recipe is None:
+    manifest = evaluation.manifest
+    if document is None or manifest is None:
         return None
     if evaluation.is_bundle_current:
         # The user may have corrected a date since the build.
-        recipe = evaluation.create_recipe(recipe.options)
+        manifest = evaluation.create_manifest(manifest.options)
     return schemas.BuiltBundle(
         document=serialize_document(cipher, document),
-        options=recipe.options,
-        valid_until=recipe.valid_until,
-        limiting_requirement_code=recipe.limiting_requirement_code,
+        options=manifest.options,
+        valid_until=manifest.valid_until,
+        limiting_requirement_code=manifest.limiting_requirement_code,
     )
 
 

@@ -63,8 +63,11 @@ def _build_candidate(
 def _build_query(template_codes: frozenset[TemplateCode]) -> CompoundSelect[*tuple[Any, ...]]:
     """Each branch reads a few rows from the end of an index range."""
     row_limits: dict[DocumentKind, int] = {}
+    series_kinds: set[DocumentKind] = set()
     for code in sorted(template_codes):
         for requirement in TEMPLATES[code].requirements:
+            if requirement.series:
+                series_kinds.update(requirement.accepted_kinds)
             for kind in requirement.accepted_kinds:
                 row_limits[kind] = max(row_limits.get(kind, 0), _get_row_limit(requirement))
     is_bundleable = Document.is_bundleable == true()
@@ -87,7 +90,12 @@ def _build_query(template_codes: frozenset[TemplateCode]) -> CompoundSelect[*tup
             Document.source != DocumentSource.BUNDLE,
         ).order_by(Document.issued_at.desc(), *latest_upload)
         branches.append(usable.limit(row_limit))
-        branches.append(usable.where(Document.issued_at.is_(None)).limit(_UNDATED_ROW_LIMIT))
+        undated = usable.where(Document.issued_at.is_(None))
+        branches.append(undated.limit(_UNDATED_ROW_LIMIT))
+        if kind in series_kinds:
+            # Its period places an undated document in a series, whenever it was uploaded.
+            with_period = undated.where(Document.period_month.is_not(None)).order_by(None)
+            branches.append(with_period.order_by(Document.period_month.desc()).limit(row_limit))
     return union(*branches)
 
 

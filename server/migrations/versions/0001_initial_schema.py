@@ -597,7 +597,7 @@ def upgrade() -> None:
         sa.Column("skipped_codes", sa.JSON(), nullable=False),
         sa.Column("completed_steps", sa.JSON(), nullable=False),
         sa.Column("bundle_doc_id", sa.String(length=36), nullable=True),
-        sa.Column("encrypted_bundle_recipe", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_bundle_manifest", sa.LargeBinary(), nullable=True),
         sa.Column("frozen_checklist", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),

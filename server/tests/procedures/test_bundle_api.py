@@ -119,6 +119,18 @@ def test_a_bundle_is_kept_but_outdated_when_its_inputs_change(
     assert (procedure["isBundleOutdated"], procedure["bundleDocId"]) == (True, bundle_id)
 
 
+def test_a_watermarked_bundle_is_outdated_when_an_extra_is_typed_as_an_id(
+    user, ready_rental, build_bundle
+):
+    extra_id = user.add_document()["id"]
+    ready_rental.add_document(extra_id)
+    build_bundle(ready_rental)
+
+    user.patch(f"/documents/{extra_id}", json={"subtype": "passport", "expiresAt": "2001-01-01"})
+
+    assert ready_rental.read()["isBundleOutdated"]
+
+
 def test_a_bundle_is_outdated_when_the_form_changes(user, id_card, build_bundle):
     attorney = ProcedureClient(user, "power_of_attorney")
     attorney.update(form=COMPLETE_FORM)

@@ -21,7 +21,7 @@ KINDS = [(doc_type, None) for doc_type in DocType] + [
 ]
 
 
-def insert_random_documents(services, user_id, document_count, seed, encrypted_title=b""):
+def insert_random_documents(services, user_id, document_count, seed, **columns):
     random = Random(seed)
     newest_date = TODAY - timedelta(random.choice([0, 200]))
 
@@ -31,7 +31,7 @@ def insert_random_documents(services, user_id, document_count, seed, encrypted_t
         return {
             "id": str(uuid4()),
             "user_id": user_id,
-            "encrypted_title": encrypted_title,
+            "encrypted_title": b"",
             "doc_type": doc_type,
             "subtype": subtype,
             "issued_at": random.choices([issued_at, None], [20, 1])[0],
@@ -47,6 +47,7 @@ def insert_random_documents(services, user_id, document_count, seed, encrypted_t
             "processing_state": random.choices(["ready", "pending"], [300, 1])[0],
             "revision": index,
             "created_at": datetime(2027, 1, 1, tzinfo=UTC) + timedelta(seconds=index),
+            **columns,
         }
 
     rows = [create_row(index) for index in range(document_count)]
@@ -73,6 +74,19 @@ def test_the_shortlist_matches_as_the_whole_safe_does(services, user, seed, docu
     whole_safe = load_shortlist(services, user, chosen_doc_ids=all_ids)
     assert len(shortlist) < len(whole_safe)
     assert match_all_templates(shortlist) == match_all_templates(whole_safe)
+
+
+def test_an_undated_pay_slip_of_a_large_safe_stays_in_its_series(services, user):
+    pay_slip = {"doc_type": DocType.PAYSLIP, "subtype": None, "is_bundleable": True}
+    undated = {**pay_slip, "issued_at": None}
+    first_upload = datetime(2026, 12, 1, tzinfo=UTC)
+    (november_id,) = insert_random_documents(
+        services, user.id, 1, 0, **undated, period_month="2026-11", created_at=first_upload
+    )
+    insert_random_documents(services, user.id, 5, 0, **undated, period_month="2019-05")
+    insert_random_documents(services, user.id, 120, 0, **pay_slip)
+
+    assert november_id in {candidate.id for candidate in load_shortlist(services, user)}
 
 
 def test_the_query_count_does_not_grow_with_the_procedures(user, engine, ready_rental):
