@@ -58,7 +58,11 @@ def _normalize_raw_line(value: object) -> object:
 
 
 def _normalize_email(value: str) -> str:
-    return validate_email(value.strip(), check_deliverability=False).normalized.lower()
+    address = validate_email(value.strip(), check_deliverability=False).normalized.lower()
+    # Mail software decodes an RFC 2047 word, which would then name other recipients.
+    if "=?" in address:
+        raise ValueError('address must not contain "=?"')
+    return address
 
 
 def _check_year(value: date) -> date:

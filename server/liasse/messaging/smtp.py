@@ -50,7 +50,8 @@ class SmtpMailSender:
         message = EmailMessage()
         message["From"] = sender
         message["To"] = mail.recipient
-        message["Subject"] = mail.subject
+        # The email package decodes RFC 2047 words ("=?…?="), which can hold line breaks.
+        message["Subject"] = mail.subject.replace("=?", "= ?")
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=sender.domain)
         message["Auto-Submitted"] = "auto-generated"

@@ -65,6 +65,12 @@ def test_short_password_is_refused_without_being_echoed(sign_up):
     assert "hunter2" not in response.text
 
 
+def test_address_with_an_encoded_word_is_refused(sign_up):
+    response = sign_up("=?utf-8?q?a=40example=2Eorg=2Cb?=@example.com")
+
+    assert get_error(response) == (422, "validation_failed")
+
+
 def test_link_opens_a_page_that_leads_to_the_app(client, sign_up, read_token):
     sign_up()
 
