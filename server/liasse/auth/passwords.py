@@ -1,11 +1,12 @@
 import unicodedata
 from datetime import timedelta
+from functools import partial
 
 from passlib.context import CryptContext
 
 from liasse.accounts.models import User
 from liasse.errors import ApiError, ErrorCode
-from liasse.rate_limits.service import RateLimit, count_attempt, reset_attempts
+from liasse.rate_limits.service import RateLimit, run_limited_check
 from liasse.services import Services
 
 PASSWORD_ATTEMPTS_PER_EMAIL = RateLimit("password_per_email", 10, timedelta(minutes=15))
@@ -31,11 +32,8 @@ def verify_secret(secret: str, secret_hash: str | None) -> bool:
 
 
 def check_password(services: Services, email: str, password: str, user: User | None) -> bool:
-    count_attempt(services, PASSWORD_ATTEMPTS_PER_EMAIL, email)
-    is_correct = verify_secret(password, user.password_hash if user else None)
-    if is_correct:
-        reset_attempts(services, PASSWORD_ATTEMPTS_PER_EMAIL, email)
-    return is_correct
+    check = partial(verify_secret, password, user.password_hash if user else None)
+    return run_limited_check(services, PASSWORD_ATTEMPTS_PER_EMAIL, email, check)
 
 
 def confirm_password(services: Services, user: User, password: str) -> None:

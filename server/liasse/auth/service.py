@@ -77,6 +77,10 @@ def verify_email(transaction: Transaction, token: str) -> None:
 def sign_in(transaction: Transaction, request: SignInRequest) -> TokenPair:
     user = _find_user(transaction, request.email)
     is_correct = check_password(transaction.services, request.email, request.password, user)
+    if user and is_correct:
+        # A password change that committed during the check must not leave this session open.
+        checked_hash = user.password_hash
+        is_correct = lock_user(transaction, user.id).password_hash == checked_hash
     if user and not is_correct:
         record_activity(transaction, user, AuditAction.SIGN_IN_FAILED)
     if user is None or not is_correct:

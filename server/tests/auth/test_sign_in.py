@@ -1,7 +1,10 @@
 import unicodedata
 from datetime import timedelta
 
+from liasse.auth import service
+from tests.support.api_user import PASSWORD
 from tests.support.assertions import get_error
+from tests.support.concurrency import run_concurrently
 
 
 def test_address_ignores_case_and_surrounding_spaces(user, sign_in):
@@ -43,3 +46,25 @@ def test_block_ends_after_15_minutes(services, user, sign_in):
 
 def test_successful_sign_ins_do_not_count_toward_the_block(user, sign_in):
     assert {sign_in(user.email).status_code for _ in range(11)} == {200}
+
+
+def test_concurrent_successful_sign_ins_do_not_count_toward_the_block(user, sign_in):
+    responses = run_concurrently(sign_in, [user.email] * 32)
+
+    assert {response.status_code for response in responses} == {200}
+
+
+def test_only_ten_of_many_concurrent_wrong_passwords_are_checked(user, sign_in):
+    responses = run_concurrently(lambda password: sign_in(user.email, password), ["wrong"] * 16)
+
+    assert sorted(response.status_code for response in responses) == [401] * 10 + [429] * 6
+
+
+def test_password_that_changes_during_the_sign_in_is_refused(user, sign_in, monkeypatch):
+    def change_password_during_check(*_):
+        body = {"currentPassword": PASSWORD, "newPassword": "another long password"}
+        return user.put("/account/password", json=body).is_success
+
+    monkeypatch.setattr(service, "check_password", change_password_during_check)
+
+    assert get_error(sign_in(user.email)) == (401, "invalid_credentials")
