@@ -21,12 +21,15 @@ def _hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def issue_token(transaction: Transaction, user: User, purpose: TokenPurpose) -> str:
+def issue_token(
+    transaction: Transaction, user: User, purpose: TokenPurpose, session_id: str | None = None
+) -> str:
     token = secrets.token_hex(32)
     transaction.session.add(
         LinkToken(
             token_hash=_hash_token(token),
             user_id=user.id,
+            session_id=session_id,
             purpose=purpose,
             expires_at=transaction.now + _LIFETIME_BY_PURPOSE[purpose],
         )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import String
+from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liasse.database.base import ID_LENGTH, Base, OwnerId, PrimaryId
@@ -32,5 +32,9 @@ class LinkToken(Base):
 
     token_hash: Mapped[str] = mapped_column(String(64), primary_key=True)
     user_id: Mapped[OwnerId]
+    # Set for an event ticket, which ends with its session.
+    session_id: Mapped[str | None] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="CASCADE")
+    )
     purpose: Mapped[TokenPurpose]
     expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -15,6 +15,7 @@ from liasse.auth.schemas import TokenPair
 from liasse.database.base import create_id
 from liasse.database.transaction import Transaction
 from liasse.errors import ApiError, ErrorCode
+from liasse.events.bus import Topic
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
@@ -53,10 +54,9 @@ def refresh_session(transaction: Transaction, refresh_token: str) -> TokenPair:
     Any other token means that two parties hold the session, which is then revoked.
     """
     claims = _decode_token(transaction, refresh_token, "refresh")
-    user, session = _lock_session(transaction, claims["sid"])
+    user, session = lock_session(transaction, claims["sid"])
     if claims["jti"] not in (session.current_token_id, session.previous_token_id):
-        transaction.session.delete(session)
-        record_activity(transaction, user, AuditAction.SESSION_REVOKED)
+        _delete_session(transaction, user, session, AuditAction.SESSION_REVOKED)
         raise ApiError(ErrorCode.UNAUTHORIZED, "refreshToken was reused.", commits_changes=True)
     is_retry = claims["jti"] == session.previous_token_id
     if not is_retry or transaction.now - session.rotated_at > RETRY_WINDOW:
@@ -68,9 +68,8 @@ def refresh_session(transaction: Transaction, refresh_token: str) -> TokenPair:
 
 def end_session(transaction: Transaction, refresh_token: str) -> None:
     claims = _decode_token(transaction, refresh_token, "refresh")
-    user, session = _lock_session(transaction, claims["sid"])
-    transaction.session.delete(session)
-    record_activity(transaction, user, AuditAction.SIGNED_OUT)
+    user, session = lock_session(transaction, claims["sid"])
+    _delete_session(transaction, user, session, AuditAction.SIGNED_OUT)
 
 
 def end_all_sessions(transaction: Transaction, user: User, except_session_id: str = "") -> None:
@@ -79,14 +78,24 @@ def end_all_sessions(transaction: Transaction, user: User, except_session_id: st
             UserSession.user_id == user.id, UserSession.id != except_session_id
         )
     )
+    transaction.publish_event(user.id, Topic.ACCOUNT)
 
 
-def _lock_session(transaction: Transaction, session_id: str) -> tuple[User, UserSession]:
+def lock_session(transaction: Transaction, session_id: str) -> tuple[User, UserSession]:
     user = lock_user(transaction, get_session_user(transaction, session_id).id)
     session = transaction.session.get(UserSession, session_id)
     if session is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The session has ended.")
     return user, session
+
+
+def _delete_session(
+    transaction: Transaction, user: User, session: UserSession, action: AuditAction
+) -> None:
+    transaction.session.delete(session)
+    record_activity(transaction, user, action)
+    # Any event closes the WebSockets of a session that has ended.
+    transaction.publish_event(user.id, Topic.ACCOUNT)
 
 
 def _encode_token_pair(transaction: Transaction, session: UserSession) -> TokenPair:
