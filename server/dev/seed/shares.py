@@ -8,6 +8,8 @@ from liasse.accounts.models import User
 from liasse.database.transaction import Transaction
 from liasse.documents.models import Document
 from liasse.documents.taxonomy import DocType
+from liasse.messaging.models import DeliveryState, OutgoingMessage
+from liasse.messaging.service import finish_message
 from liasse.shares.models import RevocationReason, Share, ShareChannel, ShareMode
 from liasse.shares.revocation import revoke_share
 from liasse.shares.schemas import ShareCreation
@@ -50,4 +52,7 @@ def seed_shares(transaction: Transaction, user: User) -> None:
     revoked_share = add_share(
         DocType.PHONE_BILL, ShareChannel.SMS, "06 12 34 56 78", timedelta(days=4)
     )
+    # Revocation would cancel a message that is still queued.
+    message = transaction.session.get_one(OutgoingMessage, revoked_share.message_id)
+    finish_message(transaction, message, DeliveryState.SENT)
     revoke_share(transaction, user, revoked_share, RevocationReason.OWNER)

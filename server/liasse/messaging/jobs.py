@@ -5,11 +5,10 @@ from sqlalchemy import select
 
 from liasse.accounts.models import User
 from liasse.database.transaction import Transaction, begin_transaction
-from liasse.events.bus import Topic
 from liasse.jobs.job import Job, JobHandlers
 from liasse.messaging.models import DeliveryState, MessageChannel, OutgoingMessage
 from liasse.messaging.senders import DeliveryError, Mail, Sms
-from liasse.messaging.service import SEND_MESSAGE
+from liasse.messaging.service import SEND_MESSAGE, finish_message
 from liasse.services import Services
 
 logger = structlog.get_logger()
@@ -34,11 +33,11 @@ def send_message(services: Services, message_id: str) -> None:
         except DeliveryError as error:
             logger.warning("delivery_failed", message_id=message_id, reason=str(error))
             if error.is_permanent or message.attempt_count > len(RETRY_DELAYS):
-                _finish_message(transaction, message, DeliveryState.FAILED)
+                finish_message(transaction, message, DeliveryState.FAILED)
             else:
                 message.next_attempt_at = transaction.now + RETRY_DELAYS[message.attempt_count - 1]
         else:
-            _finish_message(transaction, message, DeliveryState.SENT)
+            finish_message(transaction, message, DeliveryState.SENT)
 
 
 def _deliver_message(transaction: Transaction, message: OutgoingMessage) -> None:
@@ -52,16 +51,6 @@ def _deliver_message(transaction: Transaction, message: OutgoingMessage) -> None
         services.sms_sender.send_sms(Sms(**content))
     else:
         raise DeliveryError("No SMS sender is configured.", is_permanent=True)
-
-
-def _finish_message(
-    transaction: Transaction, message: OutgoingMessage, state: DeliveryState
-) -> None:
-    message.state = state
-    message.encrypted_content = None
-    message.next_attempt_at = None
-    # A share shows the delivery state of its message.
-    transaction.publish_event(message.user_id, Topic.SHARES)
 
 
 def requeue_due_messages(services: Services) -> None:

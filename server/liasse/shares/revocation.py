@@ -4,6 +4,7 @@ from liasse.accounts.models import User
 from liasse.audit_log.models import AuditAction
 from liasse.database.transaction import Transaction
 from liasse.events.bus import Topic
+from liasse.messaging.service import cancel_message
 from liasse.shares import queries
 from liasse.shares.activity import record_share_activity
 from liasse.shares.models import RevocationReason, Share, ShareState
@@ -18,6 +19,9 @@ def revoke_share(
     share.state = ShareState.REVOKED
     share.revocation_reason = reason
     share.revoked_at = transaction.now
+    if share.message_id:
+        # It may name the documents, and the owner may be revoking a mistyped address.
+        cancel_message(transaction, share.message_id)
     record_share_activity(transaction, user, AuditAction.SHARE_REVOKED, share)
 
 

@@ -71,6 +71,21 @@ def test_refused_mail_is_reported(services, monkeypatch, create_share, reload_sh
     assert reload_share(share)["deliveryState"] == "failed"
 
 
+def test_revocation_cancels_the_queued_message(user, create_share, deliver_messages):
+    share = create_share(**BY_MAIL)
+
+    user.post(f"/shares/{share['id']}/revoke")
+
+    assert deliver_messages() == []
+
+
+def test_revocation_keeps_the_state_of_a_sent_message(user, create_share, run_jobs):
+    share = create_share(**BY_MAIL)
+    run_jobs()
+
+    assert user.post(f"/shares/{share['id']}/revoke").json()["deliveryState"] == "sent"
+
+
 def test_link_share_sends_nothing(create_share, deliver_messages):
     assert (create_share()["deliveryState"], deliver_messages()) == (None, [])
 
