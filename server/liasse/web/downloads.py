@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from itertools import count
 from typing import Any
 from urllib.parse import quote
 
@@ -27,3 +28,19 @@ def build_content_disposition(file_name: str, *, is_inline: bool = False) -> str
     disposition = "inline" if is_inline else "attachment"
     encoded_name = quote(file_name, safe="")
     return f"{disposition}; filename=\"{ascii_name}\"; filename*=UTF-8''{encoded_name}"
+
+
+class FileNameAllocator:
+    """Gives names that stay distinct where a file system ignores case or Unicode normalization."""
+
+    def __init__(self) -> None:
+        self._used_keys: set[str] = set()
+
+    def allocate_name(self, title: str, extension: str) -> str:
+        name = build_file_name(title, extension)
+        stem = name.removesuffix(extension)
+        copy_numbers = count(2)
+        while (key := unicodedata.normalize("NFD", name).casefold()) in self._used_keys:
+            name = f"{stem} ({next(copy_numbers)}){extension}"
+        self._used_keys.add(key)
+        return name

@@ -1,16 +1,15 @@
-import unicodedata
+from collections import defaultdict
 from collections.abc import Sequence
-from itertools import count
 from pathlib import PurePosixPath
 
-from liasse.web.downloads import build_file_name
+from liasse.web.downloads import FileNameAllocator
 
 
 class PathAllocator:
-    """Gives paths that stay distinct where a file system ignores case or Unicode normalization."""
+    """Gives each file, and each sequence of directory names, a path of its own."""
 
     def __init__(self) -> None:
-        self._used_keys: set[str] = set()
+        self._allocators: dict[PurePosixPath, FileNameAllocator] = defaultdict(FileNameAllocator)
         self._directory_paths: dict[tuple[str, ...], PurePosixPath] = {(): PurePosixPath()}
 
     def allocate_file_path(self, directory_names: Sequence[str], title: str, extension: str) -> str:
@@ -26,14 +25,4 @@ class PathAllocator:
     def _allocate_path(
         self, parent_path: PurePosixPath, title: str, extension: str
     ) -> PurePosixPath:
-        stem = build_file_name(title, extension).removesuffix(extension)
-        path = parent_path / f"{stem}{extension}"
-        copy_numbers = count(2)
-        while _get_comparison_key(path) in self._used_keys:
-            path = parent_path / f"{stem} ({next(copy_numbers)}){extension}"
-        self._used_keys.add(_get_comparison_key(path))
-        return path
-
-
-def _get_comparison_key(path: PurePosixPath) -> str:
-    return unicodedata.normalize("NFD", str(path)).casefold()
+        return parent_path / self._allocators[parent_path].allocate_name(title, extension)

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import count
 
 from liasse.database.transaction import Transaction
 from liasse.documents.models import Document
@@ -15,7 +14,7 @@ from liasse.pdf.parser_pool import ParserPool
 from liasse.shares.queries import list_shared_documents
 from liasse.shares.recipient.access import Visit
 from liasse.storage.encrypted_store import EncryptedStore
-from liasse.web.downloads import build_file_name
+from liasse.web.downloads import FileNameAllocator
 
 
 class FileUnavailableError(Exception):
@@ -52,12 +51,12 @@ class SharedFile:
 
 def list_shared_files(transaction: Transaction, visit: Visit) -> list[SharedFile]:
     store = open_store(transaction, visit.owner)
-    used_names: set[str] = set()
+    allocator = FileNameAllocator()
     files = []
     for document in list_shared_documents(transaction, visit.share):
         title = store.cipher.decrypt_text(document.encrypted_title)
         media_type = MediaType.JPEG if document.mime is MediaType.HEIC else document.mime
-        name = _reserve_name(used_names, title, EXTENSION_BY_MEDIA_TYPE[media_type])
+        name = allocator.allocate_name(title, EXTENSION_BY_MEDIA_TYPE[media_type])
         files.append(SharedFile(document, title, name, media_type, store))
     return files
 
@@ -67,14 +66,3 @@ def get_shared_file(transaction: Transaction, visit: Visit, document_id: str) ->
         if file.document.id == document_id:
             return file
     raise FileUnavailableError
-
-
-def _reserve_name(used_names: set[str], title: str, extension: str) -> str:
-    """Names are compared without case, as Windows and macOS do when they extract an archive."""
-    name = build_file_name(title, extension)
-    stem = name.removesuffix(extension)
-    numbers = count(2)
-    while name.casefold() in used_names:
-        name = f"{stem} ({next(numbers)}){extension}"
-    used_names.add(name.casefold())
-    return name
