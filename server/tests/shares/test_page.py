@@ -74,6 +74,23 @@ def test_browser_session_is_one_view(client, document, create_share, reload_shar
     assert reload_share(share)["views"] == 1
 
 
+def test_page_request_without_fetch_metadata_is_a_view(client, create_share, reload_share):
+    share = create_share()
+
+    client.get(share["url"])
+
+    assert reload_share(share)["views"] == 1
+
+
+@pytest.mark.parametrize("path", ["/files/{id}", "/archive.zip"])
+def test_download_by_a_preview_agent_is_in_the_audit_log(
+    client, user, document, create_share, path
+):
+    client.get(create_share()["url"] + path.format(**document), headers={"User-Agent": "Slackbot"})
+
+    assert user.get("/activity").json()["items"][0]["action"] == "share_downloaded"
+
+
 @pytest.mark.parametrize("path", ["/files/{id}", "/archive.zip"])
 def test_download_is_a_view(client, document, create_share, reload_share, path):
     share = create_share()
@@ -111,7 +128,7 @@ def test_head_request_is_not_a_view(client, document, create_share, reload_share
 @pytest.mark.parametrize(
     "headers",
     [
-        {"User-Agent": "Mozilla/5.0 (Windows NT 10.0) Chrome/130.0 Safari/537.36"},
+        {"User-Agent": "WhatsApp/2.24.1 A"},
         {"User-Agent": "facebookexternalhit/1.1 Facebot Twitterbot/1.0", **NAVIGATION},
         {"User-Agent": "Mozilla/5.0 (compatible; MicrosoftPreview/2.0)", **NAVIGATION},
         {"Sec-Purpose": "prefetch", **NAVIGATION},

@@ -7,6 +7,7 @@ from liasse.accounts.locking import lock_user
 from liasse.accounts.models import User
 from liasse.audit_log.models import AuditAction
 from liasse.database.transaction import Transaction
+from liasse.errors import NotFoundError
 from liasse.shares import credentials
 from liasse.shares.activity import record_share_activity
 from liasse.shares.models import RevocationReason, Share, ShareState
@@ -43,10 +44,12 @@ class Visit:
 def start_visit(transaction: Transaction, link_id: str, access_token: str) -> Visit:
     """Locks the owner, so that concurrent attempts and revocations apply one at a time."""
     share = find_share(transaction, link_id)
-    # Checked before the lock too, which refuses an owner who has deleted their account.
-    if share is None or share.get_state(transaction.now) is not ShareState.ACTIVE:
+    if share is None:
         raise ShareUnavailableError
-    owner = lock_user(transaction, share.user_id)
+    try:
+        owner = lock_user(transaction, share.user_id)
+    except NotFoundError as error:
+        raise ShareUnavailableError from error
     transaction.session.refresh(share)
     if share.get_state(transaction.now) is not ShareState.ACTIVE:
         raise ShareUnavailableError

@@ -1,4 +1,4 @@
-"""Tells a person's request from a link preview or a mail gateway's scan."""
+"""Classifies a recipient's request by its headers."""
 
 import re
 
@@ -19,5 +19,4 @@ def is_preview_request(request: Request) -> bool:
 
 
 def is_browser_navigation(request: Request) -> bool:
-    """Scanners often borrow a browser's User-Agent, but rarely its fetch metadata."""
     return request.headers.get("sec-fetch-mode") == "navigate"

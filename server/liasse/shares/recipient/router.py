@@ -50,7 +50,7 @@ def show_share(
 ) -> Response:
     if visit.is_code_required:
         return pages.render_code_form(visit, language, CodeFormState.PROMPT)
-    if is_browser_navigation(request) and not is_preview_request(request):
+    if not is_preview_request(request):
         count_view(transaction, request, visit)
     return pages.render_file_list(transaction, visit, language)
 
@@ -94,11 +94,14 @@ async def send_file(
     link_id: str,
     document_id: str,
 ) -> Response:
+    is_head = request.method == "HEAD"
+
     def authorize_file(transaction: Transaction) -> SharedFile:
         visit = get_unlocked_visit(transaction, request, language, link_id)
         file = get_shared_file(transaction, visit, document_id)
         if not is_preview_request(request):
             count_view(transaction, request, visit)
+        if not is_head:
             action = AuditAction.SHARE_DOWNLOADED
             record_activity(transaction, visit.owner, action, visit.share.id, file.title)
         return file
@@ -110,7 +113,6 @@ async def send_file(
         "Content-Disposition": build_content_disposition(file.name, is_inline=is_inline),
         "Content-Security-Policy": _FILE_SECURITY_POLICY,
     }
-    is_head = request.method == "HEAD"
     chunks = () if is_head else await run_in_threadpool(file.open_content, services.parser_pool)
     return StreamingResponse(chunks, headers=headers, media_type=file.media_type)
 
@@ -129,8 +131,10 @@ def send_archive(
 ) -> Response:
     if not is_preview_request(request):
         count_view(transaction, request, visit)
+    files = []
+    if request.method != "HEAD":
         record_share_activity(transaction, visit.owner, AuditAction.SHARE_DOWNLOADED, visit.share)
-    files = [] if request.method == "HEAD" else list_shared_files(transaction, visit)
+        files = list_shared_files(transaction, visit)
     file_name = build_file_name(f"Documents - {get_sender_name(transaction, visit.owner)}", ".zip")
     return StreamingResponse(
         stream_archive(files, transaction.services.parser_pool, language, visit.share.created_at),
