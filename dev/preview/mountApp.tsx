@@ -12,10 +12,11 @@ import { startNotificationTimer } from './standIns/notifications';
 export async function mountApp(root: Root): Promise<void> {
   // On a phone the fonts exist before the first layout.
   await Promise.all([...document.fonts].map((font) => font.load()));
+  const services = await createServices();
   setDeviceState({ appStatus: 'active' });
   simulateOffline();
   simulateFontScale();
   startNotificationTimer();
   window.liasseDevice = createControls();
-  root.render(<App services={createServices()} />);
+  root.render(<App services={services} />);
 }

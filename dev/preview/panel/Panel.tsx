@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 
 import type { DeviceControls } from '../device/types';
+import { eraseKeyValueStorage } from '../standIns/keyValueStorage';
 import { ClockCard } from './ClockCard';
 import { LoginsCard } from './LoginsCard';
 import { MessagesCard } from './MessagesCard';
@@ -19,7 +20,8 @@ export function Panel(): ReactElement {
     frameRef.current?.contentWindow?.location.reload();
   }
 
-  function eraseDevice(): void {
+  async function eraseDevice(): Promise<void> {
+    await eraseKeyValueStorage();
     localStorage.clear();
     location.reload();
   }
@@ -31,7 +33,7 @@ export function Panel(): ReactElement {
         <header>
           <h1>Liasse preview</h1>
           <button onClick={restartApp}>Restart app</button>
-          <button onClick={eraseDevice}>Erase phone</button>
+          <button onClick={() => void eraseDevice()}>Erase phone</button>
         </header>
         <div className="columns">
           <div>

@@ -14,7 +14,7 @@ import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { fileTransfer } from './fileTransfer';
 import { haptics } from './haptics';
-import { keyValueStorage } from './keyValueStorage';
+import { loadKeyValueStorage } from './keyValueStorage';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { locale } from './locale';
@@ -26,7 +26,8 @@ import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { WebView } from './WebView';
 
-export function createServices(): PlatformServices {
+export async function createServices(): Promise<PlatformServices> {
+  const keyValueStorage = await loadKeyValueStorage();
   return {
     apiOrigin: API_ORIGIN,
     appVersion: version,
