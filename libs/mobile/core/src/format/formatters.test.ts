@@ -18,7 +18,11 @@ it.each([
 });
 
 it('shows a calendar date as written', () => {
-  expect(createFormatters('fr', clock).formatDate('2027-03-01', 'long')).toBe('1 mars 2027');
+  expect(createFormatters('fr', clock).formatDate('2027-03-01', 'long')).toBe('1er mars 2027');
+});
+
+it('writes no French ordinal after the first of a month', () => {
+  expect(createFormatters('fr', clock).formatDate('2027-03-02')).toBe('2 mars 2027');
 });
 
 it('takes the date in Paris as today', () => {

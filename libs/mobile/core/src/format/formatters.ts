@@ -19,17 +19,21 @@ const DATE_PATTERNS = {
   monthYear: 'MMMM yyyy',
   month: 'MMM',
   day: 'd',
+  dateTime: 'd MMM yyyy, HH:mm',
 };
 
 const CONVENTIONS = {
   en: {
     locale: enGB,
+    dayToken: 'd',
     sizeUnits: ['B', 'kB', 'MB', 'GB', 'TB'],
     adjacentDays: ['yesterday', 'today', 'tomorrow'],
     justNow: 'just now',
   },
   fr: {
     locale: fr,
+    // Before a month, date-fns writes this ordinal as French does: "1er mars", but "2 mars".
+    dayToken: 'do',
     sizeUnits: ['o', 'ko', 'Mo', 'Go', 'To'],
     adjacentDays: ['hier', 'aujourd’hui', 'demain'],
     justNow: 'à l’instant',
@@ -56,14 +60,18 @@ function parseDate(date: DateInput): Date {
 }
 
 export function createFormatters(language: Language, clock: Clock): Formatters {
-  const { locale, sizeUnits, adjacentDays, justNow } = CONVENTIONS[language];
+  const { locale, dayToken, sizeUnits, adjacentDays, justNow } = CONVENTIONS[language];
   const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
 
+  function formatDate(date: DateInput, style: keyof typeof DATE_PATTERNS = 'medium'): string {
+    const pattern = DATE_PATTERNS[style].replace('d MMM', `${dayToken} MMM`);
+    return format(parseDate(date), pattern, { locale });
+  }
+
   return {
-    formatDate: (date, style = 'medium') =>
-      format(parseDate(date), DATE_PATTERNS[style], { locale }),
+    formatDate,
     formatTime: (instant) => format(parseDate(instant), 'HH:mm'),
-    formatDateTime: (instant) => format(parseDate(instant), 'd MMM yyyy, HH:mm', { locale }),
+    formatDateTime: (instant) => formatDate(instant, 'dateTime'),
     formatRelativeTime(instant) {
       const date = parseDate(instant);
       if (Math.abs(date.getTime() - clock.getTime()) < 60_000) return justNow;
