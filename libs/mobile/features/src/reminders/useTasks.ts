@@ -22,6 +22,8 @@ export function useTasks(): UseQueryResult<ListedTask[]> {
 /** The function queues `edit`. A creation has no `id`. */
 export function useEditTask(): (task: { id?: string; title: string }, edit: TaskEdit) => void {
   const queue = useWriteQueue();
-  return ({ id, title }, edit) =>
+  return ({ id, title }, edit) => {
+    if (id && edit.type === 'delete') queue.discardRefusedWrites(id);
     void queue.enqueue(taskWrite, { recordId: id, payload: { ...edit, title } });
+  };
 }

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, renderScreen } from '../../testing';
+import { saveInfoEntryWrite } from '@liasse/features';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, renderScreen, StubError } from '../../testing';
 import { InfoEditorScreen } from './InfoEditorScreen';
 
 const FIELDS = { connectionId: 'connection-1', label: 'Contract', value: '4 021' };
@@ -44,6 +45,19 @@ it('asks before discarding an edit', async () => {
 
 it('deletes the entry after a confirmation', async () => {
   const { api } = await renderEditor();
+  await pressButton('Delete this info');
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(api.getRequests('DELETE /info-entries/entry-1')).toHaveLength(1));
+});
+
+it('deletes an entry whose last edit was refused', async () => {
+  const { api, runtime } = await renderEditor();
+  const { writeQueue } = runtime.account.getValue()!;
+  api.addStubs({ 'PUT /info-entries/entry-1': new StubError(422, 'validation_failed') });
+  await act(() => writeQueue.enqueue(saveInfoEntryWrite, { recordId: 'entry-1', payload: FIELDS }));
+  await waitFor(() => expect(writeQueue.writes.getValue()).toMatchObject([{ status: 'refused' }]));
   await pressButton('Delete this info');
 
   await pressButton('Delete');

@@ -35,6 +35,7 @@ export function InfoEditorScreen({ route, navigation }: ScreenProps<'InfoEditor'
 
   function deleteEntry(label: string): void {
     setIsDeleteOpen(false);
+    queue.discardRefusedWrites(recordId);
     void queue.enqueue(deleteInfoEntryWrite, { recordId, payload: { label } });
     closeEditor();
   }

@@ -1,7 +1,7 @@
 import type { Task } from '@liasse/api-client';
 import { createTestTask } from '@liasse/features/testing';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { pressButton, renderScreen } from '../../testing';
+import { pressButton, renderScreen, StubError } from '../../testing';
 import { TaskScreen } from './TaskScreen';
 
 const EXPIRY = createTestTask({ documentId: 'doc-1', renewalTemplateCode: 'passport_renewal' });
@@ -48,6 +48,19 @@ it('opens the renewal that is in progress', async () => {
 
 it('deletes the task after a confirmation', async () => {
   const { api } = await renderTask([createTestTask()]);
+  await pressButton('Delete');
+  await screen.findByRole('heading', { name: 'Delete “Call the agency”?' });
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(api.getRequests('DELETE /tasks/task-1')).toHaveLength(1));
+});
+
+it('deletes a task whose last edit was refused', async () => {
+  const { api } = await renderTask([createTestTask({ done: true })]);
+  api.addStubs({ 'PATCH /tasks/task-1': new StubError(422, 'validation_failed') });
+  await pressButton('Mark as not done');
+  await screen.findByText('1 change refused');
   await pressButton('Delete');
   await screen.findByRole('heading', { name: 'Delete “Call the agency”?' });
 

@@ -15,7 +15,11 @@ import { TaskLinks } from './TaskLinks';
 import { TaskLoader } from './TaskLoader';
 
 export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
-  return <TaskLoader taskId={route.params.taskId}>{(task) => <TaskView task={task} />}</TaskLoader>;
+  return (
+    <TaskLoader taskId={route.params.taskId}>
+      {(task) => <TaskView key={task.id} task={task} />}
+    </TaskLoader>
+  );
 }
 
 function TaskView({ task }: { task: ListedTask }): ReactElement {
