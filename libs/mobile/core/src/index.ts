@@ -12,7 +12,7 @@ export * from './observable';
 export type * from './platform';
 export * from './query/topics';
 export * from './queue/hooks';
-export type * from './queue/writeOperation';
+export * from './queue/writeOperation';
 export type * from './queue/writeQueue';
 export { useAccountScope, useRuntime } from './runtime/context';
 export * from './runtime/hooks';

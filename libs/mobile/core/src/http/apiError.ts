@@ -41,6 +41,11 @@ export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof ApiError ? error.code : 'unexpected';
 }
 
+/** A `catch` handler that makes a deletion idempotent. Rethrows any error but `not_found`. */
+export function ignoreNotFound(error: unknown): void {
+  if (getErrorCode(error) !== 'not_found') throw error;
+}
+
 /** True when the same request may succeed later with no change by the user. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

@@ -52,3 +52,8 @@ export interface QueuedWrite<Payload = unknown> {
   failureCount: number;
   nextAttemptTime: number;
 }
+
+/** False for a refused write, which stays in the queue but must not be overlaid on server data. */
+export function isPendingWrite({ status }: Pick<QueuedWrite, 'status'>): boolean {
+  return status !== 'refused';
+}

@@ -1,5 +1,11 @@
 import { getAccount, updateAccount, type Account } from '@liasse/api-client';
-import { useAccountScope, useQueuedWrites, useWriteQueue, type WriteOperation } from '@liasse/core';
+import {
+  isPendingWrite,
+  useAccountScope,
+  useQueuedWrites,
+  useWriteQueue,
+  type WriteOperation,
+} from '@liasse/core';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
@@ -28,7 +34,7 @@ export function useAccount(): UseQueryResult<Account> {
   const applyWrites = useCallback(
     (account: Account) =>
       writes
-        .filter(({ status }) => status !== 'refused')
+        .filter(isPendingWrite)
         .reduce<Account>((result, { payload }) => ({ ...result, ...payload }), account),
     [writes],
   );

@@ -1,5 +1,5 @@
 import { deleteDocument, unlockDocument, updateDocument, type Document } from '@liasse/api-client';
-import { getErrorCode, invalidateTopics, useWriteQueue, type WriteOperation } from '@liasse/core';
+import { ignoreNotFound, invalidateTopics, useWriteQueue, type WriteOperation } from '@liasse/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { deleteCachedFiles } from './documentFiles';
 import { patchLibrary } from './library';
@@ -24,11 +24,7 @@ export const deleteDocumentWrite: WriteOperation<{ title: string }> = {
   topics: ['documents', 'procedures', 'shares', 'account'],
   getLabel: ({ title }, t) => t('documents.queue.delete', { title }),
   async sendWrite(_payload, { recordId, signal, queryClient, services }) {
-    try {
-      await deleteDocument(recordId, { signal });
-    } catch (error) {
-      if (getErrorCode(error) !== 'not_found') throw error;
-    }
+    await deleteDocument(recordId, { signal }).catch(ignoreNotFound);
     patchLibrary(queryClient, { deletedIds: [recordId] });
     await deleteCachedFiles(recordId, queryClient, services.fileStore);
   },

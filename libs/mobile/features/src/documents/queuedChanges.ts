@@ -1,5 +1,5 @@
 import type { Document } from '@liasse/api-client';
-import type { QueuedWrite } from '@liasse/core';
+import { isPendingWrite, type QueuedWrite } from '@liasse/core';
 import { compareByDocumentDate } from './documentOrder';
 
 export interface LibraryDocument extends Document {
@@ -24,10 +24,6 @@ export interface EditPayload {
 
 type Write<Payload> = Pick<QueuedWrite<Payload>, 'recordId' | 'payload' | 'status'>;
 
-function isPending({ status }: Write<unknown>): boolean {
-  return status !== 'refused';
-}
-
 function applyEdit(document: Document, edit: DocumentEdit): LibraryDocument {
   const detectedFields = document.detectedFields.filter((field) => !(field in edit));
   return { ...document, ...edit, detectedFields, hasQueuedEdit: true };
@@ -40,9 +36,9 @@ export function overlayQueuedChanges(
   deleteWrites: Write<unknown>[],
 ): LibraryDocument[] {
   if (editWrites.length + deleteWrites.length === 0) return documents;
-  const deletedIds = new Set(deleteWrites.filter(isPending).map(({ recordId }) => recordId));
+  const deletedIds = new Set(deleteWrites.filter(isPendingWrite).map(({ recordId }) => recordId));
   const edits = new Map<string, DocumentEdit>();
-  for (const { recordId, payload } of editWrites.filter(isPending)) {
+  for (const { recordId, payload } of editWrites.filter(isPendingWrite)) {
     edits.set(recordId, { ...edits.get(recordId), ...payload.edit });
   }
   return documents

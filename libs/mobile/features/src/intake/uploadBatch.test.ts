@@ -1,23 +1,14 @@
-import { createTestDocument } from '../testing';
+import { createTestDocument, createTestWrite } from '../testing';
 import { getBatchItems, summarizeBatch, type BatchItem, type QueuedUpload } from './uploadBatch';
 
 const REJECTED_FILE = { name: 'a.pdf', reason: 'file_empty' } as const;
 
 function createUpload(values: Partial<QueuedUpload> = {}): QueuedUpload {
-  return {
-    id: 'write-1',
+  return createTestWrite<QueuedUpload['payload']>({
     kind: 'document.upload',
-    recordId: 'record-1',
     payload: { label: 'a.pdf', batchId: 'batch-1', source: 'upload' },
-    files: [],
-    createdTime: 0,
-    status: 'waiting',
-    errorCode: null,
-    progress: 0,
-    failureCount: 0,
-    nextAttemptTime: 0,
     ...values,
-  };
+  });
 }
 
 function createResult(isDuplicate = false) {

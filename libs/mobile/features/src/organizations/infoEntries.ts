@@ -5,7 +5,13 @@ import {
   type InfoEntry,
   type InfoEntryFields,
 } from '@liasse/api-client';
-import { getErrorCode, useQueuedWrites, type QueuedWrite, type WriteOperation } from '@liasse/core';
+import {
+  ignoreNotFound,
+  isPendingWrite,
+  useQueuedWrites,
+  type QueuedWrite,
+  type WriteOperation,
+} from '@liasse/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 export interface LocalInfoEntry extends InfoEntryFields {
@@ -25,14 +31,8 @@ export const deleteInfoEntryWrite: WriteOperation<{ label: string }> = {
   topics: ['connections'],
   getLabel: ({ label }, t) => t('organizations.info.deleteLabel', { label }),
   sendWrite: (_payload, { recordId, signal }) =>
-    deleteInfoEntry(recordId, { signal }).catch((error: unknown) => {
-      if (getErrorCode(error) !== 'not_found') throw error;
-    }),
+    deleteInfoEntry(recordId, { signal }).catch(ignoreNotFound),
 };
-
-function isPending({ status }: QueuedWrite): boolean {
-  return status !== 'refused';
-}
 
 function overlayWrites(
   entries: InfoEntry[],
@@ -42,10 +42,10 @@ function overlayWrites(
   const entriesById = new Map<string, LocalInfoEntry>(
     entries.map((entry) => [entry.id, { ...entry, isQueued: false }]),
   );
-  for (const { recordId, payload } of saves.filter(isPending)) {
+  for (const { recordId, payload } of saves.filter(isPendingWrite)) {
     entriesById.set(recordId, { ...payload, id: recordId, isQueued: true });
   }
-  for (const { recordId } of deletions.filter(isPending)) entriesById.delete(recordId);
+  for (const { recordId } of deletions.filter(isPendingWrite)) entriesById.delete(recordId);
   return [...entriesById.values()];
 }
 

@@ -1,6 +1,12 @@
 import { buildBundle } from '@liasse/api-client';
 import type { BundleOptionsInput, Procedure, TemplateCode } from '@liasse/api-client';
-import { createUuid, usePlatform, useQueuedWrites, useWriteQueue } from '@liasse/core';
+import {
+  createUuid,
+  isPendingWrite,
+  usePlatform,
+  useQueuedWrites,
+  useWriteQueue,
+} from '@liasse/core';
 import type { QueuedWrite } from '@liasse/core';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
@@ -15,7 +21,7 @@ export type QueuedProcedureWrite = QueuedWrite<ProcedureWritePayload>;
 
 function overlayWrites(procedures: Procedure[], writes: QueuedProcedureWrite[]): Procedure[] {
   return writes
-    .filter(({ status }) => status !== 'refused')
+    .filter(isPendingWrite)
     .reduce(
       (current, { recordId, payload }) =>
         current.flatMap((procedure) =>

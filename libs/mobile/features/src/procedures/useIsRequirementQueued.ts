@@ -1,22 +1,18 @@
 import type { ProcedureRequirement } from '@liasse/api-client';
-import { useQueuedWrites } from '@liasse/core';
+import { isPendingWrite, useQueuedWrites } from '@liasse/core';
 import { editDocumentWrite } from '../documents/documentWrites';
 import { useQueuedUploads } from '../intake/hooks';
 import { isAcceptedKind } from './addedDocuments';
 import { useQueuedProcedureWrites } from './hooks';
-
-function isPending({ status }: { status: string }): boolean {
-  return status !== 'refused';
-}
 
 /** True while a write that may change the requirement's match has not reached the server. */
 export function useIsRequirementQueued(
   procedureId: string,
   requirement: ProcedureRequirement,
 ): boolean {
-  const procedureWrites = useQueuedProcedureWrites(procedureId).filter(isPending);
-  const documentWrites = useQueuedWrites(editDocumentWrite).filter(isPending);
-  const uploads = useQueuedUploads().filter(isPending);
+  const procedureWrites = useQueuedProcedureWrites(procedureId).filter(isPendingWrite);
+  const documentWrites = useQueuedWrites(editDocumentWrite).filter(isPendingWrite);
+  const uploads = useQueuedUploads().filter(isPendingWrite);
   const { code, docIds, nearestDocId, status } = requirement;
 
   return (

@@ -5,7 +5,7 @@ import {
   updateProcedure,
   updateRequirement,
 } from '@liasse/api-client';
-import { getErrorCode, type WriteContext, type WriteOperation } from '@liasse/core';
+import { ignoreNotFound, type WriteContext, type WriteOperation } from '@liasse/core';
 import type { ProcedureWritePayload } from './edits';
 import { cacheProcedure, proceduresQuery } from './queries';
 import { getTemplateTitle } from './summary';
@@ -31,9 +31,7 @@ async function sendEdit(
       }
       return;
     case 'delete':
-      await deleteProcedure(id, { signal }).catch((error: unknown) => {
-        if (getErrorCode(error) !== 'not_found') throw error;
-      });
+      await deleteProcedure(id, { signal }).catch(ignoreNotFound);
       queryClient.setQueryData(proceduresQuery.queryKey, (procedures) =>
         procedures?.filter((procedure) => procedure.id !== id),
       );

@@ -1,32 +1,22 @@
 import type { Task } from '@liasse/api-client';
 import { createI18n, type QueuedWrite } from '@liasse/core';
 import { procedureWrite, type ProcedureEdit } from '../procedures';
-import { createTestTask, getJanuaryInstant } from '../testing';
+import { createTestTask, createTestWrite, getJanuaryInstant } from '../testing';
 import { overlayTaskWrites } from './taskOverlay';
 import { taskWrite, type TaskEdit } from './taskWrites';
 
 const { t } = createI18n('en');
 const DEADLINE = createTestTask({ kind: 'deadline', procedureId: 'procedure-1' });
-const QUEUE_FIELDS = {
-  id: 'write-1',
-  files: [],
-  createdTime: 0,
-  status: 'waiting',
-  errorCode: null,
-  progress: 0,
-  failureCount: 0,
-  nextAttemptTime: 0,
-} satisfies Partial<QueuedWrite>;
 
 function applyTaskEdit(tasks: Task[], edit: TaskEdit, status: QueuedWrite['status'] = 'waiting') {
   const payload = { ...edit, title: '' };
-  const write = { ...QUEUE_FIELDS, kind: taskWrite.kind, recordId: 'task-1', payload, status };
+  const write = createTestWrite({ kind: taskWrite.kind, recordId: 'task-1', payload, status });
   return overlayTaskWrites(tasks, [write], t);
 }
 
 function applyProcedureEdit(tasks: Task[], edit: ProcedureEdit) {
   const payload = { ...edit, templateCode: 'rental_file' as const };
-  const write = { ...QUEUE_FIELDS, kind: procedureWrite.kind, recordId: 'procedure-1', payload };
+  const write = createTestWrite({ kind: procedureWrite.kind, recordId: 'procedure-1', payload });
   return overlayTaskWrites(tasks, [write], t);
 }
 

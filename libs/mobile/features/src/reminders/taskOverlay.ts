@@ -1,5 +1,5 @@
 import type { Task } from '@liasse/api-client';
-import type { QueuedWrite, TFunction } from '@liasse/core';
+import { isPendingWrite, type QueuedWrite, type TFunction } from '@liasse/core';
 import { getTemplateTitle, type QueuedProcedureWrite } from '../procedures';
 import { getDefaultRemindAt } from './reminderTimes';
 import { taskWrite, type TaskChanges, type TaskFields, type TaskWritePayload } from './taskWrites';
@@ -93,7 +93,7 @@ export function overlayTaskWrites(
   t: TFunction,
 ): ListedTask[] {
   return writes
-    .filter(({ status }) => status !== 'refused')
+    .filter(isPendingWrite)
     .sort((first, second) => first.createdTime - second.createdTime)
     .reduce<ListedTask[]>(
       (current, write) =>

@@ -1,5 +1,5 @@
 import { createTask, deleteTask, updateTask, type Task } from '@liasse/api-client';
-import { getErrorCode, type WriteOperation } from '@liasse/core';
+import { ignoreNotFound, type WriteOperation } from '@liasse/core';
 import { cacheTask } from './queries';
 
 export type TaskFields = Pick<Task, 'title' | 'kind' | 'dueAt' | 'remindAt' | 'connectionId'>;
@@ -21,9 +21,7 @@ async function sendEdit(edit: TaskEdit, id: string, signal: AbortSignal): Promis
     case 'update':
       return updateTask(id, edit.changes, { signal });
     case 'delete':
-      await deleteTask(id, { signal }).catch((error: unknown) => {
-        if (getErrorCode(error) !== 'not_found') throw error;
-      });
+      await deleteTask(id, { signal }).catch(ignoreNotFound);
       return null;
   }
 }

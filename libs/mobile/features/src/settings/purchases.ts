@@ -19,13 +19,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { accountQuery } from '../account';
 
 const OFFERS_QUERY_KEY = ['offers'];
 // Ask to Buy expires after a day, and Google Play's deferred payments after a few.
-const PENDING_PURCHASE_LIFETIME_MS = 7 * 24 * 3600 * 1000;
+const PENDING_PURCHASE_LIFETIME_MS = millisecondsInWeek;
 
 /** Set from the start of a purchase until the store has given its final answer. */
 const purchaseStartTime = defineStorageKey({

@@ -46,10 +46,11 @@ export function useShare(shareId: string): UseQueryResult<Share | null> {
 
 /** The active shares that hold any of `documentIds`. */
 export function useActiveShares(documentIds: readonly string[]): Share[] {
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
   return (useShares().data ?? []).filter(
     (share) =>
-      getShareState(share, now) === 'active' && share.docIds.some((id) => documentIds.includes(id)),
+      getShareState(share, currentTime) === 'active' &&
+      share.docIds.some((id) => documentIds.includes(id)),
   );
 }
 

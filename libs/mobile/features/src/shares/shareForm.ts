@@ -6,12 +6,12 @@ import {
   type CalendarDate,
   type Cryptography,
 } from '@liasse/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import { endOfDay } from 'date-fns/endOfDay';
 import { z } from 'zod';
 import { emailSchema } from '../auth/schemas';
 
-const DAY_MS = 86_400_000;
-const MAX_VALIDITY_MS = 90 * DAY_MS;
+const MAX_VALIDITY_MS = 90 * millisecondsInDay;
 const MAX_DOCUMENT_COUNT = 100;
 const RANDOM_CODE_LENGTH = 6;
 
@@ -72,24 +72,26 @@ export function createShareFormDefaults(documentIds: string[], code: string): Sh
   };
 }
 
-export function getShareDayRange(now: number): Record<'minimumDate' | 'maximumDate', CalendarDate> {
+export function getShareDayRange(
+  currentTime: number,
+): Record<'minimumDate' | 'maximumDate', CalendarDate> {
   return {
-    minimumDate: toCalendarDate(new Date(now)),
-    maximumDate: toCalendarDate(new Date(now + MAX_VALIDITY_MS)),
+    minimumDate: toCalendarDate(new Date(currentTime)),
+    maximumDate: toCalendarDate(new Date(currentTime + MAX_VALIDITY_MS)),
   };
 }
 
 /** A custom validity lasts through `lastDay` in the phone's time zone, up to the 90-day limit. */
 export function getShareExpiryTime(
   { validity, lastDay }: Pick<ShareFormValues, 'validity' | 'lastDay'>,
-  now: number,
+  currentTime: number,
 ): number {
-  if (validity !== 'custom') return now + Number(validity) * DAY_MS;
-  const endTime = endOfDay(lastDay ? parseCalendarDate(lastDay) : now).getTime();
-  return Math.min(endTime, now + MAX_VALIDITY_MS);
+  if (validity !== 'custom') return currentTime + Number(validity) * millisecondsInDay;
+  const endTime = endOfDay(lastDay ? parseCalendarDate(lastDay) : currentTime).getTime();
+  return Math.min(endTime, currentTime + MAX_VALIDITY_MS);
 }
 
-export function buildShareCreation(values: ShareFormValues, now: number): ShareCreation {
+export function buildShareCreation(values: ShareFormValues, currentTime: number): ShareCreation {
   const isContact = values.mode === 'contact';
   const recipient = values.channel === 'email' ? values.email : values.phoneNumber;
   return {
@@ -98,7 +100,7 @@ export function buildShareCreation(values: ShareFormValues, now: number): ShareC
     channel: isContact ? values.channel : 'link_only',
     recipient: isContact ? recipient : null,
     code: values.hasCode ? values.code : null,
-    expiresAt: new Date(getShareExpiryTime(values, now)).toISOString(),
+    expiresAt: new Date(getShareExpiryTime(values, currentTime)).toISOString(),
   };
 }
 

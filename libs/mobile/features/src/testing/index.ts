@@ -4,3 +4,4 @@ export * from './procedures';
 export * from './shares';
 export * from './tasks';
 export * from './uploads';
+export * from './writes';

@@ -1,7 +1,8 @@
 import { useFormatters, useTranslation } from '@liasse/core';
 import type { LibraryDocument } from '@liasse/features';
-import { Icon, ListRow, type ListRowProps } from '@liasse/ui';
+import { ListRow, type ListRowProps } from '@liasse/ui';
 import type { ReactElement } from 'react';
+import { QueuedIcon } from '../shared/QueuedIcon';
 import { getRowSubtitle } from './documentRowModel';
 import { Thumbnail } from './Thumbnail';
 
@@ -16,10 +17,7 @@ export function DocumentRow({ document, hideYear, ...rowProps }: DocumentRowProp
   const { t } = useTranslation();
   const formatters = useFormatters();
   const subtitle = getRowSubtitle(document, hideYear ? 'dayMonth' : 'medium', t, formatters);
-  const queuedIcon = document.hasQueuedEdit && (
-    <Icon name="cloud-upload" color="warning" label={t('common.queue.waiting')} />
-  );
-  const trailing = queuedIcon || rowProps.trailing;
+  const trailing = document.hasQueuedEdit ? <QueuedIcon /> : rowProps.trailing;
   const hasTrailingContent = trailing || rowProps.trailingAction || rowProps.selected !== undefined;
 
   return (

@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const connectionsQuery = useConnections();
   const hasOpenTask = useTasks().data?.some(({ done }) => !done);
   const hasConnection = Boolean(connectionsQuery.data?.length);
-  const refresh = useRefresh(['account', 'connections', 'procedures', 'tasks']);
+  const refreshProps = useRefresh(['account', 'connections', 'procedures', 'tasks']);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openCatalogue = useRequireOnline()(() => navigation.navigate('Catalogue'));
 
@@ -54,7 +54,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       }
       banner={<ConnectionStrip />}
       floatingAction={{ label: t('home.add'), onPress: () => setIsMenuOpen(true) }}
-      {...refresh}
+      {...refreshProps}
     >
       <UrgentProcedureCard />
       <QueryState query={connectionsQuery} loading={{ skeleton: <HomeSkeleton /> }}>

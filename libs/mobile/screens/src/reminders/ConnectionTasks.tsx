@@ -4,6 +4,7 @@ import { ActionRow, Card, CardList, ListState } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/types';
 import { useListState } from '../shared/QueryState';
+import { useRefresh } from '../shared/useRefresh';
 import { buildTaskSections } from './taskSections';
 import { useTaskRows } from './useTaskRows';
 
@@ -36,6 +37,7 @@ export function ConnectionTasks({ connectionId }: { connectionId: string }): Rea
         sections={buildTaskSections(tasks, useCurrentTime(), t)}
         getKey={({ id }) => id}
         renderItem={renderTask}
+        {...useRefresh(['tasks'])}
         empty={<ListState {...listState} />}
         footer={
           tasks.length > 0 && (

@@ -4,8 +4,8 @@ import { ActionRow, Card, DateBadge, ListRow, Section } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useOrganizationNames } from '../documents/useOrganizationNames';
 import { useAppNavigation } from '../navigation/types';
-import { QueuedIcon } from '../procedures/QueuedIcon';
 import { QueryState } from '../shared/QueryState';
+import { QueuedIcon } from '../shared/QueuedIcon';
 
 const ROW_COUNT = 3;
 

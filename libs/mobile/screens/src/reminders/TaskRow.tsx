@@ -2,7 +2,7 @@ import { describeTaskDate, describeTaskDelay, describeTaskSnooze } from '@liasse
 import { isRenewalDue, type ListedTask, type TaskWordingContext } from '@liasse/features';
 import { Checkbox, ListRow, RowIconButton, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
-import { QueuedIcon } from '../procedures/QueuedIcon';
+import { QueuedIcon } from '../shared/QueuedIcon';
 
 interface TaskRowProps {
   task: ListedTask;

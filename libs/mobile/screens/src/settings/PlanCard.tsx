@@ -1,5 +1,11 @@
 import type { Account } from '@liasse/api-client';
-import { useFormatters, usePlatform, useQueuedWrites, useTranslation } from '@liasse/core';
+import {
+  isPendingWrite,
+  useFormatters,
+  usePlatform,
+  useQueuedWrites,
+  useTranslation,
+} from '@liasse/core';
 import { receiptWrite, useConnectionUsage, useOffers, useUpgrade } from '@liasse/features';
 import { Button, Card, Heading, Meter, Notice, Stack, Text, useTheme } from '@liasse/ui';
 import type { ReactElement } from 'react';
@@ -40,7 +46,7 @@ function PlanAction({ account }: { account: Account }): ReactElement | null {
   const { billing, links } = usePlatform();
   const { showUpgrade } = useUpgrade();
   const offers = useOffers().data;
-  const isUnconfirmed = useQueuedWrites(receiptWrite).some(({ status }) => status !== 'refused');
+  const isUnconfirmed = useQueuedWrites(receiptWrite).some(isPendingWrite);
   const { plan, subscription, trialEndsAt } = account;
 
   if (plan !== 'free') {

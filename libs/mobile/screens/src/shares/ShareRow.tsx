@@ -4,18 +4,23 @@ import { getShareAudience } from '@liasse/features';
 import { DocumentThumbnail, ListRow, Text, toneColors } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { Thumbnail } from '../documents/Thumbnail';
-import { getRowStatus, getShareTitle, getViewCountText } from './sharesModel';
+import { getRowStatus, getShareTitle, getViewCountText } from './sharesViewModel';
 
 interface ShareRowProps {
   share: Share;
   firstDocument: Document | undefined;
-  now: number;
+  currentTime: number;
   onPress: () => void;
 }
 
-export function ShareRow({ share, firstDocument, now, onPress }: ShareRowProps): ReactElement {
+export function ShareRow({
+  share,
+  firstDocument,
+  currentTime,
+  onPress,
+}: ShareRowProps): ReactElement {
   const { t } = useTranslation();
-  const status = getRowStatus(share, now, t, useFormatters());
+  const status = getRowStatus(share, currentTime, t, useFormatters());
 
   return (
     <ListRow

@@ -7,17 +7,17 @@ import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useListState } from '../shared/QueryState';
 import { useRefresh } from '../shared/useRefresh';
 import { ShareRow } from './ShareRow';
-import { groupShares } from './sharesModel';
+import { groupShares } from './sharesViewModel';
 import { useDocumentsById } from './useDocumentsById';
 
 export function SharesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
   const query = useShares();
-  const pullToRefresh = useRefresh(['shares']);
+  const refreshProps = useRefresh(['shares']);
   const documentsById = useDocumentsById();
-  const sections = groupShares(query.data ?? [], now, t);
+  const sections = groupShares(query.data ?? [], currentTime, t);
 
   function openComposer(): void {
     navigation.navigate('ShareComposer', { documentIds: [] });
@@ -44,7 +44,7 @@ export function SharesScreen(): ReactElement {
       }
     >
       <CardList
-        {...pullToRefresh}
+        {...refreshProps}
         sections={sections}
         getKey={(share) => share.id}
         empty={<ListState {...listState} />}
@@ -52,7 +52,7 @@ export function SharesScreen(): ReactElement {
           <ShareRow
             share={share}
             firstDocument={documentsById.get(share.docIds[0] ?? '')}
-            now={now}
+            currentTime={currentTime}
             onPress={() => navigation.navigate('ShareDetails', { shareId: share.id })}
           />
         )}

@@ -2,7 +2,7 @@ import type { Share } from '@liasse/api-client';
 import { createFormatters, createI18n } from '@liasse/core';
 import { TEST_TIME } from '@liasse/core/testing';
 import { createTestShare } from '@liasse/features/testing';
-import { getRowStatus, getShareTitle, groupShares } from './sharesModel';
+import { getRowStatus, getShareTitle, groupShares } from './sharesViewModel';
 
 const { t } = createI18n('en');
 const formatters = createFormatters('en', { getTime: () => TEST_TIME });

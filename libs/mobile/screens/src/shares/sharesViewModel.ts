@@ -1,10 +1,11 @@
 import type { Document, Share, ShareState } from '@liasse/api-client';
 import type { Formatters, TFunction } from '@liasse/core';
-import { getShareState } from '@liasse/features';
+import { getShareState, joinDetails } from '@liasse/features';
 import type { Tone } from '@liasse/ui';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const STATES: readonly ShareState[] = ['active', 'expired', 'revoked'];
-const EXPIRY_WARNING_MS = 12 * 3_600_000;
+const EXPIRY_WARNING_MS = 12 * millisecondsInHour;
 
 export interface ShareSection {
   key: ShareState;
@@ -13,9 +14,13 @@ export interface ShareSection {
   items: Share[];
 }
 
-export function groupShares(shares: readonly Share[], now: number, t: TFunction): ShareSection[] {
+export function groupShares(
+  shares: readonly Share[],
+  currentTime: number,
+  t: TFunction,
+): ShareSection[] {
   return STATES.flatMap((state) => {
-    const items = shares.filter((share) => getShareState(share, now) === state);
+    const items = shares.filter((share) => getShareState(share, currentTime) === state);
     const title = t(`shares.section.${state}`);
     return items.length > 0 ? [{ key: state, title, count: items.length, items }] : [];
   });
@@ -41,7 +46,7 @@ export function getViewCountText({ views }: Share, t: TFunction): string {
 
 export function getValidityStatus(
   share: Share,
-  now: number,
+  currentTime: number,
   t: TFunction,
   { formatDate, formatRelativeTime }: Formatters,
 ): { text: string; tone: Tone } {
@@ -50,26 +55,26 @@ export function getValidityStatus(
     const tone = revocationReason === 'wrong_codes' ? 'error' : 'neutral';
     return { text: t(`shares.revocation.${revocationReason}`), tone };
   }
-  if (getShareState(share, now) === 'expired') {
+  if (getShareState(share, currentTime) === 'expired') {
     return { text: t('shares.expiredOn', { date: formatDate(expiresAt) }), tone: 'neutral' };
   }
   return {
     text: t('shares.expiresIn', { time: formatRelativeTime(expiresAt) }),
-    tone: Date.parse(expiresAt) - now < EXPIRY_WARNING_MS ? 'warning' : 'success',
+    tone: Date.parse(expiresAt) - currentTime < EXPIRY_WARNING_MS ? 'warning' : 'success',
   };
 }
 
 /** In the list, a message that never arrived matters more than the expiry date. */
 export function getRowStatus(
   share: Share,
-  now: number,
+  currentTime: number,
   t: TFunction,
   formatters: Formatters,
 ): { text: string; tone: Tone } {
   const isUndelivered = share.deliveryState === 'failed' && share.views === 0;
-  return isUndelivered && getShareState(share, now) === 'active'
+  return isUndelivered && getShareState(share, currentTime) === 'active'
     ? { text: t('shares.delivery.failed'), tone: 'error' }
-    : getValidityStatus(share, now, t, formatters);
+    : getValidityStatus(share, currentTime, t, formatters);
 }
 
 export function getDocumentSizeText(
@@ -77,6 +82,6 @@ export function getDocumentSizeText(
   t: TFunction,
   { formatSize }: Formatters,
 ): string {
-  const size = formatSize(sizeBytes);
-  return pageCount ? `${t('documents.pageCount', { count: pageCount })} · ${size}` : size;
+  const pageCountText = pageCount ? t('documents.pageCount', { count: pageCount }) : null;
+  return joinDetails([pageCountText, formatSize(sizeBytes)]);
 }

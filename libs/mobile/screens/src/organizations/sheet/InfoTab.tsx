@@ -4,7 +4,6 @@ import {
   ActionRow,
   Card,
   CardList,
-  Icon,
   ListRow,
   ListState,
   Notice,
@@ -14,6 +13,8 @@ import {
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 import { useListState } from '../../shared/QueryState';
+import { QueuedIcon } from '../../shared/QueuedIcon';
+import { useRefresh } from '../../shared/useRefresh';
 
 export function InfoTab({ connectionId }: { connectionId: string }): ReactElement {
   const { t } = useTranslation();
@@ -49,11 +50,7 @@ export function InfoTab({ connectionId }: { connectionId: string }): ReactElemen
         subtitle={label}
         accessibilityLabel={t('organizations.info.copyEntry', { label, value })}
         onPress={() => copyEntry(entry)}
-        trailing={
-          entry.isQueued && (
-            <Icon name="cloud-upload" color="warning" label={t('common.queue.waiting')} />
-          )
-        }
+        trailing={entry.isQueued && <QueuedIcon />}
         trailingAction={
           <RowIconButton
             icon="pencil"
@@ -81,6 +78,7 @@ export function InfoTab({ connectionId }: { connectionId: string }): ReactElemen
         )
       }
       empty={<ListState {...listState} />}
+      {...useRefresh(['connections'])}
     />
   );
 }

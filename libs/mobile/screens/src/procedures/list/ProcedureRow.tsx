@@ -9,9 +9,9 @@ import {
 import { ListRow, Stack, StatusPill } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
+import { QueuedIcon } from '../../shared/QueuedIcon';
 import { TemplateTile } from '../icons';
 import { ProcedureRing } from '../ProcedureRing';
-import { QueuedIcon } from '../QueuedIcon';
 
 export function ProcedureRow({ procedure }: { procedure: Procedure }): ReactElement {
   const context = useWordingContext();

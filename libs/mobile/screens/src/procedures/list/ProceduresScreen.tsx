@@ -14,8 +14,8 @@ import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { useListState } from '../../shared/QueryState';
+import { QueuedIcon } from '../../shared/QueuedIcon';
 import { TemplateTile } from '../icons';
-import { QueuedIcon } from '../QueuedIcon';
 import { ProcedureRow } from './ProcedureRow';
 import { StartProcedureSheet } from './StartProcedureSheet';
 

@@ -7,7 +7,7 @@ import { DocumentChooserSheet } from '../../documents/DocumentChooserSheet';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { useAppNavigation } from '../../navigation/types';
 import { useFormField } from '../../shared/form';
-import { getDocumentSizeText } from '../sharesModel';
+import { getDocumentSizeText } from '../sharesViewModel';
 import { useDocumentsById } from '../useDocumentsById';
 import type { ShareFieldsProps } from './types';
 

@@ -9,11 +9,11 @@ import type { ShareFieldsProps } from './types';
 export function ValidityFields({ control }: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
   const { onChange, error } = useFormField({ control, name: 'validity' });
   const [validity, lastDay] = useWatch({ control, name: ['validity', 'lastDay'] });
   const isCustom = validity === 'custom';
-  const expiryTime = getShareExpiryTime({ validity, lastDay }, now);
+  const expiryTime = getShareExpiryTime({ validity, lastDay }, currentTime);
   const expiryText = t('shares.composer.until', {
     date: formatDate(expiryTime, 'longWeekday'),
     time: formatTime(expiryTime),
@@ -44,7 +44,7 @@ export function ValidityFields({ control }: ShareFieldsProps): ReactElement {
             label={t('shares.composer.lastDay')}
             hideLabel
             hint={lastDay ? expiryText : t('shares.composer.lastDayHint')}
-            {...getShareDayRange(now)}
+            {...getShareDayRange(currentTime)}
           />
         )}
       </Stack>

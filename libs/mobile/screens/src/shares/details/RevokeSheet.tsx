@@ -19,7 +19,7 @@ export function RevokeSheet({ shareId, visible, onClose }: RevokeSheetProps): Re
     resetMutation();
   }
 
-  function confirmRevocation(): void {
+  function handleSuccess(): void {
     closeSheet();
     showFlashMessage({ message: t('shares.details.revoked'), tone: 'success' });
   }
@@ -36,7 +36,7 @@ export function RevokeSheet({ shareId, visible, onClose }: RevokeSheetProps): Re
       confirm={{
         label: t('shares.details.revoke'),
         busy: isPending,
-        onPress: () => revokeShare(shareId, { onSuccess: confirmRevocation }),
+        onPress: () => revokeShare(shareId, { onSuccess: handleSuccess }),
       }}
       cancelLabel={t('common.cancel')}
       closeLabel={t('common.close')}

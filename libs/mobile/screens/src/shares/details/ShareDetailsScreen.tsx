@@ -9,6 +9,7 @@ import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { useRequireOnline } from '../../shared/onlineOnly';
 import { QueryState } from '../../shared/QueryState';
 import { useBackAction } from '../../shared/useBackAction';
+import { useRefresh } from '../../shared/useRefresh';
 import { useDocumentsById } from '../useDocumentsById';
 import { useShareLinkActions } from '../useShareLinkActions';
 import { LinkCard } from './LinkCard';
@@ -22,18 +23,19 @@ export function ShareDetailsScreen({
 }: ScreenProps<'ShareDetails'>): ReactElement {
   const { shareId, creation } = route.params;
   const { t } = useTranslation();
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
   const query = useShare(shareId);
   const backAction = useBackAction();
   const doneAction = { label: t('common.done'), onPress: () => navigation.goBack() };
   const share = query.data;
-  const isActive = Boolean(share && getShareState(share, now) === 'active');
+  const isActive = Boolean(share && getShareState(share, currentTime) === 'active');
 
   return (
     <Screen
       {...(creation ? { cancel: doneAction } : { back: backAction })}
       barTitle={t('shares.details.title')}
       banner={<ConnectionStrip />}
+      {...useRefresh(['shares'])}
       footer={share && share.docIds.length > 0 && <MainButton share={share} isActive={isActive} />}
     >
       <QueryState
@@ -44,9 +46,13 @@ export function ShareDetailsScreen({
         {(loadedShare) =>
           loadedShare && (
             <>
-              <ShareHeader share={loadedShare} now={now} isNew={Boolean(creation) && isActive} />
+              <ShareHeader
+                share={loadedShare}
+                currentTime={currentTime}
+                isNew={Boolean(creation) && isActive}
+              />
               {isActive && <LinkCard share={loadedShare} code={creation?.code ?? null} />}
-              <TrackingSection share={loadedShare} now={now} />
+              <TrackingSection share={loadedShare} currentTime={currentTime} />
               <RevokeAction shareId={shareId} isActive={isActive} />
               <DocumentsSection documentIds={loadedShare.docIds} />
             </>

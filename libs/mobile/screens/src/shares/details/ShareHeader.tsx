@@ -4,7 +4,7 @@ import { getShareState } from '@liasse/features';
 import { Heading, IconTile, Stack, StatusPill, Text, useIsLargeText } from '@liasse/ui';
 import type { IconName, Tone } from '@liasse/ui';
 import type { ReactElement } from 'react';
-import { getShareTitle } from '../sharesModel';
+import { getShareTitle } from '../sharesViewModel';
 import { useDocumentsById } from '../useDocumentsById';
 
 const STATE_STYLES = {
@@ -15,15 +15,15 @@ const STATE_STYLES = {
 
 interface ShareHeaderProps {
   share: Share;
-  now: number;
+  currentTime: number;
   isNew: boolean;
 }
 
-export function ShareHeader({ share, now, isNew }: ShareHeaderProps): ReactElement {
+export function ShareHeader({ share, currentTime, isNew }: ShareHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const title = getShareTitle(share, useDocumentsById().get(share.docIds[0] ?? ''), t);
-  const state = getShareState(share, now);
+  const state = getShareState(share, currentTime);
   const { icon, tone } = STATE_STYLES[state];
 
   return (

@@ -2,7 +2,7 @@ import type { Share, ShareDeliveryState } from '@liasse/api-client';
 import type { Formatters, TFunction } from '@liasse/core';
 import { getShareAudience, getShareState } from '@liasse/features';
 import type { IconName, Tone } from '@liasse/ui';
-import { getValidityStatus, getViewCountText } from '../sharesModel';
+import { getValidityStatus, getViewCountText } from '../sharesViewModel';
 
 export interface TrackingRow {
   icon: IconName;
@@ -20,13 +20,13 @@ const DELIVERY_TONES = {
 
 export function getTrackingRows(
   share: Share,
-  now: number,
+  currentTime: number,
   t: TFunction,
   formatters: Formatters,
 ): TrackingRow[] {
   const { deliveryState, lastViewedAt, failedCodeTries, expiresAt } = share;
   const { formatDate, formatDateTime, formatRelativeTime, formatTime } = formatters;
-  const state = getShareState(share, now);
+  const state = getShareState(share, currentTime);
   const deliveryRow: TrackingRow | null = deliveryState && {
     icon: share.channel === 'sms' ? 'message-square' : 'mail',
     title: getShareAudience(share, t),
@@ -45,7 +45,7 @@ export function getTrackingRows(
     title:
       state === 'expired'
         ? t('shares.state.expired')
-        : getValidityStatus(share, now, t, formatters).text,
+        : getValidityStatus(share, currentTime, t, formatters).text,
     subtitle:
       state === 'active'
         ? t('shares.composer.until', {
