@@ -40,4 +40,4 @@ def update_task(
 
 @router.delete("/{task_id}", status_code=204, responses=NOT_FOUND_ERRORS)
 def delete_task(transaction: CurrentTransaction, user: LockedUser, task_id: str) -> None:
-    service.delete_task(transaction, get_owned_record(transaction, user, Task, task_id))
+    service.delete_task(transaction, user, get_owned_record(transaction, user, Task, task_id))

@@ -1,6 +1,8 @@
 from sqlalchemy import select
 
 from liasse.accounts.models import User
+from liasse.audit_log.models import AuditAction
+from liasse.audit_log.service import record_activity
 from liasse.connections.models import Connection
 from liasse.database.base import create_id
 from liasse.database.ownership import get_owned_record
@@ -49,6 +51,7 @@ def create_task(transaction: Transaction, user: User, creation: schemas.TaskCrea
     _write_fields(transaction, user, task, creation)
     transaction.session.add(task)
     transaction.session.flush()
+    _record_task_activity(transaction, user, AuditAction.TASK_CREATED, task)
     return task
 
 
@@ -63,9 +66,11 @@ def update_task(
         task.snoozed_until = update.snoozed_until
     elif (task.due_at, task.remind_at) != previous_dates:
         task.snoozed_until = None
+    _record_task_activity(transaction, user, AuditAction.TASK_UPDATED, task)
 
 
-def delete_task(transaction: Transaction, task: Task) -> None:
+def delete_task(transaction: Transaction, user: User, task: Task) -> None:
+    _record_task_activity(transaction, user, AuditAction.TASK_DELETED, task)
     transaction.session.delete(task)
     _publish_change(transaction, task)
 
@@ -88,6 +93,13 @@ def _write_fields(
     if "remind_at" in fields.model_fields_set:
         task.remind_at = fields.remind_at
     _publish_change(transaction, task)
+
+
+def _record_task_activity(
+    transaction: Transaction, user: User, action: AuditAction, task: Task
+) -> None:
+    title = transaction.get_cipher(user).decrypt_text(task.encrypted_title)
+    record_activity(transaction, user, action, task.id, title)
 
 
 def _publish_change(transaction: Transaction, task: Task) -> None:

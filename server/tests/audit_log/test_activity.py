@@ -12,6 +12,20 @@ def test_entries_are_listed_newest_first_with_their_target(user):
     ]
 
 
+def test_each_change_of_a_task_is_listed(user):
+    task_path = f"/tasks/{user.post('/tasks', json={'title': 'Call'}).json()['id']}"
+    user.patch(task_path, json={"title": "Call back"})
+    user.delete(task_path)
+
+    entries = user.get("/activity?limit=3").json()["items"]
+
+    assert [(entry["action"], entry["targetName"]) for entry in entries] == [
+        ("task_deleted", "Call back"),
+        ("task_updated", "Call back"),
+        ("task_created", "Call"),
+    ]
+
+
 def test_new_entry_does_not_shift_the_next_page(user):
     user.patch("/account", json={"language": "fr"})
     cursor = user.get("/activity?limit=1").json()["nextCursor"]
