@@ -56,6 +56,7 @@ class ConsentRequest(ApiModel):
 
 class Connection(ApiModel):
     id: str
+    user_id: str
     org_id: str
     org_name: str
     monogram: str

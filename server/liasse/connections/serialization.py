@@ -68,6 +68,7 @@ def serialize_connections(
         consent_request = connection.encrypted_consent_request
         return schemas.Connection(
             id=connection.id,
+            user_id=user.id,
             org_id=organization.id,
             org_name=organization.name,
             monogram=organization.monogram,

@@ -56,6 +56,7 @@ class ShareCreation(ApiModel):
 
 class Share(ApiModel):
     id: str = Field(description="The secret that `url` carries.")
+    user_id: str
     url: str
     doc_ids: list[str]
     mode: ShareMode

@@ -23,6 +23,7 @@ def serialize_shares(
         link_id = cipher.decrypt_text(share.encrypted_link_id)
         return schemas.Share(
             id=link_id,
+            user_id=user.id,
             url=build_share_url(transaction.services, link_id),
             doc_ids=document_ids[share.id],
             mode=share.mode,

@@ -19,6 +19,7 @@ export function createTestOrganization(values: Partial<Organization> = {}): Orga
 export function createTestConnection(values: Partial<Connection> = {}): Connection {
   return {
     id: 'connection-1',
+    userId: 'account-1',
     orgId: 'edf',
     orgName: 'EDF',
     monogram: 'EDF',

@@ -4,6 +4,7 @@ import type { Share } from '@liasse/api-client';
 export function createTestShare(values: Partial<Share> = {}): Share {
   return {
     id: 'share-1',
+    userId: 'account-1',
     url: 'https://liasse.test/s/share-1',
     docIds: ['document-1'],
     mode: 'link',
