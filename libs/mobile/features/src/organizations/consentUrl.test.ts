@@ -26,6 +26,12 @@ it('decodes the state and the code of the redirect', () => {
   expect(response).toEqual({ state: 's1', code: 'a/b' });
 });
 
+it('keeps the base64 padding of a code', () => {
+  const response = parseConsentRedirect('https://api.test/done?code=YQ==&state=s1', REQUEST);
+
+  expect(response?.code).toBe('YQ==');
+});
+
 it('omits the code of a refusal', () => {
   const url = 'https://api.test/done?error=access_denied&state=s1';
 

@@ -14,13 +14,18 @@ export function parsePageOrigin(url: string): PageOrigin | null {
   return host ? { host, isSecure: scheme === 'https' } : null;
 }
 
+/** React Native's `URLSearchParams` truncates a value at its first "=", such as base64 padding. */
+function getParameter(query: string, name: 'state' | 'code'): string | undefined {
+  const pair = query.split('&').find((candidate) => candidate.startsWith(`${name}=`));
+  return pair && decodeURIComponent(pair.slice(name.length + 1).replaceAll('+', ' '));
+}
+
 /** Null unless `url` is the request's redirect. A refusal has no `code`. */
 export function parseConsentRedirect(
   url: string,
   { redirectUri }: ConsentRequest,
 ): ConsentResponse | null {
-  const [, address, query] = /^([^?#]*)\??([^#]*)/.exec(url) ?? [];
+  const [, address, query = ''] = /^([^?#]*)\??([^#]*)/.exec(url) ?? [];
   if (address !== redirectUri) return null;
-  const parameters = new URLSearchParams(query);
-  return { state: parameters.get('state') ?? '', code: parameters.get('code') ?? undefined };
+  return { state: getParameter(query, 'state') ?? '', code: getParameter(query, 'code') };
 }

@@ -17,6 +17,18 @@ it.each([
   expect(Date.parse(getDefaultRemindAt(dueAt))).toBe(Date.parse(expected));
 });
 
+it('keeps the Paris time of the default reminder on a phone with a 12-hour clock', () => {
+  const options = { timeZone: 'Europe/Paris', hour: '2-digit', hour12: true } as const;
+  const { format } = new Intl.DateTimeFormat('en-GB', options);
+  const prototype: { format: unknown } = Intl.DateTimeFormat.prototype;
+  const formatGetter = jest.spyOn(prototype, 'format', 'get').mockReturnValue(format);
+
+  const remindAt = getDefaultRemindAt('2027-03-29T21:00:00+02:00');
+  formatGetter.mockRestore();
+
+  expect(Date.parse(remindAt)).toBe(Date.parse('2027-03-26T21:00:00+01:00'));
+});
+
 it('notifies at remindAt, then on the day', () => {
   expect(listInstants({})).toEqual([getJanuaryInstant(13), getJanuaryInstant(16)]);
 });

@@ -20,9 +20,10 @@ const parisHourFormat = new Intl.DateTimeFormat('en-GB', {
   hourCycle: 'h23',
 });
 
+/** On iOS, the phone's 12-hour setting can override `hourCycle`, so "09 pm" must work too. */
 function getParisOffsetMs(time: number): number {
-  const hourCount = Number(parisHourFormat.format(time)) - new Date(time).getUTCHours();
-  return ((hourCount + 24) % 24) * millisecondsInHour;
+  const hourCount = parseInt(parisHourFormat.format(time), 10) - new Date(time).getUTCHours();
+  return ((hourCount + 24) % 12) * millisecondsInHour;
 }
 
 /** Keeps the time of day in Paris across a daylight-saving change, as the server does. */
