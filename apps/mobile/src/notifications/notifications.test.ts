@@ -72,3 +72,13 @@ test.each([
 
   expect(jest.mocked(notifee.displayNotification).mock.lastCall).toMatchObject([{ title }]);
 });
+
+test('cancels a notification that was still being scheduled', async () => {
+  const notifications = createAdapter('android');
+
+  await Promise.all([notifications.scheduleNotification(reminder), notifications.cancelAll()]);
+
+  const creationOrder = jest.mocked(notifee.createTriggerNotification).mock.invocationCallOrder;
+  const cancelOrder = jest.mocked(notifee.cancelAllNotifications).mock.invocationCallOrder;
+  expect(cancelOrder.at(-1)).toBeGreaterThan(Math.max(...creationOrder));
+});

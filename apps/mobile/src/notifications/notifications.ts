@@ -1,4 +1,9 @@
-import type { LocalNotification, NotificationPermission, Notifications } from '@liasse/core';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+  ScheduledNotification,
+} from '@liasse/core';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -7,6 +12,7 @@ import notifee, {
   type NotificationSettings,
   TriggerType,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 import type { InstallationStore } from '../storage/installationStore';
@@ -45,7 +51,23 @@ function escapeAndroidHtml(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
+async function displayNotification(notification: LocalNotification): Promise<void> {
+  await notifee.displayNotification(await prepareNotification(notification));
+}
+
+async function createTriggerNotification(notification: ScheduledNotification): Promise<void> {
+  await notifee.createTriggerNotification(await prepareNotification(notification), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: notification.triggerTime,
+    // An inexact alarm fires in Doze and needs no SCHEDULE_EXACT_ALARM permission.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+}
+
 export function createNotifications(installationStore: InstallationStore): Notifications {
+  // Otherwise a notification that is being created could survive the `cancelAll` of a sign-out.
+  const runSerially = pLimit(1);
+
   function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
     const permission = PERMISSION_BY_STATUS[authorizationStatus];
     // Android reports DENIED for a permission that was never requested.
@@ -65,22 +87,11 @@ export function createNotifications(installationStore: InstallationStore): Notif
       return toPermission(settings);
     },
 
-    async showNotification(notification) {
-      await notifee.displayNotification(await prepareNotification(notification));
-    },
-
-    async scheduleNotification(notification) {
-      await notifee.createTriggerNotification(await prepareNotification(notification), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: notification.triggerTime,
-        // An inexact alarm fires in Doze and needs no SCHEDULE_EXACT_ALARM permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-      });
-    },
-
+    showNotification: (notification) => runSerially(displayNotification, notification),
+    scheduleNotification: (notification) => runSerially(createTriggerNotification, notification),
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelNotification: (id) => notifee.cancelNotification(id),
-    cancelAll: () => notifee.cancelAllNotifications(),
+    cancelAll: () => runSerially(() => notifee.cancelAllNotifications()),
     subscribeToPress: listenForPresses(),
   };
 }

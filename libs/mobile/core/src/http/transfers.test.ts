@@ -60,3 +60,17 @@ it('adds processingTimeMs to the timeout', async () => {
 
   expect(uploadFiles.mock.lastCall?.[0].signal?.aborted).toBe(false);
 });
+
+it('cancels a download when the session ends', async () => {
+  const { runtime, device } = await startSignedInRuntime();
+  jest
+    .mocked(device.services.fileTransfer.downloadFile)
+    .mockImplementation(
+      ({ signal }) => new Promise((_resolve, reject) => signal?.addEventListener('abort', reject)),
+    );
+  const download = runtime.transfers.downloadFile({ route: '/documents/1/content', path: 'a.pdf' });
+
+  void runtime.session.signOut('expired');
+
+  await expect(download).rejects.toMatchObject({ code: 'cancelled' });
+});

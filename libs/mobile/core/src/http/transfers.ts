@@ -57,6 +57,9 @@ export class Transfers {
     const timeoutMs = REQUEST_TIMEOUT_MS + processingTimeMs;
     let timer = setTimeout(abortTransfer, timeoutMs);
     signal?.addEventListener('abort', abortTransfer);
+    // A download that outlived its session would write to the cleared temporary directory.
+    const sessionState = this.session.state.getValue();
+    const unsubscribeFromSession = this.session.state.subscribe(abortTransfer);
     try {
       return await startTransfer({
         url: this.services.apiOrigin + route,
@@ -69,11 +72,13 @@ export class Transfers {
         },
       });
     } catch {
-      if (signal?.aborted) throw new ApiError('cancelled');
+      const hasSessionEnded = this.session.state.getValue() !== sessionState;
+      if (signal?.aborted || hasSessionEnded) throw new ApiError('cancelled');
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'network');
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abortTransfer);
+      unsubscribeFromSession();
     }
   }
 }

@@ -126,3 +126,26 @@ it('unlocks with enabled biometrics', async () => {
 
   expect(getLockState(app).status).toBe('unlocked');
 });
+
+it('does not hand a PIN that was being set at sign-out to the next account', async () => {
+  const app = await startSignedInRuntime();
+  const pinChange = app.runtime.lock.setPin('246802').catch(() => undefined);
+
+  await app.runtime.session.signOut('expired');
+  await pinChange;
+  await app.runtime.session.signIn('next@example.com', 'test password');
+
+  expect(getLockState(app).status).toBe('pin_setup');
+});
+
+it('stays locked when the app was suspended while a new PIN was hashed', async () => {
+  const app = await startSignedInRuntime();
+  const pinChange = app.runtime.lock.setPin('246802').catch(() => undefined);
+
+  app.device.setAppStatus('background');
+  app.device.advanceClock(HOUR_MS);
+  app.device.setAppStatus('active');
+  await pinChange;
+
+  expect(getLockState(app).status).toBe('locked');
+});

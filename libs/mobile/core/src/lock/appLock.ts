@@ -1,3 +1,4 @@
+import { ApiError } from '../http/apiError';
 import { Observable } from '../observable';
 import type { AppStatus, Biometrics, PlatformServices } from '../platform';
 import type { Session } from '../session/session';
@@ -36,6 +37,8 @@ export class AppLock {
   });
   private record: PinRecord | null = null;
   private backgroundTime: number | null = null;
+  /** Incremented by each lock and reset, which void a PIN that is still being hashed. */
+  private generation = 0;
 
   constructor(
     private readonly services: PlatformServices,
@@ -50,6 +53,7 @@ export class AppLock {
   }
 
   async reset(): Promise<void> {
+    this.generation += 1;
     this.record = null;
     this.updateState({ status: 'pin_setup' });
     await this.services.secureStorage.removeItem(KEYCHAIN_KEY);
@@ -69,15 +73,19 @@ export class AppLock {
   /** Sets or replaces the PIN and unlocks. The first PIN leads to the biometrics offer. */
   async setPin(pin: string): Promise<void> {
     const { biometrics, cryptography } = this.services;
+    const { generation } = this;
     const shouldOffer = this.record === null && (await biometrics.getKind()) !== null;
     const salt = cryptography.createRandomHex(16);
+    const hash = await cryptography.deriveKey(pin, salt, PBKDF2_ITERATION_COUNT);
+    if (generation !== this.generation) throw new ApiError('cancelled');
     await this.saveRecord({
       salt,
-      hash: await cryptography.deriveKey(pin, salt, PBKDF2_ITERATION_COUNT),
+      hash,
       failureCount: 0,
       lastFailureTime: 0,
       isBiometricsEnabled: this.record?.isBiometricsEnabled ?? false,
     });
+    if (generation !== this.generation) return;
     this.updateState({ status: shouldOffer ? 'biometrics_offer' : 'unlocked' });
   }
 
@@ -128,6 +136,7 @@ export class AppLock {
   }
 
   private async lock(): Promise<void> {
+    this.generation += 1;
     // With no PIN yet, whoever holds the phone could choose one: ask for the password again.
     if (!this.record) return this.session.signOut('expired');
     if (this.record.failureCount >= MAX_PIN_ATTEMPTS) return this.session.signOut('pin_attempts');

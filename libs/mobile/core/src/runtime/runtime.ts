@@ -88,7 +88,9 @@ export async function startRuntime(
   ];
 
   await session.restore();
-  await (account.getValue() ? lock.restore() : lock.reset());
+  // A kill can interrupt the cleanup of a sign-out, so a signed-out launch repeats it.
+  if (account.getValue()) await lock.restore();
+  else await Promise.all([lock.reset(), notifications.cancelAll()]);
 
   function stop(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());

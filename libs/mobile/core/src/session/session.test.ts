@@ -1,6 +1,6 @@
 import { getAccount } from '@liasse/api-client';
 import { failWithNetworkError, startSignedInRuntime, StubError, TEST_ACCOUNT } from '../testing';
-import type { RecordedRequest } from '../testing';
+import { startTestRuntime, type RecordedRequest } from '../testing';
 
 const UNAUTHORIZED = new StubError(401, 'unauthorized');
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
@@ -58,5 +58,11 @@ it('removes previews and notifications on sign-out', async () => {
   await runtime.session.signOut('requested');
 
   expect(device.services.fileStore.clearTemporaryFiles).toHaveBeenCalled();
+  expect(device.services.notifications.cancelAll).toHaveBeenCalled();
+});
+
+it('cancels leftover notifications at a signed-out launch', async () => {
+  const { device } = await startTestRuntime();
+
   expect(device.services.notifications.cancelAll).toHaveBeenCalled();
 });
