@@ -44,6 +44,7 @@ export const fileStore: FileStore = {
     const files = new Map(listTemporaryFiles(path));
     deleteTemporaryFiles((filePath) => files.has(filePath));
   },
+  deleteTemporaryFile: async (file) => deleteTemporaryFiles((_path, { uri }) => uri === file.uri),
   clearTemporaryFiles: async () => deleteTemporaryFiles(() => true),
   async computeSha256(uri) {
     const content = await (await readBlob(uri)).arrayBuffer();

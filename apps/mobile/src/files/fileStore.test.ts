@@ -35,10 +35,26 @@ test('ignores the deletion of a missing file', async () => {
   await expect(fileStore.deleteFromOutbox('missing.pdf')).resolves.toBeUndefined();
 });
 
+test('deletes a temporary file', async () => {
+  await fileStore.deleteTemporaryFile(createFile('/cache/liasse/Reçu 1.pdf'));
+
+  expect(listFilePaths()).toEqual([]);
+});
+
+test('keeps the outbox copy of a deleted temporary file', async () => {
+  const file = createFile('/cache/liasse/a.pdf');
+  const key = await fileStore.moveToOutbox(file);
+
+  await fileStore.deleteTemporaryFile(file);
+
+  expect(await fileStore.listOutboxKeys()).toEqual([key]);
+});
+
 test('clears what libraries left behind and nothing else', async () => {
   createFile('/cache/liasse/previews/a.pdf');
   createFile('/cache/0B5F1D3E-7C1A-4E59-9A52-3C6B8D0E1F24/a.pdf');
   createFile('/cache/rnfb-form-tmp123');
+  createFile('/cache/mlkit_docscan_ui_client/1.jpg');
   createFile('/documents/DOCUMENT_SCAN_0_20270111_101500.jpg');
   createFile('/documents/mmkv/account');
 

@@ -25,6 +25,8 @@ const LIBRARY_TEMPORARY_FILES = [
   { directory: fs.dirs.CacheDir, pattern: /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i },
   // blob-util's multipart bodies on Android.
   { directory: fs.dirs.CacheDir, pattern: /^rnfb-form-tmp/ },
+  // The scanner's pages on Android.
+  { directory: fs.dirs.CacheDir, pattern: /^mlkit_docscan_ui_client$/ },
   // The scanner's pages on iOS.
   { directory: fs.dirs.DocumentDir, pattern: /^DOCUMENT_SCAN_/ },
 ];
@@ -55,6 +57,8 @@ export const fileStore: FileStore = {
   async deleteTemporaryPath(relativePath) {
     await deletePath(getTemporaryPath(relativePath));
   },
+
+  deleteTemporaryFile: (file) => deletePath(toPath(file.uri)),
 
   async clearTemporaryFiles() {
     await deletePath(TEMPORARY_DIRECTORY);

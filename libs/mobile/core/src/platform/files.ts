@@ -35,6 +35,8 @@ export interface FileStore {
   /** `path` is relative to the temporary directory. */
   writeTemporaryFile(path: string, text: string): Promise<LocalFile>;
   deleteTemporaryPath(path: string): Promise<void>;
+  /** Does nothing for a file that was moved to the outbox. */
+  deleteTemporaryFile(file: LocalFile): Promise<void>;
   /** Deletes previews, downloads, and picked or scanned files that were not moved to the outbox. */
   clearTemporaryFiles(): Promise<void>;
   computeSha256(uri: string): Promise<string>;

@@ -44,6 +44,7 @@ function createFileStore(): FileStore {
       Promise.resolve({ uri: `file:///tmp/${path}`, name: path, sizeBytes: text.length }),
     ),
     deleteTemporaryPath: createResolvingMock(),
+    deleteTemporaryFile: createResolvingMock(),
     clearTemporaryFiles: createResolvingMock(),
     computeSha256: createResolvingMock('0'.repeat(64)),
     getFreeSpaceBytes: createResolvingMock(64_000_000_000),

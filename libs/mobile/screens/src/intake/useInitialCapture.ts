@@ -1,3 +1,4 @@
+import { usePlatform, type LocalFile } from '@liasse/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useAppNavigation } from '../navigation/types';
@@ -6,6 +7,8 @@ interface CaptureOptions<Result> {
   /** Opens the system picker or the scanner. */
   capture: () => Promise<Result>;
   isCancelled: (result: Result) => boolean;
+  /** The files that the screen has not queued are deleted when it closes. */
+  getFiles: (result: Result) => LocalFile[];
   onResult: (result: Result) => void;
 }
 
@@ -13,11 +16,25 @@ interface CaptureOptions<Result> {
 export function useInitialCapture<Result>({
   capture,
   isCancelled,
+  getFiles,
   onResult,
 }: CaptureOptions<Result>): UseMutationResult<Result, Error, void> {
   const navigation = useAppNavigation();
+  const { fileStore } = usePlatform();
   const hasStarted = useRef(false);
-  const mutation = useMutation({ mutationFn: capture, onSuccess: (result) => onResult(result) });
+  const capturedFiles = useRef<LocalFile[]>([]);
+  const mutation = useMutation({
+    mutationFn: capture,
+    onSuccess: (result) => {
+      capturedFiles.current.push(...getFiles(result));
+      onResult(result);
+    },
+  });
+
+  useEffect(() => {
+    const files = capturedFiles.current;
+    return () => files.forEach((file) => void fileStore.deleteTemporaryFile(file));
+  }, [fileStore]);
 
   useEffect(() => {
     if (hasStarted.current) return;

@@ -122,3 +122,14 @@ it('asks before discarding the pages', async () => {
 
   expect(await screen.findByText(/The 3 scanned pages have not been saved/)).toBeOnTheScreen();
 });
+
+it('deletes the files of discarded pages', async () => {
+  const { device } = await openScanner();
+  await screen.findByRole('radio', { name: 'Page 3' });
+  await pressButton('Cancel');
+
+  await pressButton('Discard');
+
+  const deleteTemporaryFile = jest.mocked(device.services.fileStore.deleteTemporaryFile);
+  await waitFor(() => expect(deleteTemporaryFile.mock.calls.flat()).toEqual(PAGES));
+});

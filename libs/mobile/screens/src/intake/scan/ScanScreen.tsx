@@ -24,6 +24,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
   const scan = useInitialCapture({
     capture: () => scanner.scanPages(),
     isCancelled: ({ status }) => status === 'cancelled',
+    getFiles: (result) => (result.status === 'scanned' ? result.pages : []),
     onResult: (result) =>
       result.status === 'scanned' && dispatch({ type: 'append', files: result.pages }),
   });

@@ -22,6 +22,8 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
   const picker = useInitialCapture({
     capture: () => filePicker.pickFiles({ allowsMultiple: true }),
     isCancelled: (pickedFiles) => pickedFiles.length === 0,
+    getFiles: (pickedFiles) =>
+      pickedFiles.flatMap((picked) => (picked.status === 'copied' ? [picked.file] : [])),
     onResult: (pickedFiles) =>
       setFiles((previousFiles) => [...previousFiles, ...pickedFiles.map(checkPickedFile)]),
   });
