@@ -48,7 +48,7 @@ def run_processes(settings: DevSettings) -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     for child in children:
         child.start()
-    print(f"API: http://127.0.0.1:{settings.api_port}", flush=True)
+    print(f"API: {settings.api_origin}", flush=True)
     with suppress(KeyboardInterrupt):
         for child in children:
             child.join()

@@ -23,7 +23,7 @@ from liasse.pdf.parser_pool import ParserPool
 def build_services(settings: DevSettings, parser_pool: ParserPool) -> DevServices:
     broker = create_filesystem_broker(settings.broker_directory)
     return create_dev_services(
-        public_url=f"http://127.0.0.1:{settings.api_port}",
+        public_url=settings.api_origin,
         data_directory=settings.data_directory,
         engine=create_database_engine(settings.database_url),
         job_queue=CeleryJobQueue(broker),
@@ -48,7 +48,13 @@ def create_dev_app(services: DevServices) -> FastAPI:
 def run_api(settings: DevSettings) -> None:
     configure_logging(is_development=True)
     app = create_dev_app(build_services(settings, ParserPool(2)))
-    uvicorn.run(app, port=settings.api_port, log_config=None, timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=settings.api_host,
+        port=settings.api_port,
+        log_config=None,
+        timeout_graceful_shutdown=2,
+    )
 
 
 def run_worker(settings: DevSettings, queue_name: QueueName) -> None:
