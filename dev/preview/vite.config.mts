@@ -4,7 +4,7 @@ import { defineConfig, type ProxyOptions } from 'vite';
 
 import { REDIRECT_HEADER, WEB_VIEW_PROXY_PATH } from './webViewProxy.mts';
 
-const apiOrigin = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+const apiOrigin = `http://${process.env.API_HOST ?? '127.0.0.1'}:${process.env.API_PORT ?? 8000}`;
 const port = Number(process.env.PREVIEW_PORT ?? 5173);
 
 // React Native libraries publish their browser code as `.web.*` files, and JSX in `.js` files.

@@ -88,9 +88,9 @@ export async function startRuntime(
   ];
 
   await session.restore();
-  // A kill can interrupt the cleanup of a sign-out, so a signed-out launch repeats it.
-  if (account.getValue()) await lock.restore();
-  else await Promise.all([lock.reset(), notifications.cancelAll()]);
+  await (account.getValue() ? lock.restore() : lock.reset());
+  // A kill can interrupt the cleanup of a sign-out.
+  if (!account.getValue()) void notifications.cancelAll();
 
   function stop(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());
