@@ -13,8 +13,7 @@ export type DeviceOutput =
   | { kind: 'opened_url'; url: string }
   | { kind: 'opened_settings' }
   | { kind: 'composed_sms'; phoneNumber: string; text: string }
-  | { kind: 'copied_text' | 'shared_text'; text: string }
-  | { kind: 'shared_files'; names: string[] };
+  | { kind: 'copied_text' | 'shared_text'; text: string };
 
 /** The simulated phone. It persists across reloads, as a phone outlives the app's process. */
 export interface DeviceState {

@@ -17,8 +17,6 @@ function describeOutput(output: DeviceOutput): string {
       return `Copied ${output.text}`;
     case 'shared_text':
       return `Shared ${output.text}`;
-    case 'shared_files':
-      return `Shared ${output.names.join(', ')}`;
   }
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
-import { createUniqueName, deletePath, getExportUri, moveToTemporaryDirectory } from './fileSystem';
+import { createUniqueName, deletePath, moveToTemporaryDirectory } from './fileSystem';
 import { getMimeType, getParentPath, toPath } from './paths';
 
 const DEFAULT_FILE_NAME = 'document';
@@ -38,9 +38,8 @@ async function copyDocument(document: DocumentPickerResponse): Promise<PickedFil
 }
 
 async function saveWithOneDialog(files: LocalFile[]): Promise<void> {
-  const sourceUris = await Promise.all(files.map(getExportUri));
   // Without `copy`, iOS moves the source file.
-  await saveDocuments({ sourceUris, copy: true });
+  await saveDocuments({ sourceUris: files.map(({ uri }) => uri), copy: true });
 }
 
 async function saveWithDialogPerFile(files: LocalFile[]): Promise<void> {

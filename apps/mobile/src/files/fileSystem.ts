@@ -2,18 +2,10 @@ import type { LocalFile } from '@liasse/core';
 import BlobUtil from 'react-native-blob-util';
 
 import { cryptography } from '../storage/cryptography';
-import {
-  getBaseName,
-  getExtension,
-  getParentPath,
-  sanitizeFileName,
-  toFileUri,
-  toPath,
-} from './paths';
+import { getBaseName, getExtension, getParentPath, toFileUri, toPath } from './paths';
 
 const { fs } = BlobUtil;
 
-/** Inside the cache directory: react-native-share exposes no other private one on Android. */
 export const TEMPORARY_DIRECTORY = `${fs.dirs.CacheDir}/liasse`;
 
 export function resolvePath(directory: string, relativePath: string): string {
@@ -46,7 +38,7 @@ export async function deletePath(path: string): Promise<void> {
   if (await fs.exists(path)) await fs.unlink(path);
 }
 
-/** On iOS, mv and cp reject when the destination exists. */
+/** On iOS, mv rejects when the destination exists. */
 export async function prepareDestination(path: string): Promise<void> {
   await createDirectory(getParentPath(path));
   await deletePath(path);
@@ -67,16 +59,4 @@ export async function moveToTemporaryDirectory(uri: string, name: string): Promi
   const path = getTemporaryPath(`imports/${createUniqueName(name)}`);
   await moveFile(toPath(uri), path);
   return describeFile(path, name);
-}
-
-/** Other apps show the name on disk, so this copies `file` unless it is stored under its name. */
-export async function getExportUri(file: LocalFile): Promise<string> {
-  const sourcePath = toPath(file.uri);
-  if (sourcePath.startsWith(TEMPORARY_DIRECTORY) && getBaseName(sourcePath) === file.name) {
-    return file.uri;
-  }
-  const path = getTemporaryPath(`outgoing/${createUniqueName()}/${sanitizeFileName(file.name)}`);
-  await prepareDestination(path);
-  await fs.cp(sourcePath, path);
-  return toFileUri(path);
 }

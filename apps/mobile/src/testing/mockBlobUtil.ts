@@ -64,10 +64,6 @@ export const fs = {
     if (directories.has(path)) throw new Error(`EEXIST: ${path}`);
     addDirectory(path);
   },
-  async cp(sourcePath, destinationPath) {
-    copyFile(sourcePath, destinationPath);
-    return true;
-  },
   async mv(sourcePath, destinationPath) {
     copyFile(sourcePath, destinationPath);
     return files.delete(sourcePath);

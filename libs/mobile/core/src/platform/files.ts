@@ -10,7 +10,7 @@ export type PickedFile = { status: 'copied'; file: LocalFile } | { status: 'fail
 export interface FilePicker {
   /** Resolves with temporary local copies, or an empty array when the user cancels. */
   pickFiles(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
-  /** Lets the user choose where to save copies of `files`. */
+  /** Lets the user choose where to save copies of `files`. iOS proposes their names on disk. */
   saveFiles(files: LocalFile[]): Promise<'saved' | 'cancelled'>;
 }
 
@@ -87,5 +87,4 @@ export interface Archive {
 
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
-  shareFiles(files: LocalFile[]): Promise<void>;
 }

@@ -95,7 +95,7 @@ export function createFakeDevice(): FakeDevice {
       ),
     },
     archive: { zipDirectory: createResolvingMock() },
-    shareSheet: { shareText: createResolvingMock(), shareFiles: createResolvingMock() },
+    shareSheet: { shareText: createResolvingMock() },
     notifications: {
       maxScheduledCount: 50,
       getPermission: createResolvingMock('granted'),
