@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import { startSignedInRuntime } from '../testing';
 import { subscribeToLiveUpdates } from './liveUpdates';
 
@@ -26,6 +27,21 @@ it('invalidates only the announced topic', async () => {
 
   expect(queryClient.getQueryState(['tasks', 'list'])?.isInvalidated).toBe(true);
   expect(queryClient.getQueryState(['shares'])?.isInvalidated).toBe(false);
+});
+
+it('lets a slow refetch finish before it starts the next one', async () => {
+  const { socket, queryClient } = await startLiveUpdates();
+  const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(() => resolve([]), 1_000)));
+  const options = { queryKey: ['tasks'], queryFn, initialData: [] };
+  new QueryObserver(queryClient, options).subscribe(() => {});
+
+  for (let eventIndex = 0; eventIndex < 4; eventIndex++) {
+    socket.onmessage({ data: '{"topic":"tasks"}' });
+    await jest.advanceTimersByTimeAsync(200);
+  }
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
 it('reconnects after the socket closes', async () => {

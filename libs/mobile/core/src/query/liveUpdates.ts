@@ -10,19 +10,26 @@ const BATCH_WINDOW_MS = 150;
 /** Refetches the topics that the server announces, and reconnects until unsubscribed. */
 export function subscribeToLiveUpdates(apiOrigin: string, queryClient: QueryClient): Unsubscribe {
   const changedTopics = new Set<Topic>();
+  const refetchingTopics = new Set<Topic>();
   let socket: WebSocket | undefined;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isSubscribed = true;
 
-  function flushTopics(): void {
-    if (isSubscribed) void invalidateTopics(queryClient, [...changedTopics]);
-    changedTopics.clear();
+  /** Refetches never overlap: on a slow network, each would cancel the previous one's request. */
+  async function refetchWhileChanged(topic: Topic): Promise<void> {
+    refetchingTopics.add(topic);
+    while (changedTopics.has(topic)) {
+      await new Promise<void>((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
+      changedTopics.delete(topic);
+      if (isSubscribed) await invalidateTopics(queryClient, [topic]);
+    }
+    refetchingTopics.delete(topic);
   }
 
   function addChangedTopic(topic: Topic): void {
-    if (changedTopics.size === 0) setTimeout(flushTopics, BATCH_WINDOW_MS);
     changedTopics.add(topic);
+    if (!refetchingTopics.has(topic)) void refetchWhileChanged(topic);
   }
 
   function scheduleReconnect(): void {

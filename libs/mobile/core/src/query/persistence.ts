@@ -1,17 +1,12 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { KeyValueStore, Unsubscribe } from '../platform';
+import { QueryStore } from './queryStore';
 import { isTopic } from './topics';
 
 const WRITE_DELAY_MS = 250;
 
-interface StoredQuery {
-  appVersion: string;
-  queryKey: QueryKey;
-  data: unknown;
-}
-
 /**
- * Restores the cache synchronously, then stores each query under its own key. TanStack's client
+ * Restores the cache synchronously, then stores each query that changes. TanStack's client
  * persister would serialize the whole cache, document list included, on every change.
  */
 export function persistQueries(
@@ -20,26 +15,21 @@ export function persistQueries(
   appVersion: string,
 ): Unsubscribe {
   const cache = queryClient.getQueryCache();
+  const queryStore = new QueryStore(store, appVersion);
   const storedData = new Map<string, unknown>();
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
-  for (const queryHash of store.getKeys()) {
-    const query = JSON.parse(store.getString(queryHash) ?? '{}') as StoredQuery;
-    if (query.appVersion === appVersion) {
-      // `updatedAt: 0` makes restored data stale, so that it is refetched on first use.
-      queryClient.setQueryData(query.queryKey, query.data, { updatedAt: 0 });
-      storedData.set(queryHash, query.data);
-    } else {
-      store.remove(queryHash);
-    }
+  for (const { queryHash, queryKey, data } of queryStore.readQueries()) {
+    // `updatedAt: 0` makes restored data stale, so that it is refetched on first use.
+    queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
+    storedData.set(queryHash, data);
   }
 
   function writeQuery(queryHash: string, queryKey: QueryKey): void {
     const data = cache.get(queryHash)?.state.data;
     timers.delete(queryHash);
     storedData.set(queryHash, data);
-    if (data === undefined) store.remove(queryHash);
-    else store.setString(queryHash, JSON.stringify({ appVersion, queryKey, data }));
+    queryStore.writeQuery(queryHash, queryKey, data);
   }
 
   const unsubscribe = cache.subscribe(({ query }) => {

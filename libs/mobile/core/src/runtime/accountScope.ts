@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Transfers } from '../http/transfers';
-import type { PlatformServices } from '../platform';
+import type { PlatformServices, Unsubscribe } from '../platform';
 import { persistQueries } from '../query/persistence';
 import { createQueryClient } from '../query/queryClient';
 import { WriteQueue } from '../queue/writeQueue';
@@ -16,6 +16,8 @@ export interface AccountScope {
   store: TypedStore;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  /** Restores the cached queries, and stores their later changes. Only the first call counts. */
+  startPersistence(): void;
   stop(): void;
   /** Deletes the cached data and the account's preferences, but not its queued writes. */
   clearData(): void;
@@ -30,7 +32,7 @@ export function openAccountScope(
   const valueStore = openStore(`account-${accountId}`);
   const queryStore = openStore(`queries-${accountId}`);
   const queryClient = createQueryClient();
-  const stopPersistence = persistQueries(queryClient, queryStore, services.appVersion);
+  let stopPersistence: Unsubscribe | undefined;
   const dependencies = { services, transfers, queryClient };
   const writeQueue = new WriteQueue(openStore(QUEUE_STORE_ID), accountId, dependencies);
 
@@ -40,9 +42,12 @@ export function openAccountScope(
     store: new TypedStore(valueStore),
     queryClient,
     writeQueue,
+    startPersistence() {
+      stopPersistence ??= persistQueries(queryClient, queryStore, services.appVersion);
+    },
     stop() {
       writeQueue.stop();
-      stopPersistence();
+      stopPersistence?.();
       queryClient.clear();
     },
     clearData() {

@@ -43,6 +43,9 @@ export async function startTestRuntime(options: TestRuntimeOptions = {}): Promis
   });
   const runtime = await startRuntime(device.services, api.transport);
   startedRuntimes.push(runtime);
+  // The app does this once its first signed-in screen is drawn.
+  runtime.account.getValue()?.startPersistence();
+  runtime.account.subscribe((account) => account?.startPersistence());
   return { runtime, device, api };
 }
 

@@ -1,4 +1,4 @@
-import { useLiveUpdates, useSessionState, useWriteQueue } from '@liasse/core';
+import { useAccountScope, useLiveUpdates, useSessionState } from '@liasse/core';
 import { FlashMessageHost } from '@liasse/ui';
 import { useEffect, type ReactElement } from 'react';
 import { AuthNavigator } from '../auth/AuthNavigator';
@@ -11,12 +11,14 @@ export function SessionSwitch(): ReactElement {
 }
 
 function SignedInApp(): ReactElement {
-  const writeQueue = useWriteQueue();
+  const account = useAccountScope();
   useLiveUpdates();
 
   useEffect(() => {
-    writeQueue.registerOperations(AREAS.flatMap((area) => area.writes));
-  }, [writeQueue]);
+    // Not at launch: parsing a large cache would delay the lock screen, which does not need it.
+    account.startPersistence();
+    account.writeQueue.registerOperations(AREAS.flatMap((area) => area.writes));
+  }, [account]);
 
   return (
     <LockGate>
