@@ -123,7 +123,9 @@ def _parse_month(text: str) -> int:
     return next(i for i, pattern in enumerate(_MONTH_PATTERNS, 1) if re.fullmatch(pattern, name))
 
 
-def _locate(page: Page, first_day: date, last_day: date, start: int, end: int) -> PrintedPeriod:
+def _locate_period(
+    page: Page, first_day: date, last_day: date, start: int, end: int
+) -> PrintedPeriod:
     return PrintedPeriod(first_day, last_day, start, end, page.get_box(start, end))
 
 
@@ -132,26 +134,28 @@ def _find_dates(page: Page, today: date) -> Iterator[PrintedPeriod]:
         for match in date_format.finditer(page.text):
             year = expand_year(int(match["year"]), today)
             if day := build_date(year, _parse_month(match["month"]), _parse_day(match["day"])):
-                yield _locate(page, day, day, *match.span())
+                yield _locate_period(page, day, day, *match.span())
 
 
 def _find_months(page: Page) -> Iterator[PrintedPeriod]:
     for month_format in _MONTH_FORMATS:
         for match in month_format.finditer(page.text):
             if first_day := build_date(int(match["year"]), _parse_month(match["month"]), 1):
-                yield _locate(page, first_day, first_day + relativedelta(day=31), *match.span())
+                yield _locate_period(
+                    page, first_day, first_day + relativedelta(day=31), *match.span()
+                )
 
 
 def _find_ranges(page: Page, dates: list[PrintedPeriod]) -> Iterator[PrintedPeriod]:
     for previous, last in zip([None, *dates], dates, strict=False):
         if previous and _RANGE_SEPARATOR.fullmatch(page.text, previous.end, last.start):
-            yield _locate(page, previous.first_day, last.last_day, previous.start, last.end)
+            yield _locate_period(page, previous.first_day, last.last_day, previous.start, last.end)
         elif match := _PARTIAL_RANGE_START.search(page.text, max(0, last.start - 20), last.start):
             month = _parse_month(match["month"]) if match["month"] else last.last_day.month
             year = last.last_day.year - (month > last.last_day.month)
             first_day = build_date(year, month, _parse_day(match["day"]))
             if first_day and page.text[: match.start()].rstrip(" :\n").endswith(("du", "periode")):
-                yield _locate(page, first_day, last.last_day, match.start(), last.end)
+                yield _locate_period(page, first_day, last.last_day, match.start(), last.end)
 
 
 def _overlaps_any(item: PrintedPeriod, others: list[PrintedPeriod]) -> bool:

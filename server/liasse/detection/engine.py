@@ -26,6 +26,8 @@ def detect_from_pages(
     if rule and rule.is_dated_at_end:
         pages = [*pages, *later_pages]
     dated_pages = [scan_dates(page, today) for page in pages]
+    if rule is None or rule.is_periodic:
+        dated_pages = fields.exclude_reprint_dates(dated_pages)
     if rule is None:
         detection = Detection(issued_at=fields.find_labelled_date(EXPLICIT_DATE, dated_pages))
     else:
@@ -40,15 +42,18 @@ def detect_from_pages(
 def _apply_rule(rule: Rule, dated_pages: list[DatedPage]) -> Detection:
     pages = [dated.page for dated in dated_pages]
     issued_at = fields.find_issue_date(rule, dated_pages)
+    period_month = fields.find_period_month(rule, dated_pages)
     income_years = fields.find_income_years(rule, pages)
+    # A document that was reissued long after its period must not pass for the latest one.
     if issued_at and income_years and issued_at.year - 1 not in income_years:
-        # A tax notice that was reissued years later must not pass for the latest one.
+        issued_at = None
+    if issued_at and period_month and fields.is_issued_late(issued_at, period_month):
         issued_at = None
     return Detection(
         doc_type=rule.doc_type,
         subtype=rule.subtype,
         issued_at=issued_at,
-        period_month=fields.find_period_month(rule, dated_pages),
+        period_month=period_month,
         expires_at=fields.find_expiry_date(rule, dated_pages),
         issuer=fields.find_issuer(rule, pages),
     )

@@ -1,17 +1,51 @@
 """Extracts the dates, the period and the issuer that a rule describes."""
 
 from collections.abc import Iterable
+from dataclasses import replace
 from datetime import date
+
+from dateutil.relativedelta import relativedelta
 
 from liasse.detection.dates import DatedPage, PrintedPeriod
 from liasse.detection.labels import exclude_labelled_values, find_labelled_values
 from liasse.detection.layout import Page
 from liasse.detection.patterns import compile_pattern
 from liasse.detection.rules.issuers import TRANSACTION_PREFIX
-from liasse.detection.rules.labels import NON_ISSUE_DATE
+from liasse.detection.rules.labels import NON_ISSUE_DATE, PRINT_DATE
 from liasse.detection.rules.schema import Patterns, Rule
 
 MAX_MONTHLY_PERIOD_DAYS = 45
+# The longest usual time from the end of a period to the issue of its document.
+MAX_ISSUE_DELAY_DAYS = 92
+
+
+def exclude_reprint_dates(pages: list[DatedPage]) -> list[DatedPage]:
+    """Drop each "édité le" date that comes long after every other date of the document."""
+    print_dates = {
+        value
+        for dated in pages
+        for value in find_labelled_values(dated.page, PRINT_DATE, dated.dates)
+    }
+    other_days = [
+        value.last_day
+        for dated in pages
+        for value in (*dated.dates, *dated.ranges, *dated.months)
+        if value not in print_dates
+    ]
+    reprint_dates = {
+        value
+        for value in print_dates
+        if other_days and (value.last_day - max(other_days)).days > MAX_ISSUE_DELAY_DAYS
+    }
+    return [
+        replace(dated, dates=[value for value in dated.dates if value not in reprint_dates])
+        for dated in pages
+    ]
+
+
+def is_issued_late(issued_at: date, period_month: str) -> bool:
+    last_day: date = date.fromisoformat(f"{period_month}-01") + relativedelta(day=31)
+    return (issued_at - last_day).days > MAX_ISSUE_DELAY_DAYS
 
 
 def find_issue_date(rule: Rule, pages: list[DatedPage]) -> date | None:

@@ -20,7 +20,7 @@ _MIN_HARRIS_RESPONSE = 50
 def correct_illumination(image: Image.Image) -> Image.Image:
     """Divide by the paper's brightness. The window is wider than a heading's dark banner."""
     background = _estimate_background(image, reduction=24, window_size=7)
-    return _evaluate(lambda a, b: a * WHITE / (b + 1), image, background).convert("L")
+    return _apply_formula(lambda a, b: a * WHITE / (b + 1), image, background).convert("L")
 
 
 def find_text_regions(image: Image.Image) -> Image.Image:
@@ -32,29 +32,29 @@ def find_text_regions(image: Image.Image) -> Image.Image:
     pixels = image.reduce(2).convert("F")
     width, height = pixels.size
     origin = pixels.crop((0, 0, width - 1, height - 1))
-    dx = _evaluate(operator.sub, pixels.crop((1, 0, width, height - 1)), origin)
-    dy = _evaluate(operator.sub, pixels.crop((0, 1, width - 1, height)), origin)
+    dx = _apply_formula(operator.sub, pixels.crop((1, 0, width, height - 1)), origin)
+    dy = _apply_formula(operator.sub, pixels.crop((0, 1, width - 1, height)), origin)
     tensor = [
-        _evaluate(operator.mul, first, second).reduce(_TENSOR_WINDOW_SIZE)
+        _apply_formula(operator.mul, first, second).reduce(_TENSOR_WINDOW_SIZE)
         for first, second in ((dx, dx), (dy, dy), (dx, dy))
     ]
-    response = _evaluate(lambda xx, yy, xy: (xx * yy - xy * xy) / (xx + yy + 1), *tensor)
-    mask = _threshold(response.convert("L"), _MIN_HARRIS_RESPONSE)
+    response = _apply_formula(lambda xx, yy, xy: (xx * yy - xy * xy) / (xx + yy + 1), *tensor)
+    mask = _apply_threshold(response.convert("L"), _MIN_HARRIS_RESPONSE)
     # A word covers several windows, and a speck or a corner of the paper only one or two.
-    mask = _threshold(mask.filter(ImageFilter.BoxBlur(1)), WHITE * 2.5 / 9)
+    mask = _apply_threshold(mask.filter(ImageFilter.BoxBlur(1)), WHITE * 2.5 / 9)
     return mask.filter(ImageFilter.MaxFilter(5)).resize(image.size, Image.Resampling.NEAREST)
 
 
 def invert_banners(image: Image.Image) -> Image.Image:
     """Turn light text on horizontal dark bands into dark text on white, which OCR reads better."""
     sample = image.reduce(4)
-    dark = ImageOps.invert(_threshold(sample, _MAX_BANNER_LEVEL))
+    dark = ImageOps.invert(_apply_threshold(sample, _MAX_BANNER_LEVEL))
     # A band is mostly dark over a wide window, which a line of bold text is not.
-    centers = _threshold(dark.filter(ImageFilter.BoxBlur((16, 3))), 0.75 * WHITE)
+    centers = _apply_threshold(dark.filter(ImageFilter.BoxBlur((16, 3))), 0.75 * WHITE)
     # Fill the letters horizontally only, so that the band does not absorb the row under it.
-    filled = _erode(_dilate(dark, (20, 0)), (19, 0))
-    bands = _dilate(_erode(filled, (0, 4)), (0, 5))
-    banners = ImageChops.darker(_dilate(centers, (24, 8)), bands)
+    filled = _erode_mask(_dilate_mask(dark, (20, 0)), (19, 0))
+    bands = _dilate_mask(_erode_mask(filled, (0, 4)), (0, 5))
+    banners = ImageChops.darker(_dilate_mask(centers, (24, 8)), bands)
     banners = banners.resize(image.size, Image.Resampling.NEAREST)
     opened = sample.filter(ImageFilter.MinFilter(7)).filter(ImageFilter.MaxFilter(9))
     letters = ImageChops.subtract(image, opened.resize(image.size), scale=0.7)
@@ -64,7 +64,7 @@ def invert_banners(image: Image.Image) -> Image.Image:
 def extract_ink(image: Image.Image) -> Image.Image:
     """Return a mask of thin dark strokes."""
     background = _estimate_background(image, reduction=4, window_size=3)
-    return _threshold(ImageChops.subtract(background, image), _MIN_INK_CONTRAST)
+    return _apply_threshold(ImageChops.subtract(background, image), _MIN_INK_CONTRAST)
 
 
 def estimate_rotation(ink: Image.Image) -> float:
@@ -96,7 +96,7 @@ def get_row_profile(image: Image.Image) -> list[float]:
     return list(memoryview(column.tobytes()).cast("f"))
 
 
-def _evaluate(formula: Callable[..., object], *images: Image.Image) -> Image.Image:
+def _apply_formula(formula: Callable[..., object], *images: Image.Image) -> Image.Image:
     """Apply an arithmetic `formula` to `images`, pixel by pixel."""
     operands = {f"image{index}": image for index, image in enumerate(images)}
     result: Image.Image = ImageMath.lambda_eval(
@@ -105,16 +105,16 @@ def _evaluate(formula: Callable[..., object], *images: Image.Image) -> Image.Ima
     return result
 
 
-def _threshold(image: Image.Image, level: float) -> Image.Image:
+def _apply_threshold(image: Image.Image, level: float) -> Image.Image:
     return image.point(lambda value: WHITE if value > level else 0)
 
 
-def _dilate(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
-    return _threshold(mask.filter(ImageFilter.BoxBlur(radii)), 0)
+def _dilate_mask(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
+    return _apply_threshold(mask.filter(ImageFilter.BoxBlur(radii)), 0)
 
 
-def _erode(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
-    return _threshold(mask.filter(ImageFilter.BoxBlur(radii)), WHITE - 1)
+def _erode_mask(mask: Image.Image, radii: tuple[int, int]) -> Image.Image:
+    return _apply_threshold(mask.filter(ImageFilter.BoxBlur(radii)), WHITE - 1)
 
 
 def _estimate_background(image: Image.Image, reduction: int, window_size: int) -> Image.Image:

@@ -51,7 +51,7 @@ def read_image(image: Image.Image, deadline: float) -> Iterator[list[Word]]:
     ink = ImageOps.expand(ink.crop(box), _MARGIN).resize(image.size)
     image = rotate_image(image, _find_orientation(image, ink, deadline))
 
-    words = _recognize(image, deadline)
+    words = _recognize_before_deadline(image, deadline)
     yield correct_spelling(words)
     if len(words) > _MAX_REREAD_WORD_COUNT:
         return
@@ -60,10 +60,10 @@ def read_image(image: Image.Image, deadline: float) -> Iterator[list[Word]]:
         image = rotate_image(image, 180)
     else:
         image = enlarge_image(_crop_to_words(image, _select_legible_words(words)))
-    yield correct_spelling(_recognize(image, deadline, Thresholding.SAUVOLA))
+    yield correct_spelling(_recognize_before_deadline(image, deadline, Thresholding.SAUVOLA))
 
 
-def _recognize(
+def _recognize_before_deadline(
     image: Image.Image, deadline: float, thresholding: Thresholding = Thresholding.OTSU
 ) -> list[Word]:
     return recognize_words(image, thresholding, timeout_seconds=deadline - time.monotonic())
@@ -117,7 +117,7 @@ def _read_both_ways_up(sample: Image.Image, deadline: float) -> tuple[int, int]:
     probe = Image.new("L", (sample.width, 2 * sample.height))
     probe.paste(sample)
     probe.paste(sample.rotate(180), (0, sample.height))
-    words = _recognize(probe, deadline)
+    words = _recognize_before_deadline(probe, deadline)
     return (
         _count_legible_characters([word for word in words if word.middle < sample.height]),
         _count_legible_characters([word for word in words if word.middle >= sample.height]),

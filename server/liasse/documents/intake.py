@@ -14,7 +14,7 @@ from liasse.database.base import create_id
 from liasse.database.transaction import Transaction
 from liasse.detection.titles import is_generic_title
 from liasse.documents.changes import mark_changed
-from liasse.documents.metadata import apply_update, validate_update
+from liasse.documents.metadata import DEFAULT_TITLE, apply_update, validate_update
 from liasse.documents.models import DetectableField, Document, DocumentSource, ProcessingState
 from liasse.documents.parsing import REQUEST_PARSER_TIMEOUT_SECONDS, convert_parser_errors
 from liasse.documents.processing import queue_processing
@@ -170,7 +170,7 @@ def _write_metadata(
     transaction: Transaction, user: User, document: Document, file: IncomingFile
 ) -> None:
     name_stem = _EXTENSION.sub("", normalize_line(file.file_name))[:MAX_LINE_LENGTH].strip()
-    title = file.metadata.title or name_stem or "Document"
+    title = file.metadata.title or name_stem or DEFAULT_TITLE
     document.user_fields, document.detected_fields = [], []
     apply_update(transaction, user, document, file.metadata.model_copy(update={"title": title}))
     if is_generic_title(title):

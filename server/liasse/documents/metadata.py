@@ -6,13 +6,16 @@ from liasse.accounts.models import User
 from liasse.connections.models import Connection
 from liasse.database.ownership import get_owned_record
 from liasse.database.transaction import Transaction
-from liasse.detection.result import Detection
+from liasse.detection.result import Detection, restrict_to_type
 from liasse.detection.titles import build_title
 from liasse.documents.models import DetectableField, Document
 from liasse.documents.schemas import DocumentUpdate
 from liasse.documents.taxonomy import DOC_TYPE_BY_SUBTYPE, DocType
 from liasse.encryption.cipher import Cipher
 from liasse.errors import InvalidFieldError
+from liasse.languages import Language
+
+DEFAULT_TITLE = "Document"
 
 
 def validate_update(transaction: Transaction, user: User, update: DocumentUpdate) -> None:
@@ -39,24 +42,27 @@ def apply_update(
         values["doc_type"] = update.doc_type or DocType.OTHER
         if document.subtype and DOC_TYPE_BY_SUBTYPE[document.subtype] is not values["doc_type"]:
             values["subtype"] = None
+    if values.get("doc_type", document.doc_type) is not document.doc_type:
+        document.encrypted_issuer = None
     _write_values(transaction.get_cipher(user), document, values)
     fields = _select_detectable_fields(values)
     document.user_fields = sorted({*document.user_fields, *fields})
     document.detected_fields = sorted({*document.detected_fields} - fields)
+    if DetectableField.TITLE in document.detected_fields:
+        cipher = transaction.get_cipher(user)
+        title = generate_title(cipher, document, user.language) or DEFAULT_TITLE
+        document.encrypted_title = cipher.encrypt_text(title)
 
 
 def apply_detection(
     transaction: Transaction, user: User, document: Document, detection: Detection
 ) -> None:
     """Fill the fields that the user has not set."""
-    is_type_compatible = (
-        DetectableField.DOC_TYPE not in document.user_fields
-        or detection.doc_type is document.doc_type
-    )
+    if DetectableField.DOC_TYPE in document.user_fields:
+        detection = restrict_to_type(detection, document.doc_type)
     candidates = {
-        DetectableField.TITLE: build_title(detection, user.language.value),
         DetectableField.DOC_TYPE: detection.doc_type,
-        DetectableField.SUBTYPE: detection.subtype if is_type_compatible else None,
+        DetectableField.SUBTYPE: detection.subtype,
         DetectableField.ISSUED_AT: detection.issued_at,
         DetectableField.PERIOD_MONTH: detection.period_month,
         DetectableField.EXPIRES_AT: detection.expires_at,
@@ -68,8 +74,25 @@ def apply_detection(
     }
     cipher = transaction.get_cipher(user)
     _write_values(cipher, document, values)
-    document.detected_fields = sorted(_select_detectable_fields(values))
     document.encrypted_issuer = cipher.encrypt_optional_text(detection.issuer)
+    fields = _select_detectable_fields(values)
+    is_title_replaceable = detection.doc_type and DetectableField.TITLE not in document.user_fields
+    if is_title_replaceable and (title := generate_title(cipher, document, user.language)):
+        document.encrypted_title = cipher.encrypt_text(title)
+        fields.add(DetectableField.TITLE.value)
+    document.detected_fields = sorted(fields)
+
+
+def generate_title(cipher: Cipher, document: Document, language: Language) -> str | None:
+    """Describe the document's present values, whoever set them."""
+    description = Detection(
+        doc_type=document.doc_type,
+        subtype=document.subtype,
+        issued_at=document.issued_at,
+        period_month=document.period_month,
+        issuer=cipher.decrypt_optional_text(document.encrypted_issuer),
+    )
+    return build_title(description, language.value)
 
 
 def _write_values(cipher: Cipher, document: Document, values: dict[str, Any]) -> None:

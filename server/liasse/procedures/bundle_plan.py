@@ -2,10 +2,10 @@
 
 from liasse.accounts.models import User
 from liasse.database.transaction import Transaction
-from liasse.detection.result import Detection
-from liasse.detection.titles import build_title
+from liasse.documents.metadata import generate_title
 from liasse.documents.models import DetectableField, Document
 from liasse.encryption.cipher import Cipher
+from liasse.languages import Language
 from liasse.pdf.bundle.request import BundleRequest, BundleSource, PowerOfAttorney
 from liasse.procedures.evaluation import Evaluation
 from liasse.procedures.schemas import BundleOptions
@@ -52,11 +52,4 @@ def _get_french_title(cipher: Cipher, document: Document) -> str:
     title = cipher.decrypt_text(document.encrypted_title)
     if DetectableField.TITLE in document.user_fields:
         return title
-    description = Detection(
-        doc_type=document.doc_type,
-        subtype=document.subtype,
-        issued_at=document.issued_at,
-        period_month=document.period_month,
-        issuer=cipher.decrypt_optional_text(document.encrypted_issuer),
-    )
-    return build_title(description, "fr") or title
+    return generate_title(cipher, document, Language.FR) or title

@@ -100,6 +100,38 @@ def test_corrected_value_is_no_longer_marked_as_detected(user):
     assert set(document["detectedFields"]) - set(corrected["detectedFields"]) == {"issuedAt"}
 
 
+def test_date_read_from_a_bill_is_not_given_to_a_pay_slip(user):
+    assert user.add_document(BILL, docType="payslip")["issuedAt"] is None
+
+
+def test_date_read_from_a_bill_holds_for_another_type_of_bill(user):
+    assert user.add_document(BILL, docType="phone_bill")["issuedAt"] == "2026-01-04"
+
+
+def test_title_does_not_contradict_the_type_given_at_upload(user):
+    assert user.add_document(BILL, "IMG_2041.pdf", docType="payslip")["title"] == "IMG_2041"
+
+
+def test_generated_title_uses_the_date_given_at_upload(user):
+    assert user.add_document(BILL, issuedAt="2025-12-31")["title"] == "EDF bill, December 2025"
+
+
+@pytest.mark.parametrize(
+    ("correction", "expected_title"),
+    [
+        ({"issuedAt": "2025-11-05"}, "EDF bill, November 2025"),
+        ({"docType": "bank_statement"}, "Bank statement, January 2026"),
+        ({"docType": "other"}, "Document"),
+    ],
+)
+def test_generated_title_follows_a_correction(user, correction, expected_title):
+    document = user.add_document(BILL)
+
+    corrected = user.patch(f"/documents/{document['id']}", json=correction).json()
+
+    assert corrected["title"] == expected_title
+
+
 @pytest.mark.integration
 def test_photo_is_read_by_ocr(user):
     assert user.add_document(photograph_page(BILL, seed=1))["issuedAt"] == "2026-01-04"

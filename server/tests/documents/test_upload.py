@@ -31,6 +31,14 @@ def test_title_defaults_to_the_file_name(user):
     assert user.upload_file(file_name="Quittance août.PDF").json()["title"] == "Quittance août"
 
 
+@pytest.mark.parametrize(
+    ("file_name", "expected_title"),
+    [("Bail%20sign%C3%A9.pdf", "Bail signé"), ("Remise 20%de plus.pdf", "Remise 20%de plus")],
+)
+def test_file_name_is_decoded_only_if_it_is_percent_encoded(user, file_name, expected_title):
+    assert user.upload_file(file_name=file_name).json()["title"] == expected_title
+
+
 def test_empty_fields_count_as_omitted(user):
     assert user.upload_file(issuedAt="", docType="", title="").status_code == 201
 

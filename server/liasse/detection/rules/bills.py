@@ -1,7 +1,13 @@
 """Utility and phone bills, and the documents that resemble them."""
 
 from liasse.detection.rules import issuers
-from liasse.detection.rules.labels import BARE_DATE, DATELINE, ISSUE_DATE, LETTER_DATE
+from liasse.detection.rules.labels import (
+    BARE_DATE,
+    CORRESPONDENCE,
+    DATELINE,
+    ISSUE_DATE,
+    LETTER_DATE,
+)
 from liasse.detection.rules.schema import Rule
 from liasse.documents.taxonomy import DocType, Subtype
 
@@ -23,6 +29,7 @@ _BILL_REFERENCE = (
 _ISSUE_LABELS = (_BILL_DATE, _BILL_REFERENCE, ISSUE_DATE, DATELINE, BARE_DATE)
 
 _NOT_A_BILL = (r"(?:n est|ne constitue|ne vaut|ne tient) pas (?:une |lieu de )?facture",)
+_BILL_VETOES = (*_NOT_A_BILL, *CORRESPONDENCE, r"^(?:facture d )?avoir n°")
 
 _SALE_CUES = (
     r"(?:bon|n°|numero|date) de (?:la )?commande|commande (?:n°|du)|votre commande",
@@ -34,6 +41,13 @@ _SALE_CUES = (
     r"main d oeuvre|deplacement|devis|chantier",
 )
 
+# A heating engineer or a charging station bills energy, but supplies no home.
+_ENERGY_SERVICE_CUES = (
+    r"plomberie|plombier|chauffagiste|ramonage",
+    r"(?:entretien|remplacement|reparation) (?:annuel )?(?:de (?:la |votre )?)?chaudiere",
+    r"bornes?|sessions? de (?:re)?charge",
+    r"recharges? (?:de )?vehicule|carburant",
+)
 _UTILITY_CUES = (
     "|".join(issuers.UTILITIES.values()),
     r"kwh|kva|m3",
@@ -66,9 +80,10 @@ BILL_RULES = (
         kind=Subtype.UTILITY_BILL,
         heading=_HEADING,
         cues=_UTILITY_CUES,
-        counter_cues=_SALE_CUES,
+        counter_cues=(*_SALE_CUES, *_ENERGY_SERVICE_CUES),
         min_cue_count=3,
-        vetoes=_NOT_A_BILL,
+        vetoes=_BILL_VETOES,
+        is_periodic=True,
         issue_labels=_ISSUE_LABELS,
         issuers=issuers.UTILITIES,
     ),
@@ -78,7 +93,8 @@ BILL_RULES = (
         cues=_PHONE_CUES,
         counter_cues=_SALE_CUES,
         min_cue_count=3,
-        vetoes=_NOT_A_BILL,
+        vetoes=_BILL_VETOES,
+        is_periodic=True,
         issue_labels=_ISSUE_LABELS,
         issuers=issuers.PHONE_OPERATORS,
     ),

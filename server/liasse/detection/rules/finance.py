@@ -51,6 +51,7 @@ FINANCE_RULES = (
             (r"mois(?: de pai?y?e)?|pai?y?e|salaire",),
             (r"^du",),
         ),
+        is_periodic=True,
     ),
     Rule(
         kind=Subtype.INCOME_TAX_NOTICE,
@@ -147,6 +148,7 @@ FINANCE_RULES = (
         ),
         balance_labels=(r"solde(?: (?:crediteur|debiteur|precedent|initial))? au",),
         period_labels=((rf"periode|{_STATEMENT_HEADING}|^du",), (r"du|mois",)),
+        is_periodic=True,
         issuers=issuers.BANKS,
     ),
     # Bank details. A statement prints its IBAN too, but with balances.

@@ -1,7 +1,7 @@
 """Rent and insurance documents."""
 
 from liasse.detection.rules import issuers
-from liasse.detection.rules.labels import LETTER_DATE, VALIDITY_END
+from liasse.detection.rules.labels import CORRESPONDENCE, LETTER_DATE, VALIDITY_END
 from liasse.detection.rules.schema import Rule
 from liasse.documents.taxonomy import DocType, Subtype
 
@@ -50,7 +50,9 @@ HOUSING_RULES = (
             r"ne?\s(?:vaut|constitue|tient|est|peut|saurait)\s(?:\w+\s){0,6}quittance"
             r"(?!\s(?:pour|des)\s)",
             r"assureur|code des assurances",
+            *CORRESPONDENCE,
         ),
+        is_periodic=True,
         issue_labels=(*LETTER_DATE, (r"quittance(?: de loyer)?(?: n° \S+)? du",)),
         period_labels=(
             (
@@ -82,7 +84,11 @@ HOUSING_RULES = (
             r"incendie",
         ),
         counter_cues=(*_VEHICLE_CUES, *_SCHOOL_CUES, r"loyers?", r"caf|allocations?"),
-        vetoes=(r"^attestation (?:d assurance )?(?:scolaire|auto|automobile)",),
+        vetoes=(
+            r"^attestation (?:d assurance )?(?:scolaire|auto|automobile)",
+            r"^(?:votre )?devis|date du sinistre|survenue? le",
+            *CORRESPONDENCE,
+        ),
         min_cue_count=2,
         issue_labels=LETTER_DATE,
         expiry_labels=_INSURANCE_EXPIRY,

@@ -39,7 +39,10 @@ _HOLDER_CUES = (
     r"<<<+",
 )
 # Forms and letters that ask for an identity document name it too.
-_VETOES = (r"cerfa|pre-? demande|soussignee?|madame, monsieur|pieces a fournir|timbre|photocopie",)
+_VETOES = (
+    r"cerfa|pre-? demande|soussignee?|madame, monsieur|pieces a fournir|timbre|photocopie",
+    r"recepisse|declaration de (?:perte|vol)|embarquement|boarding",
+)
 _MAX_WORD_COUNT = 300
 
 IDENTITY_RULES = (

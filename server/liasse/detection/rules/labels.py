@@ -23,6 +23,7 @@ NON_ISSUE_DATE = (
     BIRTH_DATE,
     r"date limite(?: de (?:paiement|reglement))?|avant le|au plus tard le|vers le|jusqu au",
     r"prelevee?s? le|a compter du|a partir du|depuis le|embauchee? le|prendra effet le",
+    r"acompte(?: \w+){0,2} le",
     r"(?:mariee?|pacs|divorcee?|decedee?|dresse|enregistre|reconnue?)\s.{0,45}?le",
     r"(?:solde|reglement|paiement|rappel|report|remplace|avoir|impayee?)"
     r"(?:[^\S\n](?:de|sur|la|votre|recu|-|:)){0,4}[^\S\n]facture(?: n° \S+)? du",
@@ -42,6 +43,8 @@ ISSUE_DATE = (
     r"date (?:du|de l a?) (?:document|courrier|attestation|certificat|avis|quittance)",
     rf"(?:emise?|etablie?|editee?|generee?)(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",
 )
+# On a reprint, this is the day of the download.
+PRINT_DATE = (r"date d edition|(?:editee?|generee?)(?: (?:a|par) .{2,40}?)? (?:le|en date du)",)
 DELIVERY_DATE = (rf"date de delivrance|delivree?(?: (?:a|par) {_PLACE},?)? (?:le|en date du)",)
 SIGNATURE_DATE = (
     rf"(?:faite?|ce que de droit[,.]?){_COPIES}(?: a :? {_PLACE})?{_COPIES},? le",
@@ -61,6 +64,13 @@ BARE_DATE = (
 # What is safe to read from a document of unknown type.
 EXPLICIT_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE)
 LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, (*BARE_DATE, rf"^le{_DATE_ENDS_CELL}"))
+
+# A letter or a list that names a document has its vocabulary.
+CORRESPONDENCE = (
+    r"^objet :? (?:demande|resiliation|relance|rappel|reclamation|contestation|mise en demeure"
+    r"|facture impayee)",
+    r"^(?:liste des )?(?:pieces|documents) a fournir",
+)
 
 VALIDITY_END = (
     r"(?:valable|valide|validite|utilisable) jusqu au",

@@ -32,6 +32,8 @@ class Rule:
     closing_labels: Patterns = ()
     # Labels both the opening and the closing balance. The later date is the last resort.
     balance_labels: Patterns = ()
+    # Whether it covers a period that ends near its issue date, which exposes a late reprint.
+    is_periodic: bool = False
     # Whether the date may be on a later page, beside the signatures.
     is_dated_at_end: bool = False
     # Captures `year`, which must precede the year of the issue date.

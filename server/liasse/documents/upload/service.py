@@ -32,13 +32,20 @@ def build_incoming_file(transaction: Transaction, parts: list[Part]) -> Incoming
     is_scan = source is DocumentSource.SCAN
     return IncomingFile(
         content=_assemble_pages(transaction, contents, fields) if is_scan else contents[0],
-        # Browsers and React Native percent-encode some characters of a multipart file name.
-        file_name="Scan" if is_scan else unquote(file_parts[0].file_name),
+        file_name="Scan" if is_scan else _decode_file_name(file_parts[0].file_name),
         source=source,
         metadata=fields,
         password=fields.password,
         document_id=fields.id,
     )
+
+
+def _decode_file_name(file_name: str) -> str:
+    """Browsers and React Native percent-encode a name. Other clients send "20%de" as it is."""
+    try:
+        return unquote(file_name, errors="strict")
+    except UnicodeDecodeError:
+        return file_name
 
 
 def _parse_fields(parts: list[Part]) -> UploadFields:
