@@ -141,6 +141,13 @@ def test_layer_keeps_its_default_visibility(configuration, expected):
     assert extract_text(derive_and_copy_pages(content)) == expected
 
 
+def test_creator_of_a_layer_is_removed():
+    layer = "<< /Type /OCG /Usage << /CreatorInfo << /Creator (Illustrator) >> >> >>"
+    content = create_raw_pdf(TEXT, resources=f"/Properties << /Layer {layer} >>")
+
+    assert b"Illustrator" not in derive_and_copy_pages(content)
+
+
 def test_content_after_a_hidden_layer_is_kept():
     content = create_layered_pdf(f"/OC /Layer BDC /P BMC EMC EMC {TEXT}", "/OFF [6 0 R]")
 

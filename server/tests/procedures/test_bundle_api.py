@@ -4,9 +4,14 @@ import pytest
 
 from liasse.accounts.limits import get_plan_limits
 from liasse.accounts.models import Plan, User
-from liasse.procedures import bundle_storage
 from tests.pdf.bundle.sources import WATERMARK_TEXT, extract_texts
-from tests.procedures.scenarios import COMPLETE_FORM, ProcedureClient, add_bill, add_id_card
+from tests.procedures.scenarios import (
+    COMPLETE_FORM,
+    ProcedureClient,
+    add_bill,
+    add_id_card,
+    get_instant,
+)
 from tests.support.assertions import get_error
 from tests.support.concurrency import run_concurrently
 from tests.support.files import create_image, create_text_pdf
@@ -168,9 +173,10 @@ def test_an_identical_rebuild_keeps_the_same_document(ready_rental, build_bundle
     assert build_bundle(ready_rental)["bundleDocId"] == first["bundleDocId"]
 
 
-def test_a_rebuild_keeps_a_shared_bundle(user, ready_rental, build_bundle, monkeypatch):
+def test_a_rebuild_keeps_a_shared_bundle(user, ready_rental, build_bundle):
     shared_id = build_bundle(ready_rental)["bundleDocId"]
-    monkeypatch.setattr(bundle_storage, "is_document_shared", lambda _, id_: id_ == shared_id)
+    share = {"mode": "link", "channel": "link_only", "expiresAt": get_instant(2)}
+    user.post("/shares", json={"docIds": [shared_id], **share})
 
     rebuilt = build_bundle(ready_rental, hasCoverPage=False)
 

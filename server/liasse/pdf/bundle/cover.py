@@ -33,6 +33,7 @@ _SECTION_GAP = 13
 _CONTENTS_BOTTOM = 84
 _CONTINUATION_TOP = PAGE_HEIGHT - MARGIN
 _TITLE_WIDTH = TEXT_WIDTH - 48
+_UNPRINTABLE_TITLE = "Document"
 
 
 @dataclass(frozen=True)
@@ -135,7 +136,8 @@ def _draw_row(canvas: Canvas, row: _Row, page_number: int) -> None:
     if row.has_heading:
         draw_divider(canvas, row.top)
         draw_text(canvas, row.entry.section_title, MARGIN, baseline + 19, STRONG_FONT, 13.5)
-    title = truncate_text(clean_text(row.entry.title), BODY_FONT, 10.5, _TITLE_WIDTH)
+    title = clean_text(row.entry.title) or _UNPRINTABLE_TITLE
+    title = truncate_text(title, BODY_FONT, 10.5, _TITLE_WIDTH)
     draw_text(canvas, title, MARGIN, baseline, BODY_FONT, 10.5, MUTED_COLOR)
     draw_text(
         canvas, str(page_number), RIGHT_EDGE, baseline, STRONG_FONT, 11, is_right_aligned=True

@@ -21,6 +21,7 @@ from liasse.pdf.bundle.typography import (
     draw_divider,
     draw_text,
     format_french_date,
+    has_unprintable_letters,
     wrap_text,
 )
 
@@ -31,6 +32,7 @@ _FONT_SIZE = 11
 _LINE_HEIGHT = 17
 _SIGNATURE_WIDTH = 240
 _SIGNATURE_HEIGHT = 88
+_DOTTED_LINE = "." * 60
 _ITEM_NAMES = {
     PostalItemKind.LETTER: ("d’une lettre recommandée", "la lettre recommandée", "adressée"),
     PostalItemKind.PARCEL: ("d’un colis", "le colis", "adressé"),
@@ -41,9 +43,10 @@ def draw_letter(form: PowerOfAttorney, written_on: date) -> bytes:
     output = BytesIO()
     canvas = create_canvas(output)
     subject, item, addressed = _ITEM_NAMES[form.item_kind]
-    name = clean_text(form.principal_name)
+    name = _format_value(form.principal_name)
     address = ", ".join(filter(None, map(_clean_address_line, form.principal_address.splitlines())))
-    number = f" n°\u00a0{clean_text(form.tracking_number)}" if form.tracking_number else ""
+    location = _add_preposition(_format_value(form.town))
+    number = f" n°\u00a0{_format_value(form.tracking_number)}" if form.tracking_number else ""
 
     y = PAGE_HEIGHT - 104
     draw_text(canvas, "Procuration", MARGIN, y, DISPLAY_FONT, 30)
@@ -56,7 +59,7 @@ def draw_letter(form: PowerOfAttorney, written_on: date) -> bytes:
         (f"demeurant {address},", BODY_FONT),
         ("", BODY_FONT),
         ("donne procuration à", BODY_FONT),
-        (clean_text(form.proxy_name), STRONG_FONT),
+        (_format_value(form.proxy_name), STRONG_FONT),
         ("", BODY_FONT),
         (
             f"pour retirer en mon nom {item}{number} qui m’est {addressed}, "
@@ -70,7 +73,7 @@ def draw_letter(form: PowerOfAttorney, written_on: date) -> bytes:
             BODY_FONT,
         ),
         ("", BODY_FONT),
-        (f"Fait {_locate(clean_text(form.town))}, le {format_french_date(written_on)}.", BODY_FONT),
+        (f"Fait {location}, le {format_french_date(written_on)}.", BODY_FONT),
     ):
         for line in wrap_text(text, font, _FONT_SIZE, TEXT_WIDTH) or [""]:
             draw_text(canvas, line, MARGIN, y, font, _FONT_SIZE)
@@ -88,11 +91,16 @@ def draw_letter(form: PowerOfAttorney, written_on: date) -> bytes:
     return output.getvalue()
 
 
+def _format_value(text: str) -> str:
+    """A value that the font cannot print whole is left for the signer to write by hand."""
+    return _DOTTED_LINE if has_unprintable_letters(text) else clean_text(text)
+
+
 def _clean_address_line(line: str) -> str:
-    return clean_text(line).strip(", ")
+    return _format_value(line).strip(", ")
 
 
-def _locate(town: str) -> str:
+def _add_preposition(town: str) -> str:
     """Contract the preposition with the town's article: "au Havre", "aux Sables-d’Olonne"."""
     article, _, rest = town.partition(" ")
     preposition = {"le": "au", "les": "aux"}.get(article.lower())

@@ -44,11 +44,18 @@ def format_french_date(day: date) -> str:
 
 def clean_text(text: str) -> str:
     """Compose accents, collapse whitespace and drop the characters that the font lacks."""
-    glyphs = getFont(BODY_FONT).face.charToGlyph
-    composed = " ".join(unicodedata.normalize("NFC", text).split())
-    return "".join(
-        character for character in composed if character.isprintable() and ord(character) in glyphs
-    ).strip()
+    words = (
+        "".join(filter(_has_glyph, word)) for word in unicodedata.normalize("NFC", text).split()
+    )
+    return " ".join(filter(None, words))
+
+
+def has_unprintable_letters(text: str) -> bool:
+    return any(character.isalpha() and not _has_glyph(character) for character in text)
+
+
+def _has_glyph(character: str) -> bool:
+    return character.isprintable() and ord(character) in getFont(BODY_FONT).face.charToGlyph
 
 
 def truncate_text(text: str, font: str, size: float, max_width: float) -> str:

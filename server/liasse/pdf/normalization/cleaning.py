@@ -19,6 +19,7 @@ from liasse.pdf.normalization.objects import (
 _METADATA_KEYS = (
     "/Metadata",
     "/PieceInfo",
+    "/CreatorInfo",
     "/AF",
     "/OPI",
     "/Alternates",

@@ -128,6 +128,14 @@ def test_the_cover_prints_a_name_as_text(typed_name, expected_name):
     assert expected_name in extract_texts(bundle)[0]
 
 
+def test_the_cover_lists_a_title_that_the_font_lacks_as_a_document():
+    request = create_request([BundleSource("bill", "Pièces", "电费账单", 1)], has_cover_page=True)
+
+    bundle = build_bundle(request, {"bill": create_text_pdf("un")})
+
+    assert "Pièces Document 2" in extract_texts(bundle.content)[0]
+
+
 def test_the_cover_embeds_its_fonts():
     cover = read_pdf(bundle_files(create_text_pdf("un"), has_cover_page=True)).pages[0]
 

@@ -37,6 +37,12 @@ def test_the_letter_is_in_correct_french(changes, expected_text):
     assert expected_text in extract_texts(letter)[0]
 
 
+def test_a_name_that_the_font_lacks_is_left_to_write_by_hand():
+    letter = draw_letter(replace(FORM, proxy_name="李 Ming"), date(2027, 2, 1))
+
+    assert "donne procuration à ........" in extract_texts(letter)[0]
+
+
 def test_the_longest_form_stays_on_the_page():
     form = PowerOfAttorney(
         "W" * 100, "W" * 200, "W" * 100, PostalItemKind.LETTER, "W" * 40, "W" * 100
