@@ -5,11 +5,15 @@ from typing import TypeVar
 ResultT = TypeVar("ResultT")
 
 
-def wait_until(get_result: Callable[[], ResultT | None], timeout_seconds: float = 90) -> ResultT:
+def wait_until(
+    get_result: Callable[[], ResultT | None],
+    timeout_seconds: float = 90,
+    interval_seconds: float = 0.05,
+) -> ResultT:
     """Return the first truthy result of `get_result`."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"{get_result!r} stayed falsy for {timeout_seconds} s")
-        time.sleep(0.05)
+        time.sleep(interval_seconds)
     return result

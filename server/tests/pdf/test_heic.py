@@ -5,17 +5,17 @@ from contextlib import suppress
 import pytest
 from PIL import Image
 
-from liasse.pdf.errors import FileRejectedError, RejectionReason
-from liasse.pdf.heic.container import read_heic_image
-from liasse.pdf.images.color_profiles import DISPLAY_P3_PRIMARIES
-from liasse.pdf.images.decoding import decode_image
-from liasse.pdf.media_types import MediaType
-from tests.pdf.fixtures.heic import (
+from dev.specimens.heic import (
     create_crop_property,
     create_heic,
     create_mirror_property,
     create_rotation_property,
 )
+from liasse.pdf.errors import FileRejectedError, RejectionReason
+from liasse.pdf.heic.container import read_heic_image
+from liasse.pdf.images.color_profiles import DISPLAY_P3_PRIMARIES
+from liasse.pdf.images.decoding import decode_image
+from liasse.pdf.media_types import MediaType
 from tests.pdf.fixtures.images import (
     BLUE,
     GREEN,

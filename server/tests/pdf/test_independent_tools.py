@@ -5,9 +5,9 @@ import subprocess
 import pytest
 from PIL import Image, ImageChops, ImageStat
 
+from dev.specimens.heic import create_heic, create_mirror_property, create_rotation_property
 from liasse.pdf.images.decoding import decode_image
 from liasse.pdf.media_types import MediaType
-from tests.pdf.fixtures.heic import create_heic, create_mirror_property, create_rotation_property
 from tests.pdf.fixtures.images import (
     create_photo,
     create_quadrant_image,

@@ -1,9 +1,9 @@
 import pytest
 
+from dev.specimens.heic import create_heic
 from liasse.pdf.errors import FileRejectedError, RejectionReason
 from liasse.pdf.inspection import Inspection, inspect_file
 from liasse.pdf.limits import MAX_PAGE_COUNT
-from tests.pdf.fixtures.heic import create_heic
 from tests.pdf.fixtures.images import (
     create_photo,
     create_png_chunk,

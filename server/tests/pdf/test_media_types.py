@@ -1,8 +1,8 @@
 import pytest
 
+from dev.specimens.heic import create_box, create_heic
 from liasse.pdf.errors import FileRejectedError, RejectionReason
 from liasse.pdf.media_types import MediaType, detect_media_type
-from tests.pdf.fixtures.heic import create_box, create_heic
 from tests.pdf.fixtures.images import create_photo, create_quadrant_image, encode_image
 from tests.pdf.fixtures.pdfs import create_text_pdf
 

@@ -3,10 +3,10 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from dev.specimens.heic import create_heic
 from liasse.pdf.images.color_profiles import DISPLAY_P3_PRIMARIES, build_profile_for_primaries
 from liasse.pdf.media_types import MediaType
 from liasse.pdf.metadata_removal import remove_image_metadata
-from tests.pdf.fixtures.heic import create_heic
 from tests.pdf.fixtures.images import (
     CAMERA_MODEL,
     UPRIGHT_QUADRANTS,

@@ -1,7 +1,8 @@
 import pytest
 
+from dev.api_client import ApiClient
 from dev.production_stack.backing_services import BackingServices
-from dev.production_stack.client import StackClient, StackUser
+from dev.production_stack.client import StackUser
 from dev.production_stack.stack import start_stack
 
 
@@ -24,4 +25,4 @@ def user(stack):
 
 @pytest.fixture
 def visitor(stack):
-    return StackClient(stack)
+    return ApiClient(stack.api_urls)

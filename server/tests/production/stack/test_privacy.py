@@ -6,7 +6,8 @@ import pytest
 from websockets.exceptions import InvalidStatus
 from websockets.sync.client import connect
 
-from dev.production_stack.client import StackClient, StackUser
+from dev.api_client import ApiClient
+from dev.production_stack.client import StackUser
 from dev.production_stack.polling import wait_until
 from tests.guards.plaintext import find_plaintext, read_objects
 from tests.guards.records import MARKER, SHARE_CODE, create_marked_pdf, create_records
@@ -27,7 +28,7 @@ def secrets(stack, account):
     account.add_document(create_marked_pdf(password=MARKER), password=MARKER)
     account.upload_file(f"%PDF-1.7 {MARKER}".encode(), MARKER)
     account.post("/documents", content=MARKER, headers={"Content-Type": "multipart/x; boundary=b"})
-    visitor = StackClient(stack)
+    visitor = ApiClient(stack.api_urls)
     visitor.post(f"/s/{records.share_id}/unlock", data={"code": SHARE_CODE})
     visitor.get(f"/s/{records.share_id}/archive.zip").raise_for_status()
     visitor.get(f"/s/{records.share_id}/unknown")
