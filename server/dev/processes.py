@@ -1,5 +1,6 @@
 """The processes that `python -m dev` starts."""
 
+import gc
 import logging
 
 import uvicorn
@@ -48,6 +49,8 @@ def create_dev_app(services: DevServices) -> FastAPI:
 def run_api(settings: DevSettings) -> None:
     configure_logging(is_development=True)
     app = create_dev_app(build_services(settings, ParserPool(2)))
+    # Keeps full collections short, as in production.
+    gc.freeze()
     uvicorn.run(
         app,
         host=settings.api_host,

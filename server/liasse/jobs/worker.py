@@ -1,5 +1,6 @@
 """Celery's worker and beat, started without Celery's command line."""
 
+import gc
 import sys
 import time
 from collections.abc import Callable
@@ -94,6 +95,8 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
         without_heartbeat=True,
         without_mingle=True,
     )
+    # Keeps full collections short, as in the API.
+    gc.freeze()
     worker.start()
     sys.exit(worker.exitcode)
 

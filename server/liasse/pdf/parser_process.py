@@ -1,5 +1,6 @@
 """Entry point of a `ParserPool` child: runs pickled calls read from an inherited socket."""
 
+import gc
 import importlib
 import os
 import pickle
@@ -28,8 +29,12 @@ def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) 
     try:
         for module_name in module_names:
             importlib.import_module(module_name)
+        # Exempts the modules' objects, so that the collection below takes about a millisecond.
+        gc.freeze()
         while True:
             _serve_call(stream, max_peak_bytes)
+            # pypdf's objects form cycles, which would keep a whole file in memory.
+            gc.collect()
     except Exception as error:
         # A failed import or an unpicklable value would otherwise look like a crash.
         write_message(stream, ("error", _prepare_error(error), False))

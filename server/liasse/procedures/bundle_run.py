@@ -110,40 +110,47 @@ def _start_attempt(services: Services, job_id: str) -> _Attempt | None:
 def _build(services: Services, attempt: _Attempt) -> Bundle:
     contents: dict[str, bytes] = {}
     for source in attempt.request.sources:
-        document = attempt.documents_by_id[source.document_id]
-        contents[document.id] = _read_normalized_pdf(services, attempt.store, document)
+        contents[source.document_id] = _read_normalized_pdf(services, attempt, source.document_id)
         if sum(map(len, contents.values())) > _MAX_INPUT_SIZE_BYTES:
             raise _InputTooLargeError
     report_progress = _create_progress_reporter(services, attempt)
+
+    def handle_progress(percent: int) -> None:
+        # The parser process has its own copy by now.
+        contents.clear()
+        report_progress(percent)
+
     try:
         return services.parser_pool.run(
             build_bundle,
             attempt.request,
             contents,
             timeout_seconds=_BUILD_TIMEOUT_SECONDS,
-            on_progress=report_progress,
+            on_progress=handle_progress,
         )
     except ParserFailedError:
         # A dead process names no document, so each is tried alone.
         for source in attempt.request.sources:
             report_progress(_STARTED_PERCENT)
+            content = _read_normalized_pdf(services, attempt, source.document_id)
             with attribute_errors_to(source.document_id):
                 services.parser_pool.run(
                     build_bundle,
                     replace(
                         attempt.request, sources=(source,), max_size_bytes=_MAX_INPUT_SIZE_BYTES
                     ),
-                    {source.document_id: contents[source.document_id]},
+                    {source.document_id: content},
                     timeout_seconds=_SINGLE_SOURCE_TIMEOUT_SECONDS,
                 )
         raise
 
 
-def _read_normalized_pdf(services: Services, store: EncryptedStore, document: Document) -> bytes:
+def _read_normalized_pdf(services: Services, attempt: _Attempt, document_id: str) -> bytes:
+    document = attempt.documents_by_id[document_id]
     if not document.is_bundleable:
         raise SourceUnusableError(document.id)
     try:
-        content = store.read_file(document.normalized_key)
+        content = attempt.store.read_file(document.normalized_key)
     except ObjectNotFoundError as error:
         raise SourceUnusableError(document.id) from error
     if document.has_thumbnail:

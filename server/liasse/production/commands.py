@@ -1,6 +1,7 @@
 """The production entry point: `python -m liasse COMMAND`."""
 
 import argparse
+import gc
 import json
 import sys
 from dataclasses import asdict
@@ -61,8 +62,11 @@ def _load_settings() -> Settings:
 
 def _serve_api(settings: Settings, services: Services) -> None:
     services.parser_pool.warm_up([inspection.__name__])
+    app = create_app(services)
+    # A full collection would otherwise scan every module's objects, and stall requests for 0.1 s.
+    gc.freeze()
     uvicorn.run(
-        create_app(services),
+        app,
         host=settings.api_host,
         port=settings.api_port,
         forwarded_allow_ips=settings.trusted_proxies,

@@ -5,8 +5,8 @@ import pytest
 from PIL import Image
 from pypdf import PdfReader
 
-from liasse.pdf.errors import ParserFailedError
 from dev.specimens.heic import create_heic
+from liasse.pdf.errors import ParserFailedError
 from tests.pdf.fixtures.images import create_exif, create_photo, create_quadrant_image
 from tests.pdf.fixtures.pdfs import create_signed_pdf
 from tests.support.files import create_text_pdf

@@ -28,7 +28,7 @@ from liasse.pdf.writing import create_writer
 # Images, fonts and forms may carry these too, at any depth below a page.
 _METADATA_KEYS = ("/Metadata", "/PieceInfo", "/AF", "/LastModified", "/StructParent")
 _COPIED_PERCENT = 40
-_PASS_PERCENTS = (65, 85, 95)
+_REDUCTION_PERCENT = 55
 _BURN_THREAD_COUNT = 2
 
 
@@ -64,12 +64,11 @@ def build_bundle(
     writer.metadata = {"/Title": request.title, "/Producer": "Liasse"}
     writer.root_object[NameObject("/Lang")] = TextStringObject("fr-FR")
 
-    percents = iter(_PASS_PERCENTS)
     content = write_within_limit(
         writer,
         images,
         request.max_size_bytes,
-        on_pass=lambda: on_progress(next(percents, _PASS_PERCENTS[-1])),
+        lambda fraction: on_progress(_COPIED_PERCENT + int(_REDUCTION_PERCENT * fraction)),
     )
     return Bundle(content, len(writer.pages))
 

@@ -4,14 +4,13 @@ import math
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from io import BytesIO
-from typing import cast
 
-import av
 import pypdfium2 as pdfium
 from PIL import Image
 from pypdf import PageObject
-from pypdf.generic import DictionaryObject, NameObject, PdfObject, StreamObject
+from pypdf.generic import DictionaryObject, NameObject, NumberObject, PdfObject, StreamObject
 
+from liasse.pdf.bundle.jpeg_reduction import REDUCIBLE_MODES, reduce_jpeg
 from liasse.pdf.bundle.pages import (
     create_dictionary,
     create_image_page,
@@ -24,7 +23,6 @@ from liasse.pdf.normalization.geometry import read_geometry
 from liasse.pdf.normalization.objects import get_dictionary, get_encoded_data
 
 _MIN_REDUCIBLE_BYTES = 16_000
-_PIXEL_FORMAT_BY_MODE = {"RGB": "rgb0", "L": "gray"}
 _SAMPLE_KEYS = ("/Width", "/Height", "/BitsPerComponent", "/ColorSpace", "/Decode")
 _ENCODING_KEYS = ("/Filter", "/DecodeParms")
 
@@ -50,18 +48,16 @@ class ReducibleImage:
         """Return the original encoding where re-encoding would not be smaller."""
         ratio = min(1, max_dpi / self.dpi)
         size = (math.ceil(self.size[0] * ratio), math.ceil(self.size[1] * ratio))
-        jpeg_mode = self._find_plain_jpeg_mode()
-        image = self._decode_jpeg(jpeg_mode, size) if jpeg_mode else self._render(size)
-        jpeg = build_jpeg_xobject(image, quality)
-        if len(jpeg.get_data()) >= len(self.original.data):
-            return self.original
-        entries = select_entries(jpeg, *_SAMPLE_KEYS, *_ENCODING_KEYS)
-        if jpeg_mode:
+        if mode := self._find_plain_jpeg_mode():
             # The samples keep their meaning, so the colour space and /Decode still apply.
-            entries |= select_entries(
-                create_dictionary(self.original.entries), "/ColorSpace", "/Decode"
-            )
-        return Encoding(jpeg.get_data(), entries)
+            size_entries = {"/Width": NumberObject(size[0]), "/Height": NumberObject(size[1])}
+            data = reduce_jpeg(self.original.data, mode, size, quality)
+            encoding = Encoding(data, self.original.entries | size_entries)
+        else:
+            jpeg = build_jpeg_xobject(self._render(size), quality)
+            entries = select_entries(jpeg, *_SAMPLE_KEYS, *_ENCODING_KEYS)
+            encoding = Encoding(jpeg.get_data(), entries)
+        return encoding if len(encoding.data) < len(self.original.data) else self.original
 
     def store(self, encoding: Encoding) -> None:
         for key in (*_SAMPLE_KEYS, *_ENCODING_KEYS):
@@ -78,20 +74,7 @@ class ReducibleImage:
         ):
             return None
         mode = Image.open(BytesIO(self.original.data), formats=["JPEG"]).mode
-        return mode if mode in _PIXEL_FORMAT_BY_MODE else None
-
-    def _decode_jpeg(self, mode: str, size: PixelSize) -> Image.Image:
-        """FFmpeg scales the subsampled planes: a third of Pillow's time and memory."""
-        decoder = av.CodecContext.create("mjpeg", "r")
-        decoder.thread_count = 1
-        frame = decoder.decode(av.Packet(self.original.data))[0]
-        frame = frame.reformat(*size, interpolation="AREA", threads=1)
-        plane = frame.reformat(format=_PIXEL_FORMAT_BY_MODE[mode], threads=1).planes[0]
-        # Pillow takes any buffer, and maps these two modes without a copy.
-        raw_mode = "RGBX" if mode == "RGB" else "L"
-        return Image.frombuffer(
-            raw_mode, size, cast(bytes, plane), "raw", raw_mode, plane.line_size, 1
-        )
+        return mode if mode in REDUCIBLE_MODES else None
 
     def _render(self, size: PixelSize) -> Image.Image:
         """pdfium decodes every filter and colour space, and far faster than pypdf."""

@@ -1,45 +1,46 @@
 """Chooses the mildest image reduction with which a bundle fits its size limit."""
 
-from collections.abc import Callable, Sequence
+from bisect import bisect_left
+from collections.abc import Callable, Generator, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO
+from itertools import accumulate
+from statistics import mean
 from typing import Any
 
 from pypdf import PdfWriter
 
 from liasse.pdf.bundle.images import Encoding, ReducibleImage
+from liasse.pdf.bundle.pages import get_encoded_data
 from liasse.pdf.bundle.request import BundleTooLargeError, attribute_errors_to
 
 _THREAD_COUNT = 4
+_SAMPLE_COUNT = 4
 # Allows for the image dictionaries, whose length changes with their entries.
 _DICTIONARY_SLACK_BYTES = 64
-# A JPEG of a document grows more slowly than its pixel count.
-_SIZE_EXPONENT = 1.6
 
 
 @dataclass(frozen=True)
 class _Level:
     max_dpi: float
     quality: int
-    # The size of a JPEG at this quality, relative to quality 75.
-    size_factor: float
 
 
 # Mildest first. Below 110 dpi, small print stops being legible.
 _LEVELS = (
-    _Level(300, 85, 1.3),
-    _Level(300, 75, 1),
-    _Level(250, 75, 1),
-    _Level(200, 75, 1),
-    _Level(175, 75, 1),
-    _Level(150, 75, 1),
-    _Level(150, 60, 0.8),
-    _Level(130, 60, 0.8),
-    _Level(110, 60, 0.8),
-    _Level(110, 45, 0.66),
+    _Level(300, 85),
+    _Level(300, 75),
+    _Level(250, 75),
+    _Level(200, 75),
+    _Level(175, 75),
+    _Level(150, 75),
+    _Level(150, 60),
+    _Level(130, 60),
+    _Level(110, 60),
+    _Level(110, 45),
 )
-_PROBE_LEVEL = _Level(175, 75, 1)
 
 
 class _LimitedBuffer(BytesIO):
@@ -62,17 +63,16 @@ def write_within_limit(
     writer: PdfWriter,
     images: Sequence[ReducibleImage],
     max_size_bytes: int,
-    on_pass: Callable[[], None],
+    on_progress: Callable[[float], None],
 ) -> bytes:
+    """`on_progress` receives the fraction of the excess size that is removed so far."""
     output = _write(writer, max_size_bytes)
     if output.size <= max_size_bytes:
         return output.getvalue()
     output.close()
-    fixed_size = output.size - _sum_sizes([image.original for image in images])
-    budget = max_size_bytes - fixed_size - _DICTIONARY_SLACK_BYTES * len(images)
-    encodings = _restore_originals(images, _search_levels(images, budget, on_pass), budget)
-    for image, encoding in zip(images, encodings, strict=True):
-        image.store(encoding)
+    excess_bytes = output.size - max_size_bytes + _DICTIONARY_SLACK_BYTES * len(images)
+    if images:
+        _reduce_images(images, excess_bytes, on_progress)
     output = _write(writer, max_size_bytes)
     if output.size > max_size_bytes:
         raise BundleTooLargeError(output.size)
@@ -85,83 +85,54 @@ def _write(writer: PdfWriter, max_size_bytes: int) -> _LimitedBuffer:
     return output
 
 
-def _search_levels(
-    images: Sequence[ReducibleImage], budget: int, on_pass: Callable[[], None]
-) -> list[Encoding]:
-    """Return the encodings of the mildest level found to fit, or of the last level.
+def _reduce_images(
+    images: Sequence[ReducibleImage], excess_bytes: int, on_progress: Callable[[float], None]
+) -> None:
+    """Reduce the largest images first, and leave the rest untouched once enough is saved.
 
-    Each pass predicts the other levels from its own sizes, so that one pass usually suffices.
+    The estimate spares the passes at levels that are too mild. If it errs, the next level follows.
     """
-    fitting: list[Encoding] | None = None
-    untried = range(len(_LEVELS))
-    level, sizes = _PROBE_LEVEL, _estimate_sizes(images, _PROBE_LEVEL)
-    while True:
-        promising = [
-            i for i in untried if _predict_size(images, sizes, level, _LEVELS[i]) <= budget
-        ]
-        if fitting is not None and not promising:
-            return fitting
-        index = promising[0] if promising else untried[-1]
-        level = _LEVELS[index]
-        encodings = _encode_all(images, level)
-        sizes = [len(encoding.data) for encoding in encodings]
-        on_pass()
-        if sum(sizes) <= budget:
-            fitting, untried = encodings, range(untried.start, index)
-        elif level is _LEVELS[-1]:
-            return encodings
-        else:
-            untried = range(index + 1, untried.stop)
+    images = sorted(images, key=lambda image: len(image.original.data), reverse=True)
+    saved_bytes = 0
+    for level in _LEVELS[_estimate_level_index(images, excess_bytes) :]:
+        with closing(_encode_images(images, level)) as encodings:
+            for image, encoding in zip(images, encodings, strict=True):
+                saved_bytes += len(get_encoded_data(image.stream)) - len(encoding.data)
+                image.store(encoding)
+                if saved_bytes >= excess_bytes:
+                    return
+                on_progress(saved_bytes / excess_bytes)
 
 
-def _estimate_sizes(images: Sequence[ReducibleImage], level: _Level) -> Sequence[float]:
-    """The pages of one scan shrink alike, so only one image of each size in a document is tried."""
-    samples = {(image.document_id, image.size): image for image in images}
-    encodings = _encode_all(list(samples.values()), level)
-    ratios = {
-        key: len(encoding.data) / len(sample.original.data)
-        for (key, sample), encoding in zip(samples.items(), encodings, strict=True)
-    }
-    return [len(image.original.data) * ratios[image.document_id, image.size] for image in images]
+def _estimate_level_index(images: Sequence[ReducibleImage], excess_bytes: int) -> int:
+    """Bisect the levels on a few images, each of which stands for an equal share of the bytes."""
+    offsets = list(accumulate(len(image.original.data) for image in images))
+    total_bytes = offsets[-1]
+    sample_indexes = [
+        bisect_left(offsets, total_bytes * (number + 0.5) / _SAMPLE_COUNT)
+        for number in range(_SAMPLE_COUNT)
+    ]
+    samples = {index: images[index] for index in sample_indexes}
+
+    def is_sufficient(level: _Level) -> bool:
+        encodings = _encode_images(list(samples.values()), level)
+        ratios = {
+            index: len(encoding.data) / len(sample.original.data)
+            for (index, sample), encoding in zip(samples.items(), encodings, strict=True)
+        }
+        return total_bytes * (1 - mean(ratios[index] for index in sample_indexes)) >= excess_bytes
+
+    return bisect_left(_LEVELS, True, hi=len(_LEVELS) - 1, key=is_sufficient)
 
 
-def _encode_all(images: Sequence[ReducibleImage], level: _Level) -> list[Encoding]:
-    def encode(image: ReducibleImage) -> Encoding:
+def _encode_images(
+    images: Sequence[ReducibleImage], level: _Level
+) -> Generator[Encoding, None, None]:
+    """Closing the generator cancels the images that have not been started."""
+
+    def encode_image(image: ReducibleImage) -> Encoding:
         with attribute_errors_to(image.document_id):
             return image.encode(level.max_dpi, level.quality)
 
     with ThreadPoolExecutor(_THREAD_COUNT) as executor:
-        return list(executor.map(encode, images))
-
-
-def _predict_size(
-    images: Sequence[ReducibleImage], sizes: Sequence[float], measured: _Level, level: _Level
-) -> float:
-    total = 0.0
-    for image, size in zip(images, sizes, strict=True):
-        ratio = min(image.dpi, level.max_dpi) / min(image.dpi, measured.max_dpi)
-        factor = ratio**_SIZE_EXPONENT * level.size_factor / measured.size_factor
-        total += min(size * factor, len(image.original.data))
-    return total
-
-
-def _restore_originals(
-    images: Sequence[ReducibleImage], encodings: Sequence[Encoding], budget: int
-) -> list[Encoding]:
-    """Spend what is left of `budget` on leaving as many images as possible untouched."""
-    restored = list(encodings)
-    spare_bytes = budget - _sum_sizes(encodings)
-    costs = [
-        len(image.original.data) - len(encoding.data)
-        for image, encoding in zip(images, encodings, strict=True)
-    ]
-    for index in sorted(range(len(images)), key=costs.__getitem__):
-        spare_bytes -= costs[index]
-        if spare_bytes < 0:
-            break
-        restored[index] = images[index].original
-    return restored
-
-
-def _sum_sizes(encodings: Sequence[Encoding]) -> int:
-    return sum(len(encoding.data) for encoding in encodings)
+        yield from executor.map(encode_image, images)

@@ -89,3 +89,22 @@ def test_reduction_keeps_the_colours(mode, image_format):
 
     actual, expected = (render_pdf(pdf).crop((10, 570, 270, 830)) for pdf in (bundle, scan))
     assert ImageStat.Stat(actual).mean == pytest.approx(ImageStat.Stat(expected).mean, abs=3)
+
+
+def test_reduction_leaves_no_dark_stripe_at_the_right_edge():
+    pale = Image.blend(Image.new("RGB", (900, 900), "white"), create_noisy_image((900, 900)), 0.2)
+    scan = create_scan_pdf(encode_image(pale.crop((0, 0, 893, 900)), "JPEG", quality=95))
+
+    bundle = bundle_files(scan, max_size_bytes=find_smallest_size(scan))
+
+    darkest_level, _ = read_pdf(bundle).pages[0].images[0].image.convert("L").getextrema()
+    assert darkest_level > 150
+
+
+def test_reduction_leaves_a_small_image_untouched_when_a_large_one_saves_enough(scan):
+    small = create_scan_pdf(encode_image(create_noisy_image((300, 300)), "JPEG", quality=95))
+    size = len(bundle_files(small, scan))
+
+    bundle = bundle_files(small, scan, max_size_bytes=size - 10_000)
+
+    assert read_pdf(bundle).pages[0].images[0].data == read_pdf(small).pages[0].images[0].data
