@@ -79,5 +79,5 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     app.state.transaction_semaphore = asyncio.Semaphore(POOL_SIZE)
     app.state.upload_semaphores = UploadSemaphores()
     app.state.event_hub = EventHub()
-    with app.state.services.event_bus.subscribe(app.state.event_hub.dispatch_event):
+    with app.state.services.event_bus.subscribe_listener(app.state.event_hub.dispatch_event):
         yield

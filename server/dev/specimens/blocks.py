@@ -15,7 +15,7 @@ def draw_stack(
     height = 0.0
     for item in content:
         block = Text(item) if isinstance(item, str) else item
-        height += block.draw(page, x, y + height, width) + spacing
+        height += block.draw_on_page(page, x, y + height, width) + spacing
     return max(height - spacing, 0)
 
 
@@ -38,7 +38,7 @@ class Text:
     align: Alignment = "left"
     font: Font | None = None
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         return page.draw_text(
             self.text,
             x,
@@ -58,7 +58,7 @@ class Heading:
     align: Alignment = "left"
     underlined: bool = False
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         height = page.draw_text(
             self.text, x, y, width, size=self.size, bold=True, color="accent", align=self.align
         )
@@ -71,7 +71,7 @@ class Heading:
 class Gap:
     height: float = 12
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         return self.height
 
 
@@ -81,7 +81,7 @@ class Columns:
     weights: Sequence[float] = ()
     spacing: float = 10
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         bounds = split_width(x, width, self.weights or [1] * len(self.columns), gap=16)
         return max(
             draw_stack(content, page, left, y, column_width, self.spacing)
@@ -97,7 +97,7 @@ class Panel:
     radius: float = 4
     padding: float = 11
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         z_index = len(page.operations)
         inset = self.padding
         content_height = draw_stack(self.content, page, x + inset, y + inset, width - 2 * inset, 7)
@@ -123,10 +123,10 @@ class Banner:
     detail: str = ""
     size: float = 24
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         title = Text(f"*{self.title}", self.size, "white")
         columns = Columns([[title], [Text(self.detail, 11, "white", "right")]], (3, 2))
-        return Panel([columns], fill="accent", padding=16).draw(page, x, y, width)
+        return Panel([columns], fill="accent", padding=16).draw_on_page(page, x, y, width)
 
 
 @dataclass(frozen=True)
@@ -138,7 +138,7 @@ class Fields:
     size: float = 9.5
     label_ratio: float = 0.5
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         height = 0.0
         for row in self.rows.split("\n"):
             cells = row.split("|")
@@ -149,7 +149,7 @@ class Fields:
             else:
                 captions = [Text(label.text, self.size * 0.75, "muted") for label in labels]
                 columns = Columns(list(zip(captions, values, strict=True)), spacing=0)
-            height += columns.draw(page, x, y + height, width) + 3
+            height += columns.draw_on_page(page, x, y + height, width) + 3
         return height
 
 
@@ -166,7 +166,7 @@ class Table:
     text_column_count: int = 1
     size: float = 8.5
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         rows = self.rows.split("\n")
         bounds = split_width(x, width, self.weights or [1] * len(rows[0].split("|")))
         height = 0.0

@@ -17,7 +17,7 @@ class BarChart:
     monthly_values: tuple[int, ...]
     height: float = 96
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         baseline = y + self.height - 12
         for index, (left, bar_width) in enumerate(split_width(x, width, [1] * 12, gap=6)):
             month = f"issued[{index - 12}m]"
@@ -26,7 +26,9 @@ class BarChart:
             fill: ColorName = "accent" if index == 11 else "light"
             page.draw_rectangle(left, baseline - bar_height, bar_width, bar_height, fill=fill)
             for label, top in ((str(value), -bar_height - 10), (f"{{{month}:MMM}}", 2)):
-                Text(label, 6.5, "muted", "center").draw(page, left, baseline + top, bar_width)
+                Text(label, 6.5, "muted", "center").draw_on_page(
+                    page, left, baseline + top, bar_width
+                )
         return self.height
 
 
@@ -39,7 +41,7 @@ class Card:
     width: float = 470
     aspect_ratio: float = ID_1_ASPECT_RATIO
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         left = x + (width - self.width) / 2
         height = self.width / self.aspect_ratio
         page.draw_rectangle(left, y, self.width, height, fill="tint", stroke="border", radius=16)
@@ -56,13 +58,13 @@ class Card:
             size = (self.width - 40) / (0.6 * len(lines[0]))
             panel = Panel([Text(zone, size, align="center", font="Courier")], "white", padding=6)
             top = y + height - len(lines) * size * 1.35 - 20
-            panel.draw(page, left + 8, top, self.width - 16)
+            panel.draw_on_page(page, left + 8, top, self.width - 16)
         return height
 
 
 @dataclass(frozen=True)
 class Portrait:
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         unit = width / 35
         page.draw_rectangle(x, y, width, 45 * unit, fill="light", radius=4)
         for left, top, shape_width, shape_height, radius in (
@@ -85,7 +87,7 @@ class Portrait:
 class Signature:
     frequency: float = 1
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         points = []
         for step in range(110):
             angle = step * self.frequency / 3
@@ -102,7 +104,7 @@ class MatrixCode:
 
     size: float = 56
 
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         generator = random.Random(0)
         module = self.size / 16
         for row in range(16):

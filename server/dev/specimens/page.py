@@ -133,6 +133,6 @@ class Page:
 
 
 class Block(Protocol):
-    def draw(self, page: Page, x: float, y: float, width: float) -> float:
+    def draw_on_page(self, page: Page, x: float, y: float, width: float) -> float:
         """Draws the block with its top-left corner at (`x`, `y`) and returns its height."""
         ...

@@ -33,7 +33,7 @@ class InProcessEventBus:
             listener(user_id, topic)
 
     @contextmanager
-    def subscribe(self, listener: EventListener) -> Iterator[None]:
+    def subscribe_listener(self, listener: EventListener) -> Iterator[None]:
         self._listeners.append(listener)
         try:
             yield

@@ -61,7 +61,7 @@ def collect_documents(lease: Lease, session: ProviderSession) -> int:
         logger.warning("document_skipped", connection_id=lease.connection_id, reason=reason)
         skipped_count += 1
         with begin_transaction(lease.services) as transaction:
-            lease.renew(transaction)
+            lease.extend_deadline(transaction)
     return skipped_count
 
 
@@ -88,7 +88,7 @@ def _store_content(lease: Lease, remote: RemoteDocument, content: bytes) -> None
             document, is_new = store_document(transaction, user, file)
             document_id = document.id
         # Checked last, so that the user is not locked while the file is parsed.
-        lease.renew(transaction)
+        lease.extend_deadline(transaction)
         session.add(
             CollectedDocument(
                 connection_id=lease.connection_id,

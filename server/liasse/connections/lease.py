@@ -32,7 +32,7 @@ class Lease:
     connection_id: str
     user_id: str
 
-    def renew(self, transaction: Transaction) -> tuple[User, Connection]:
+    def extend_deadline(self, transaction: Transaction) -> tuple[User, Connection]:
         """Lock the user, or raise if this worker must stop."""
         rows = lock_connection(transaction, self.connection_id)
         if rows is None or rows[1].sync_lease_id != self.id:
@@ -44,4 +44,4 @@ class Lease:
     @contextmanager
     def begin_write(self) -> Iterator[tuple[Transaction, User, Connection]]:
         with begin_transaction(self.services) as transaction:
-            yield transaction, *self.renew(transaction)
+            yield transaction, *self.extend_deadline(transaction)

@@ -46,7 +46,7 @@ class BrokerEventBus:
             )
 
     @contextmanager
-    def subscribe(self, listener: EventListener) -> Iterator[None]:
+    def subscribe_listener(self, listener: EventListener) -> Iterator[None]:
         consumer = _EventConsumer(self._connection, listener)
         Thread(target=consumer.run, name="event-consumer", daemon=True).start()
         try:

@@ -19,5 +19,5 @@ EventListener = Callable[[str, Topic], None]
 class EventBus(Protocol):
     def publish_event(self, user_id: str, topic: Topic) -> None: ...
 
-    def subscribe(self, listener: EventListener) -> AbstractContextManager[None]:
+    def subscribe_listener(self, listener: EventListener) -> AbstractContextManager[None]:
         """Call `listener`, from any thread, with the events of every process."""

@@ -29,8 +29,8 @@ def populated_user(user, share, client, services, run_jobs):
     """A user with a row in every table."""
     driver = Driver(user, services)
     submit_purchase(user)
-    connection = driver.connect("edf")
-    driver.connect("credit-agricole", "normal")
+    connection = driver.connect_organization("edf")
+    driver.connect_organization("credit-agricole", "normal")
     driver.post_connection("bnp-paribas")
     entry = {"connectionId": connection["id"], "label": "Contract", "value": "42"}
     user.put(f"/info-entries/{uuid4()}", json=entry)

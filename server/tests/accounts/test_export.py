@@ -57,7 +57,7 @@ def test_export_is_recorded_in_the_activity(user):
     ("language", "expected_path"), [("en", "Energy/EDF/Bill.pdf"), ("fr", "Énergie/EDF/Bill.pdf")]
 )
 def test_path_names_the_universe_and_the_organization(user, services, language, expected_path):
-    connection = Driver(user, services).connect("edf", "empty")
+    connection = Driver(user, services).connect_organization("edf", "empty")
     user.upload_file(title="Bill", connectionId=connection["id"])
     user.patch("/account", json={"language": language})
 

@@ -53,7 +53,7 @@ class Driver:
         state = get_query(connection["consentRequest"]["authorizationUrl"])["state"]
         return self.post_action(connection, "consent", state=state, code=code)
 
-    def connect(self, org_id="edf", password="secret-password"):
+    def connect_organization(self, org_id="edf", password="secret-password"):
         """`password` is also the consent code."""
         response = self.post_connection(org_id, password)
         assert response.status_code == 201, response.text
@@ -63,7 +63,7 @@ class Driver:
         return self.get_connection(response.json())
 
     def connect_empty(self, org_ids):
-        return [self.connect(org_id, "empty") for org_id in org_ids]
+        return [self.connect_organization(org_id, "empty") for org_id in org_ids]
 
     def run_action(self, connection, action, **body):
         response = self.post_action(connection, action, **body)
@@ -71,7 +71,7 @@ class Driver:
         self.run_jobs()
         return self.get_connection(connection)
 
-    def sync(self, connection, count=1):
+    def sync_connection(self, connection, count=1):
         return [self.run_action(connection, "sync") for _ in range(count)][-1]
 
     def set_provider(self, connection, **settings):

@@ -10,7 +10,7 @@ from liasse.database.transaction import begin_transaction
 
 @pytest.fixture
 def bank(driver):
-    return driver.connect("bnp-paribas")
+    return driver.connect_organization("bnp-paribas")
 
 
 def run_unattended_sync(driver, connection):
@@ -28,7 +28,7 @@ def test_balances_are_decimal_strings_with_masked_ibans(bank):
 
 
 def test_accounts_keep_their_ids_across_syncs(driver, bank):
-    accounts = driver.sync(bank)["bankAccounts"]
+    accounts = driver.sync_connection(bank)["bankAccounts"]
 
     assert [item["id"] for item in accounts] == [item["id"] for item in bank["bankAccounts"]]
 
@@ -36,13 +36,13 @@ def test_accounts_keep_their_ids_across_syncs(driver, bank):
 def test_accounts_that_the_bank_no_longer_lists_are_removed(driver, bank):
     driver.set_provider(bank, behavior="empty")
 
-    assert driver.sync(bank)["bankAccounts"] == []
+    assert driver.sync_connection(bank)["bankAccounts"] == []
 
 
 def test_failed_sync_keeps_the_last_balances(driver, bank):
     driver.set_provider(bank, behavior="unavailable")
 
-    assert driver.sync(bank)["bankAccounts"] == bank["bankAccounts"]
+    assert driver.sync_connection(bank)["bankAccounts"] == bank["bankAccounts"]
 
 
 def test_disconnecting_erases_the_balances(driver, bank):
@@ -65,4 +65,4 @@ def test_fifth_unattended_read_of_a_day_is_postponed(driver, bank):
 
 
 def test_reads_on_demand_are_not_limited_to_four(driver, bank):
-    assert len({driver.sync(bank)["lastSyncAt"] for _ in range(5)}) == 5
+    assert len({driver.sync_connection(bank)["lastSyncAt"] for _ in range(5)}) == 5

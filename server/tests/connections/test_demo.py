@@ -31,4 +31,4 @@ def test_demo_energy_bills_arrive_only_on_demand(driver, demo_page):
     driver.run_scheduler_after(timedelta(days=2))
 
     assert driver.get_connection(edf)["documentCount"] == 2
-    assert driver.sync(edf)["documentCount"] == 4
+    assert driver.sync_connection(edf)["documentCount"] == 4

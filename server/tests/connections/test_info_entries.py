@@ -10,7 +10,11 @@ ENTRY_PATH = f"/info-entries/{uuid4()}"
 
 @pytest.fixture
 def fields(driver):
-    return {"connectionId": driver.connect("foncia")["id"], "label": "Lease", "value": "LY-0418"}
+    return {
+        "connectionId": driver.connect_organization("foncia")["id"],
+        "label": "Lease",
+        "value": "LY-0418",
+    }
 
 
 def list_values(user):
@@ -42,7 +46,7 @@ def test_deleted_entry_is_no_longer_listed(user, fields):
 
 def test_another_user_cannot_replace_an_entry(user, other_user, other_driver, fields):
     user.put(ENTRY_PATH, json=fields)
-    other_fields = {**fields, "connectionId": other_driver.connect("foncia")["id"]}
+    other_fields = {**fields, "connectionId": other_driver.connect_organization("foncia")["id"]}
 
     assert get_error(other_user.put(ENTRY_PATH, json=other_fields)) == (404, "not_found")
 

@@ -35,21 +35,24 @@ def test_new_connection_is_connecting_and_syncing(driver):
 
 
 def test_first_successful_sync_activates_the_connection(driver):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
 
     assert (connection["state"], connection["isSyncing"]) == ("active", False)
     assert connection["lastSyncAt"] is not None
 
 
 def test_organization_without_a_connector_is_manual(driver):
-    connection = driver.connect("foncia")
+    connection = driver.connect_organization("foncia")
 
     assert (connection["state"], connection["connectorKind"]) == ("manual", "manual")
     assert driver.load_row(connection).encrypted_credentials is None
 
 
 def test_manual_connection_cannot_sync(driver):
-    assert get_error(driver.post_action(driver.connect("foncia"), "sync")) == (409, "conflict")
+    assert get_error(driver.post_action(driver.connect_organization("foncia"), "sync")) == (
+        409,
+        "conflict",
+    )
 
 
 def test_unknown_organization_is_not_found(driver):
@@ -64,7 +67,7 @@ def test_missing_credentials_create_nothing(user):
 
 
 def test_connecting_an_organization_twice_names_the_existing_connection(driver):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
 
     response = driver.post_connection()
 
@@ -73,16 +76,16 @@ def test_connecting_an_organization_twice_names_the_existing_connection(driver):
 
 
 def test_connecting_again_after_a_rejection_reuses_the_connection(driver):
-    rejected = driver.connect(password="wrong-password")
+    rejected = driver.connect_organization(password="wrong-password")
 
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
 
     assert (connection["id"], connection["state"]) == (rejected["id"], "active")
 
 
 @pytest.mark.parametrize("password", ["empty", "wrong-password", "unavailable"])
 def test_reconnecting_returns_to_connecting(driver, password):
-    connection = driver.connect(password=password)
+    connection = driver.connect_organization(password=password)
 
     driver.post_action(connection, "reconnect", credentials=build_credentials())
 
@@ -97,7 +100,7 @@ def test_credentials_are_neither_returned_nor_stored_in_clear(driver):
 
 
 def test_disconnecting_erases_the_credentials(driver):
-    connection = driver.run_action(driver.connect(password="empty"), "disconnect")
+    connection = driver.run_action(driver.connect_organization(password="empty"), "disconnect")
 
     assert connection["state"] == "disconnected"
     assert driver.load_row(connection).encrypted_credentials is None
@@ -105,7 +108,7 @@ def test_disconnecting_erases_the_credentials(driver):
 
 @pytest.mark.parametrize(("should_delete", "expected_count"), [(False, 2), (True, 0)])
 def test_disconnecting_keeps_or_deletes_the_documents(driver, should_delete, expected_count):
-    connection = driver.connect()
+    connection = driver.connect_organization()
 
     driver.run_action(connection, "disconnect", shouldDeleteDocuments=should_delete)
 
@@ -113,7 +116,7 @@ def test_disconnecting_keeps_or_deletes_the_documents(driver, should_delete, exp
 
 
 def test_removal_keeps_the_documents_without_their_organization(driver, user):
-    connection = driver.connect()
+    connection = driver.connect_organization()
 
     user.delete(f"/connections/{connection['id']}")
 
@@ -122,7 +125,7 @@ def test_removal_keeps_the_documents_without_their_organization(driver, user):
 
 
 def test_removal_can_delete_the_documents(driver, user):
-    connection = driver.connect()
+    connection = driver.connect_organization()
 
     user.delete(f"/connections/{connection['id']}", params={"shouldDeleteDocuments": True})
 
@@ -131,16 +134,16 @@ def test_removal_can_delete_the_documents(driver, user):
 
 @pytest.mark.parametrize("action", ["sync", "reconnect", "disconnect"])
 def test_another_users_connection_is_not_found(driver, other_driver, action):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
 
     assert get_error(other_driver.post_action(connection, action)) == (404, "not_found")
 
 
 def test_connection_becomes_manual_when_its_connector_is_removed(driver, services):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
     driver.services = replace(services, connectors=ConnectorRegistry())
 
-    assert driver.sync(connection)["state"] == "manual"
+    assert driver.sync_connection(connection)["state"] == "manual"
     assert driver.load_row(connection).encrypted_credentials is None
 
 
@@ -156,7 +159,7 @@ def test_stopping_all_collection_cancels_queued_syncs_and_erases_credentials(dri
 
 
 def test_connecting_and_disconnecting_are_audited(driver, services):
-    driver.run_action(driver.connect(password="empty"), "disconnect")
+    driver.run_action(driver.connect_organization(password="empty"), "disconnect")
 
     with begin_transaction(services) as transaction:
         actions = transaction.session.scalars(select(AuditEntry.action).order_by(AuditEntry.id))
@@ -164,7 +167,7 @@ def test_connecting_and_disconnecting_are_audited(driver, services):
 
 
 def test_list_gives_the_document_count_and_last_date(driver, user):
-    connection = driver.connect("foncia")
+    connection = driver.connect_organization("foncia")
     for issued_at in ("2025-03-01", "2024-01-01"):
         user.upload_file(connectionId=connection["id"], issuedAt=issued_at)
 
@@ -174,7 +177,7 @@ def test_list_gives_the_document_count_and_last_date(driver, user):
 
 
 def test_list_query_count_does_not_grow_with_the_connections(driver, user, engine):
-    driver.connect("edf", "empty")
+    driver.connect_organization("edf", "empty")
     with record_statements(engine) as initial_statements:
         user.get("/connections")
     driver.connect_empty(["orange", "foncia", "bnp-paribas"])

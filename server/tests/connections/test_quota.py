@@ -30,17 +30,17 @@ def test_sixth_non_partner_is_refused(driver, five_connections):
 
 @pytest.mark.parametrize("org_id", ["engie", "foncia"])
 def test_partner_and_manual_organizations_pass_a_full_quota(driver, five_connections, org_id):
-    assert driver.connect(org_id, "empty")["countsTowardQuota"] is False
+    assert driver.connect_organization(org_id, "empty")["countsTowardQuota"] is False
 
 
 def test_second_bank_is_refused(driver):
-    driver.connect("bnp-paribas", "empty")
+    driver.connect_organization("bnp-paribas", "empty")
 
     assert get_error(driver.post_connection("boursobank")) == (402, "quota_banks")
 
 
 def test_trial_lifts_the_bank_limit(driver):
-    driver.connect("bnp-paribas", "empty")
+    driver.connect_organization("bnp-paribas", "empty")
 
     driver.change_plan(Plan.TRIAL)
 
@@ -54,7 +54,7 @@ def test_quota_check_answers_before_any_form(user, five_connections, org_id, sta
 
 def test_usage_counts_only_connecting_and_active_non_partners(driver, user):
     driver.connect_empty(["edf", "engie", "foncia", "bnp-paribas"])
-    driver.connect("orange", "wrong-password")
+    driver.connect_organization("orange", "wrong-password")
     driver.post_connection("maif")
 
     assert user.get("/connections").json()["usage"] == {"connectionCount": 3, "bankCount": 1}
@@ -73,7 +73,7 @@ def test_concurrent_requests_never_exceed_the_bank_limit(driver):
 
 
 def test_reconnecting_checks_the_quota_again(driver):
-    rejected = driver.connect("axa", "wrong-password")
+    rejected = driver.connect_organization("axa", "wrong-password")
     driver.connect_empty(NON_PARTNER_ORG_IDS[:5])
 
     response = driver.post_action(rejected, "reconnect", credentials=build_credentials())
@@ -88,7 +88,7 @@ def test_active_connection_can_reconnect_at_the_limit(driver, five_connections):
 
 
 def test_daily_retry_of_an_errored_connection_respects_the_quota(driver):
-    errored = driver.sync(driver.connect("axa", "unavailable"), count=2)
+    errored = driver.sync_connection(driver.connect_organization("axa", "unavailable"), count=2)
     driver.connect_empty(NON_PARTNER_ORG_IDS[:5])
     driver.set_provider(errored, behavior="empty")
 

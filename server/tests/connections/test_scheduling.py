@@ -44,7 +44,7 @@ def test_scheduled_syncs_are_spread_over_the_day():
 
 
 def test_scheduler_collects_within_24_hours(driver):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
     driver.set_provider(connection, added_document_count=1)
 
     driver.run_scheduler_after(timedelta(hours=24))
@@ -53,7 +53,7 @@ def test_scheduler_collects_within_24_hours(driver):
 
 
 def test_repeated_requests_queue_one_sync(driver, services):
-    connection = driver.connect(password="empty")
+    connection = driver.connect_organization(password="empty")
 
     for _ in range(3):
         driver.post_action(connection, "sync")

@@ -7,7 +7,7 @@ from liasse.connections.unseen import send_digests
 
 @pytest.fixture
 def connection(driver):
-    return driver.connect()
+    return driver.connect_organization()
 
 
 @pytest.fixture
@@ -72,6 +72,6 @@ def test_documents_are_announced_only_once(connection, list_mail_after):
 def test_digests_are_a_day_apart(driver, connection, list_mail_after, hour_count, mail_count):
     list_mail_after(timedelta(hours=2))
     driver.set_provider(connection, added_document_count=1)
-    driver.sync(connection)
+    driver.sync_connection(connection)
 
     assert len(list_mail_after(timedelta(hours=hour_count))) == mail_count

@@ -56,7 +56,7 @@ def secrets(client, services, user, temporary_directory, job_messages):
     records = create_records(user)
     user.add_document(create_marked_pdf(MARKER, marker_count=200_000), password=MARKER)
     user.upload_file(f"%PDF-1.7 {MARKER}".encode(), MARKER)
-    bank_account = Driver(user, services).connect("bnp-paribas")["bankAccounts"][0]
+    bank_account = Driver(user, services).connect_organization("bnp-paribas")["bankAccounts"][0]
     client.post(f"/s/{records.share_id}/unlock", data={"code": SHARE_CODE})
     client.get(f"/s/{records.share_id}/archive.zip").raise_for_status()
     # Its mail stays in the outbox.

@@ -17,11 +17,11 @@ def count_statements(engine, user, records):
 def test_no_read_makes_more_queries_for_more_rows(engine, services, user, records):
     driver = Driver(user, services)
     user.set_columns(plan=Plan.PREMIUM)
-    driver.connect("bnp-paribas")
+    driver.connect_organization("bnp-paribas")
     counts = count_statements(engine, user, records)
 
     for org_id, bank_id in [("orange", "credit-agricole"), ("maif", "boursobank")]:
         create_records(user, org_id)
-        driver.connect(bank_id)
+        driver.connect_organization(bank_id)
 
     assert count_statements(engine, user, records) == counts

@@ -89,7 +89,7 @@ def test_a_running_job_publishes_its_progress(user, services, ready_rental, job_
         if topic == "procedures":
             percents.append(ready_rental.read()["bundleJob"]["progressPercent"])
 
-    with services.event_bus.subscribe(record_percent):
+    with services.event_bus.subscribe_listener(record_percent):
         run_bundle_job(services, job_id)
 
     assert percents == [5, 40, 100]

@@ -120,7 +120,7 @@ def test_job_reaches_its_queue_with_its_ids(broker):
 def test_event_reaches_a_subscriber_on_another_connection(broker):
     events, received = Queue(), None
 
-    with BrokerEventBus(broker).subscribe(lambda *event: events.put(event)):
+    with BrokerEventBus(broker).subscribe_listener(lambda *event: events.put(event)):
         # The subscriber binds its queue in the background, and earlier events are dropped.
         for _ in range(50):
             BrokerEventBus(broker).publish_event("user", Topic.TASKS)

@@ -12,7 +12,7 @@ def document(user):
 def post_share(user, services, document):
     """Return the response. The default is a one-day link to `document`, with no code."""
 
-    def post(validity=timedelta(days=1), **fields):
+    def send_creation(validity=timedelta(days=1), **fields):
         expires_at = services.clock.get_now() + validity
         defaults = {
             "docIds": [document["id"]],
@@ -22,28 +22,28 @@ def post_share(user, services, document):
         }
         return user.post("/shares", json=defaults | fields)
 
-    return post
+    return send_creation
 
 
 @pytest.fixture
 def create_share(post_share):
-    def create(*documents, **fields):
+    def create_valid_share(*documents, **fields):
         if documents:
             fields["docIds"] = [document["id"] for document in documents]
         response = post_share(**fields)
         assert response.status_code == 201, response.text
         return response.json()
 
-    return create
+    return create_valid_share
 
 
 @pytest.fixture
 def reload_share(user):
-    def reload(share):
+    def fetch_share(share):
         shares = user.get("/shares").json()["items"]
         return next(candidate for candidate in shares if candidate["id"] == share["id"])
 
-    return reload
+    return fetch_share
 
 
 @pytest.fixture

@@ -14,11 +14,11 @@ BY_SMS = {"channel": "sms", "recipient": "06 12 34 56 78"}
 
 @pytest.fixture
 def deliver_messages(services, run_jobs):
-    def deliver():
+    def list_delivered_messages():
         run_jobs()
         return services.mail_sender.list_messages()
 
-    return deliver
+    return list_delivered_messages
 
 
 @pytest.mark.parametrize(

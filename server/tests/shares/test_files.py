@@ -21,11 +21,11 @@ def download_document(client, create_share):
 
 @pytest.fixture
 def download_archive(client, create_share):
-    def download(*documents):
+    def fetch_archive(*documents):
         response = client.get(f"{create_share(*documents)['url']}/archive.zip")
         return ZipFile(BytesIO(response.content))
 
-    return download
+    return fetch_archive
 
 
 @pytest.fixture

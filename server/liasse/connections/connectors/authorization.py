@@ -13,7 +13,7 @@ from liasse.connections.connectors.interface import (
     ConsentExpiredError,
     SyncContext,
 )
-from liasse.connections.connectors.transport import Reply, send_request
+from liasse.connections.connectors.transport import ProviderResponse, send_request
 
 
 class _TokenResponse(BaseModel):
@@ -72,11 +72,11 @@ class OAuthTokenSource:
         if self._server.client_secret:
             form["client_secret"] = self._server.client_secret
         request = self._client.build_request("POST", self._server.token_url, data=form)
-        reply = send_request(self._client, request)
+        response = send_request(self._client, request)
         # Other errors, such as invalid_client, are the operator's to fix, and the consent is kept.
-        if _read_error_code(reply) == "invalid_grant":
+        if _read_error_code(response) == "invalid_grant":
             raise ConsentExpiredError
-        tokens = reply.parse_body(_TokenResponse)
+        tokens = response.parse_body(_TokenResponse)
         credentials = {"access_token": tokens.access_token}
         if refresh_token := tokens.refresh_token or self._credentials.get("refresh_token"):
             credentials["refresh_token"] = refresh_token
@@ -94,8 +94,8 @@ class OAuthTokenSource:
         raise ConsentExpiredError
 
 
-def _read_error_code(reply: Reply) -> str | None:
-    if reply.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.UNAUTHORIZED):
+def _read_error_code(response: ProviderResponse) -> str | None:
+    if response.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.UNAUTHORIZED):
         with suppress(ValueError):
-            return _TokenError.model_validate_json(reply.body).error
+            return _TokenError.model_validate_json(response.body).error
     return None

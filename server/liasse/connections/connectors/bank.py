@@ -85,10 +85,10 @@ class _BankSession:
     def _list_accounts(self) -> Iterator[_Account]:
         url = httpx.URL(f"{self.api_url}/accounts")
         for _ in range(MAX_PAGE_COUNT):
-            reply = self.client.fetch_list(url)
-            if reply.status_code == HTTPStatus.NO_CONTENT:
+            response = self.client.fetch_list(url)
+            if response.status_code == HTTPStatus.NO_CONTENT:
                 return
-            page = reply.parse_body(_AccountPage)
+            page = response.parse_body(_AccountPage)
             yield from page.accounts
             if not page.next_href:
                 return
@@ -101,10 +101,10 @@ class _BankSession:
 
     def _fetch_balance(self, resource_id: str) -> _Balance | None:
         url = httpx.URL(f"{self.api_url}/accounts/{quote_segment(resource_id)}/balances")
-        reply = self.client.fetch_resource(url)
-        if reply.status_code in _NO_BALANCE_STATUSES:
+        response = self.client.fetch_resource(url)
+        if response.status_code in _NO_BALANCE_STATUSES:
             return None
-        return min(reply.parse_body(_BalanceReport).balances, key=_rank_balance, default=None)
+        return min(response.parse_body(_BalanceReport).balances, key=_rank_balance, default=None)
 
 
 def _rank_balance(balance: _Balance) -> int:

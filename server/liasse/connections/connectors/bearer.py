@@ -7,7 +7,11 @@ from typing import ClassVar, Protocol
 
 import httpx
 
-from liasse.connections.connectors.transport import MAX_JSON_SIZE_BYTES, Reply, send_request
+from liasse.connections.connectors.transport import (
+    MAX_JSON_SIZE_BYTES,
+    ProviderResponse,
+    send_request,
+)
 
 
 class TokenSource(Protocol):
@@ -25,21 +29,23 @@ class BearerClient:
     tokens: TokenSource
     add_headers: Callable[[httpx.Request], None] | None = None
 
-    def fetch_resource(self, url: httpx.URL, max_size_bytes: int = MAX_JSON_SIZE_BYTES) -> Reply:
-        reply = self._send_get(url, max_size_bytes)
-        if reply.status_code == HTTPStatus.UNAUTHORIZED:
+    def fetch_resource(
+        self, url: httpx.URL, max_size_bytes: int = MAX_JSON_SIZE_BYTES
+    ) -> ProviderResponse:
+        response = self._send_get(url, max_size_bytes)
+        if response.status_code == HTTPStatus.UNAUTHORIZED:
             self.tokens.renew_access_token()
-            reply = self._send_get(url, max_size_bytes)
-        return reply
+            response = self._send_get(url, max_size_bytes)
+        return response
 
-    def fetch_list(self, url: httpx.URL) -> Reply:
+    def fetch_list(self, url: httpx.URL) -> ProviderResponse:
         """A refusal of the top-level list, unlike one of a single item, is a loss of access."""
-        reply = self.fetch_resource(url)
-        if reply.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
+        response = self.fetch_resource(url)
+        if response.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
             raise self.tokens.rejection_error
-        return reply
+        return response
 
-    def _send_get(self, url: httpx.URL, max_size_bytes: int) -> Reply:
+    def _send_get(self, url: httpx.URL, max_size_bytes: int) -> ProviderResponse:
         headers = {"Authorization": f"Bearer {self.tokens.get_access_token()}"}
         request = self.client.build_request("GET", url, headers=headers)
         if self.add_headers:

@@ -45,10 +45,10 @@ class _LoginTokenSource:
         if "password" not in self._credentials:
             raise CredentialsRejectedError
         request = self._client.build_request("POST", self._login_url, json=dict(self._credentials))
-        reply = send_request(self._client, request)
-        if reply.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
+        response = send_request(self._client, request)
+        if response.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
             raise CredentialsRejectedError
-        self._access_token = reply.parse_body(_LoginResponse).access_token
+        self._access_token = response.parse_body(_LoginResponse).access_token
 
 
 @dataclass(frozen=True)

@@ -32,7 +32,7 @@ _MAX_RETRY_AFTER = timedelta(days=7)
 
 
 @dataclass(frozen=True)
-class Reply:
+class ProviderResponse:
     status_code: int
     body: bytes = field(repr=False)
 
@@ -81,7 +81,7 @@ def parse_retry_after(header: str, now: datetime) -> timedelta:
 
 def send_request(
     client: httpx.Client, request: httpx.Request, max_size_bytes: int = MAX_JSON_SIZE_BYTES
-) -> Reply:
+) -> ProviderResponse:
     try:
         return _send_once(client, request, max_size_bytes)
     except ProviderUnavailableError as error:
@@ -91,12 +91,14 @@ def send_request(
     return _send_once(client, request, max_size_bytes)
 
 
-def _send_once(client: httpx.Client, request: httpx.Request, max_size_bytes: int) -> Reply:
+def _send_once(
+    client: httpx.Client, request: httpx.Request, max_size_bytes: int
+) -> ProviderResponse:
     try:
         response = client.send(request, stream=True)
         try:
             _check_throttling(response)
-            return Reply(response.status_code, _read_body(response, max_size_bytes))
+            return ProviderResponse(response.status_code, _read_body(response, max_size_bytes))
         finally:
             response.close()
     except httpx.HTTPError as error:

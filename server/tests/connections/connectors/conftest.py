@@ -28,8 +28,8 @@ def load_registry(tmp_path):
 def configure_connector(app, driver, load_registry):
     """Replace the stand-ins with one real connector, in the API and in the jobs."""
 
-    def configure(org_id, **settings):
+    def load_connector(org_id, **settings):
         registry = load_registry(org_id, **settings)
         app.state.services = driver.services = replace(driver.services, connectors=registry)
 
-    return configure
+    return load_connector

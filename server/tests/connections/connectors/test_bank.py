@@ -76,7 +76,7 @@ def settings(server, identities, configure_connector):
 
 
 def test_account_is_read_over_mutual_tls(driver):
-    [account] = driver.connect(BANK_ID)["bankAccounts"]
+    [account] = driver.connect_organization(BANK_ID)["bankAccounts"]
 
     assert (account["accountLabel"], account["ibanMasked"]) == ("Compte courant", "FR76 •••• 0189")
     assert (account["balance"], account["currency"]) == ("12.25", "EUR")
@@ -88,7 +88,7 @@ def test_untrusted_certificate_on_either_side_stops_every_request(
 ):
     configure_connector(BANK_ID, **settings | dict.fromkeys(names, identities["seal"].path))
 
-    connection = driver.connect(BANK_ID)
+    connection = driver.connect_organization(BANK_ID)
 
     assert (connection["lastError"], server.requests) == ("provider_unavailable", [])
 
@@ -96,7 +96,7 @@ def test_untrusted_certificate_on_either_side_stops_every_request(
 def test_no_content_means_no_accounts(driver, server):
     server.set_answers("/v1/accounts", Answer(status=204))
 
-    connection = driver.connect(BANK_ID)
+    connection = driver.connect_organization(BANK_ID)
 
     assert (connection["state"], connection["bankAccounts"]) == ("active", [])
 
@@ -108,27 +108,27 @@ def test_no_content_means_no_accounts(driver, server):
 def test_amounts_keep_their_exact_decimal_value(driver, server, amount_json, expected):
     server.set_answers(BALANCES_PATH, build_balances(CLBD=amount_json))
 
-    assert list_balances(driver.connect(BANK_ID)) == [expected]
+    assert list_balances(driver.connect_organization(BANK_ID)) == [expected]
 
 
 @pytest.mark.parametrize("amount_json", ['"NaN"', "1e999", "null"])
 def test_invalid_amount_fails_the_sync(driver, server, amount_json):
     server.set_answers(BALANCES_PATH, build_balances(CLBD=amount_json))
 
-    assert driver.connect(BANK_ID)["lastError"] == "provider_unavailable"
+    assert driver.connect_organization(BANK_ID)["lastError"] == "provider_unavailable"
 
 
 def test_instant_balance_is_preferred(driver, server):
     server.set_answers(BALANCES_PATH, build_balances(OTHR=1, CLBD=2, XPCD=3))
 
-    assert list_balances(driver.connect(BANK_ID)) == ["3"]
+    assert list_balances(driver.connect_organization(BANK_ID)) == ["3"]
 
 
 @pytest.mark.parametrize("status", [204, 403, 404])
 def test_account_without_a_readable_balance_is_left_out(driver, server, status):
     server.set_answers(BALANCES_PATH, Answer(status=status))
 
-    connection = driver.connect(BANK_ID)
+    connection = driver.connect_organization(BANK_ID)
 
     assert (connection["state"], connection["bankAccounts"]) == ("active", [])
 
@@ -138,7 +138,7 @@ def test_next_page_is_read(driver, server):
     server.set_answers("/v1/accounts?page=2", build_page("A2"))
     server.set_answers("/v1/accounts/A2/balances", build_balances(CLBD=5))
 
-    assert list_balances(driver.connect(BANK_ID)) == ["12.25", "5"]
+    assert list_balances(driver.connect_organization(BANK_ID)) == ["12.25", "5"]
 
 
 def test_next_link_to_another_origin_is_not_followed(driver, server):
@@ -146,7 +146,7 @@ def test_next_link_to_another_origin_is_not_followed(driver, server):
         next_href = f"{other_server.url}/v1/accounts?page=2"
         server.set_answers("/v1/accounts", build_page(next_href=next_href))
 
-        driver.connect(BANK_ID)
+        driver.connect_organization(BANK_ID)
 
     assert (len(server.list_requests("/v1/accounts?page=2")), other_server.requests) == (1, [])
 
@@ -154,11 +154,14 @@ def test_next_link_to_another_origin_is_not_followed(driver, server):
 def test_revoked_consent_needs_action(driver, server):
     server.set_answers("/v1/accounts", Answer(status=403))
 
-    assert driver.get_status(driver.connect(BANK_ID)) == ("needs_action", "consent_expired")
+    assert driver.get_status(driver.connect_organization(BANK_ID)) == (
+        "needs_action",
+        "consent_expired",
+    )
 
 
 def test_only_attended_reads_carry_the_users_address(driver, server):
-    driver.connect(BANK_ID)
+    driver.connect_organization(BANK_ID)
 
     driver.run_scheduler_after(timedelta(hours=24))
 
@@ -167,7 +170,7 @@ def test_only_attended_reads_carry_the_users_address(driver, server):
 
 
 def test_requests_are_signed_with_the_seal_key(driver, server, identities):
-    driver.connect(BANK_ID)
+    driver.connect_organization(BANK_ID)
 
     headers = server.list_requests(BALANCES_PATH)[0].headers
     parameters = dict(re.findall(r'(\w+)="([^"]*)"', headers["Signature"]))

@@ -72,21 +72,21 @@ def test_documents_are_downloaded_with_the_access_token(driver, server):
     server.set_answers("/documents", {"items": [{"id": "a"}]})
     server.set_answers("/documents/a/content", create_text_pdf())
 
-    assert driver.connect()["documentCount"] == 1
+    assert driver.connect_organization()["documentCount"] == 1
     assert server.requests[-1].headers["Authorization"] == "Bearer a1"
 
 
 def test_valid_access_token_is_reused(driver, server):
-    driver.sync(driver.connect())
+    driver.sync_connection(driver.connect_organization())
 
     assert len(server.list_requests("/token")) == 1
 
 
 def test_expired_access_token_is_refreshed_before_use(driver, user, server):
-    connection = driver.connect()
+    connection = driver.connect_organization()
     user.advance_clock(timedelta(hours=2))
 
-    driver.sync(connection)
+    driver.sync_connection(connection)
 
     assert server.requests[-1].headers["Authorization"] == "Bearer a2"
 
@@ -95,7 +95,7 @@ def test_rotated_refresh_token_survives_a_failed_sync(driver, server):
     unauthorized = Answer(status=401)
     server.set_answers("/documents", unauthorized, Answer(status=500), unauthorized, {"items": []})
 
-    driver.sync(driver.connect())
+    driver.sync_connection(driver.connect_organization())
 
     assert list_refresh_tokens(server) == [None, "r1", "r2"]
 
@@ -104,7 +104,7 @@ def test_refresh_token_is_kept_when_the_provider_sends_no_new_one(driver, server
     server.set_answers("/token", build_tokens(1), {"access_token": "a2"})
     server.set_answers("/documents", *[Answer(status=401), {"items": []}] * 2)
 
-    driver.sync(driver.connect())
+    driver.sync_connection(driver.connect_organization())
 
     assert list_refresh_tokens(server) == [None, "r1", "r1"]
 
@@ -119,10 +119,10 @@ def test_refresh_token_is_kept_when_the_provider_sends_no_new_one(driver, server
 def test_only_an_invalid_grant_asks_the_user_to_consent_again(driver, server, error, expected):
     server.set_answers("/token", Answer({"error": error}, status=400))
 
-    assert driver.get_status(driver.connect()) == expected
+    assert driver.get_status(driver.connect_organization()) == expected
 
 
 def test_refusal_of_a_refreshed_token_expires_the_consent(driver, server):
     server.set_answers("/documents", Answer(status=401))
 
-    assert driver.get_status(driver.connect()) == ("needs_action", "consent_expired")
+    assert driver.get_status(driver.connect_organization()) == ("needs_action", "consent_expired")
