@@ -1,8 +1,15 @@
 import type { Account, Document } from '@liasse/api-client';
-import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
-import { API_ORIGIN, enterPin, expect, test, type AccountApi } from './support';
+import {
+  API_ORIGIN,
+  enterPin,
+  expect,
+  getExactButton,
+  test,
+  waitForHeading,
+  type AccountApi,
+} from './support';
 import { createMixedFiles, openAddMenu, pickThroughMenu, scanThroughMenu } from './support/upload';
 import { submitUploadForm, throttleUploads } from './support/upload';
 
@@ -12,14 +19,6 @@ async function listDocuments(api: AccountApi) {
 
 async function getStorageUsedBytes(api: AccountApi) {
   return (await api.getJson<Account>('/account')).storageUsedBytes;
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function expectHeading(page: Page, name: string) {
-  return expect(page.getByRole('heading', { name })).toBeVisible({ timeout: 30_000 });
 }
 
 test.beforeEach(async ({ page, t, signIn }) => {
@@ -35,9 +34,9 @@ test('acceptance 5: three scanned pages become one PDF in My documents', async (
   await scanThroughMenu(page, t);
   await expect(page.getByRole('button', { name: 'Save to, My documents' })).toBeVisible();
 
-  await pressButton(page, 'Save to my safe');
+  await getExactButton(page, 'Save to my safe').click();
 
-  await expectHeading(page, 'Saved to your safe');
+  await waitForHeading(page, 'Saved to your safe');
   expect(await listDocuments(api)).toMatchObject([
     { source: 'scan', mime: 'application/pdf', pageCount: 3, connectionId: null, folder: '' },
   ]);
@@ -46,15 +45,15 @@ test('acceptance 5: three scanned pages become one PDF in My documents', async (
 
 test('a lock during the review of a scan loses nothing', async ({ page, t, api, device }) => {
   await scanThroughMenu(page, t);
-  await pressButton(page, 'Remove');
-  await pressButton(page, 'Rotate');
-  await page.getByLabel('Title (optional)').fill('Bail signé');
+  await getExactButton(page, 'Remove').click();
+  await getExactButton(page, 'Rotate').click();
+  await page.getByLabel('Name (optional)').fill('Bail signé');
 
   await device.suspendApp(121);
   await enterPin(page);
-  await pressButton(page, 'Save to my safe');
+  await getExactButton(page, 'Save to my safe').click();
 
-  await expectHeading(page, 'Saved to your safe');
+  await waitForHeading(page, 'Saved to your safe');
   expect(await listDocuments(api)).toMatchObject([{ title: 'Bail signé', pageCount: 2 }]);
 });
 
@@ -68,7 +67,7 @@ test('acceptance 10: an offline upload is queued, then sent on reconnect', async
   await device.setState({ isOnline: false });
   await pickThroughMenu(page, t, device, [await devApi.createSpecimen('payslip')]);
   await submitUploadForm(page, t);
-  await pressButton(page, 'Done');
+  await getExactButton(page, 'Done').click();
   await expect(page.getByText('Will be sent when you are back online')).toBeVisible();
   expect(await listDocuments(api)).toEqual([]);
 
@@ -82,8 +81,8 @@ test('acceptance 10: an offline upload is queued, then sent on reconnect', async
 test('a scan queued offline survives a restart', async ({ page, t, api, device }) => {
   await device.setState({ isOnline: false });
   await scanThroughMenu(page, t);
-  await pressButton(page, 'Save to my safe');
-  await expectHeading(page, 'Waiting for the network');
+  await getExactButton(page, 'Save to my safe').click();
+  await waitForHeading(page, 'Waiting for the network');
 
   await device.restartApp();
   await device.setState({ isOnline: true });
@@ -134,9 +133,9 @@ test('a scan killed before its response arrives is stored exactly once', async (
     patterns: [{ urlPattern: `${API_ORIGIN}/documents`, requestStage: 'Response' }],
   });
   await scanThroughMenu(page, t);
-  await pressButton(page, 'Save to my safe');
+  await getExactButton(page, 'Save to my safe').click();
   await expect.poll(() => listDocuments(api)).toHaveLength(1);
-  await expectHeading(page, 'Sending…');
+  await waitForHeading(page, 'Sending…');
 
   await device.restartApp();
   await session.send('Fetch.disable');
@@ -157,13 +156,13 @@ test('a protected PDF is saved once its password is right', async ({
   await pickThroughMenu(page, t, device, [file]);
   await submitUploadForm(page, t);
   await page.getByLabel('PDF password').fill('wrong');
-  await pressButton(page, 'Unlock and save');
+  await getExactButton(page, 'Unlock and save').click();
   await expect(page.getByRole('dialog').getByText(t('errors.password_incorrect'))).toBeVisible();
 
   await page.getByLabel('PDF password').fill('été 1984');
-  await pressButton(page, 'Unlock and save');
+  await getExactButton(page, 'Unlock and save').click();
 
-  await expectHeading(page, 'Saved to your safe');
+  await waitForHeading(page, 'Saved to your safe');
   expect(await listDocuments(api)).toMatchObject([{ isPasswordRequired: false }]);
 });
 
@@ -181,7 +180,7 @@ test('each file of a mixed batch gets its own outcome', async ({
 
   await submitUploadForm(page, t, 4);
 
-  await expectHeading(page, '2 of 5 in your safe');
+  await waitForHeading(page, '2 of 5 in your safe');
   for (const outcome of [
     t('errors.file_type_unsupported'),
     t('errors.file_empty'),
@@ -212,7 +211,7 @@ test.describe('at 4.99 GB on the free plan', () => {
     const file = await devApi.createSpecimen('payslip', { paddedSizeBytes: 20_000_000 });
     await pickThroughMenu(page, t, device, [file]);
     await submitUploadForm(page, t);
-    await expectHeading(page, 'Your safe is full');
+    await waitForHeading(page, 'Your safe is full');
   });
 
   test('acceptance 11: a 20 MB upload is refused and nothing is stored', async ({
@@ -226,9 +225,9 @@ test.describe('at 4.99 GB on the free plan', () => {
   });
 
   test('the refused upload resumes after a purchase', async ({ page, t, api }) => {
-    await pressButton(page, t('settings.upgrade.startTrial'));
+    await getExactButton(page, t('settings.upgrade.startTrial')).click();
 
-    await expectHeading(page, 'Saved to your safe');
+    await waitForHeading(page, 'Saved to your safe');
     expect(await listDocuments(api)).toHaveLength(1);
   });
 });

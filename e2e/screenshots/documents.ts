@@ -1,7 +1,7 @@
 import type { Document, DocumentChanges } from '@liasse/api-client';
 import type { Page } from '@playwright/test';
 
-import { API_ORIGIN, expect, test } from '../support';
+import { API_ORIGIN, expect, getExactButton, test } from '../support';
 import { getDocumentRow, getPreviewPages, openDocument } from '../support/documents';
 import { openDocumentsTab, pressViewerMenuItem } from '../support/documents';
 
@@ -20,8 +20,8 @@ async function overrideDocuments(page: Page, overrides: Record<string, Partial<D
   });
 }
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last();
+function getTopButton(page: Page, name: string) {
+  return getExactButton(page, name).last();
 }
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
@@ -35,24 +35,24 @@ test.describe('demo account', () => {
     await expect(page.locator('img[src^="blob:"]').nth(4)).toBeAttached({ timeout: 60_000 });
     await captureScreen('list');
 
-    await getButton(page, t('documents.order.sort')).click();
+    await getTopButton(page, t('documents.order.sort')).click();
     await captureScreen('order');
-    await getButton(page, t('common.close')).click();
+    await getTopButton(page, t('common.close')).click();
 
-    await getButton(page, t('documents.fields.docType')).click();
+    await getTopButton(page, t('documents.fields.docType')).click();
     await captureScreen('type-filter');
     await page.getByRole('radio', { name: t('documents.types.payslip') }).click();
-    await getButton(page, t('documents.fields.connectionId')).click();
+    await getTopButton(page, t('documents.fields.connectionId')).click();
     await captureScreen('organization-filter');
     await page.getByRole('radio', { name: 'EDF' }).click();
     await expect(page.getByText(t('documents.noResults.title'))).toBeVisible();
     await captureScreen('no-results');
 
-    await getButton(page, t('documents.noResults.clear')).click();
+    await getTopButton(page, t('documents.noResults.clear')).click();
     await page.getByRole('searchbox').fill('edf');
     await captureScreen('search');
 
-    await getButton(page, t('common.clear')).click();
+    await getTopButton(page, t('common.clear')).click();
     await page.getByRole('button', { name: /^Identit(y|é) \d/ }).click();
     await captureScreen('folder');
   });
@@ -60,21 +60,21 @@ test.describe('demo account', () => {
   test('selection', async ({ page, t, signIn, captureScreen }) => {
     await signIn();
     await openDocumentsTab(page, t);
-    await getButton(page, t('documents.selection.start')).click();
+    await getTopButton(page, t('documents.selection.start')).click();
     await page.getByRole('checkbox').nth(0).click();
     await page.getByRole('checkbox').nth(2).click();
     await captureScreen('selection');
 
-    await getButton(page, t('documents.actions.move')).click();
+    await getTopButton(page, t('documents.actions.move')).click();
     await captureScreen('move');
-    await getButton(page, t('documents.move.newFolder')).click();
+    await getTopButton(page, t('documents.move.newFolder')).click();
     await captureScreen('new-folder');
-    await getButton(page, t('common.close')).click();
+    await getTopButton(page, t('common.close')).click();
     await expect(page.getByLabel(t('documents.move.folderName'))).toBeHidden();
-    await getButton(page, t('common.close')).click();
+    await getTopButton(page, t('common.close')).click();
 
-    await getButton(page, t('documents.selection.all')).click();
-    await getButton(page, t('common.delete')).click();
+    await getTopButton(page, t('documents.selection.all')).click();
+    await getTopButton(page, t('common.delete')).click();
     await captureScreen('delete-selection');
   });
 });
@@ -97,7 +97,7 @@ test('loading library', async ({ page, t, signIn, device, captureScreen }) => {
   await captureScreen('error');
 
   await device.setState({ isOnline: false });
-  await getButton(page, t('common.retry')).click();
+  await getTopButton(page, t('common.retry')).click();
   await captureScreen('offline-not-cached');
 });
 
@@ -137,21 +137,21 @@ test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
   await expect(getPreviewPages(page).first()).toBeVisible();
   await captureScreen('viewer');
 
-  await getButton(page, t('documents.actions.details')).click();
+  await getTopButton(page, t('documents.actions.details')).click();
   await captureScreen('details');
-  await getButton(page, t('common.close')).click();
+  await getTopButton(page, t('common.close')).click();
 
-  await getButton(page, t('documents.actions.more')).click();
+  await getTopButton(page, t('documents.actions.more')).click();
   await captureScreen('menu');
-  await getButton(page, t('documents.actions.rename')).click();
+  await getTopButton(page, t('documents.actions.rename')).click();
   await captureScreen('rename');
-  await getButton(page, t('common.close')).click();
+  await getTopButton(page, t('common.close')).click();
 
   await pressViewerMenuItem(page, t, t('documents.actions.setType'));
   await captureScreen('type');
-  await getButton(page, t('common.close')).click();
+  await getTopButton(page, t('common.close')).click();
 
-  await getButton(page, t('documents.viewer.confirm')).click();
+  await getTopButton(page, t('documents.viewer.confirm')).click();
   await captureScreen('viewer-confirmed');
 
   await pressViewerMenuItem(page, t, t('common.delete'));
@@ -173,16 +173,16 @@ test('dates', async ({ page, t, api, signIn, captureScreen }) => {
   await openDocument(page, payslip.title);
   await page.getByRole('button', { name: t('documents.fields.periodMonth') }).click();
   await captureScreen('period');
-  await getButton(page, t('common.close')).click();
+  await getTopButton(page, t('common.close')).click();
   await page.getByRole('button', { name: t('documents.fields.issuedAt') }).click();
   await captureScreen('issue-date');
-  await getButton(page, t('common.close')).click();
-  await getButton(page, t('common.back')).click();
+  await getTopButton(page, t('common.close')).click();
+  await getTopButton(page, t('common.back')).click();
 
   await openDocument(page, card.title);
   await expect(getPreviewPages(page).first()).toBeVisible();
   await captureScreen('viewer-old-id-card');
-  await getButton(page, t('documents.idCard.check')).click();
+  await getTopButton(page, t('documents.idCard.check')).click();
   await captureScreen('id-card-question');
 });
 
@@ -215,20 +215,20 @@ test('documents that need attention', async ({ page, t, api, signIn, captureScre
   await openDocument(page, titles.failed);
   await expect(page.getByText(t('documents.viewer.undrawable.title'))).toBeVisible();
   await captureScreen('viewer-failed');
-  await getButton(page, t('common.back')).click();
+  await getTopButton(page, t('common.back')).click();
 
   await page.route(`${API_ORIGIN}/documents/*/preview`, () => {});
   await openDocument(page, titles.reading);
   await captureScreen('viewer-loading');
-  await getButton(page, t('common.back')).click();
+  await getTopButton(page, t('common.back')).click();
 
   await openDocument(page, titles.form);
   await captureScreen('viewer-dynamic-form');
-  await getButton(page, t('common.back')).click();
+  await getTopButton(page, t('common.back')).click();
 
   await openDocument(page, titles.locked);
   await captureScreen('viewer-locked');
-  await getButton(page, t('documents.locked.enterPassword')).click();
+  await getTopButton(page, t('documents.locked.enterPassword')).click();
   await captureScreen('unlock');
 });
 
@@ -240,10 +240,10 @@ test('offline', async ({ page, t, api, signIn, device, captureScreen }) => {
   await expect(getDocumentRow(page, title)).toBeVisible();
   await device.setState({ isOnline: false });
   await openDocument(page, title);
-  await getButton(page, t('documents.viewer.confirm')).click();
+  await getTopButton(page, t('documents.viewer.confirm')).click();
   await expect(page.getByText(t('common.offline.notCachedTitle'))).toBeVisible();
   await captureScreen('viewer-offline');
 
-  await getButton(page, t('common.back')).click();
+  await getTopButton(page, t('common.back')).click();
   await captureScreen('list-offline');
 });

@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { API_ORIGIN, expect, test } from '../support';
+import { API_ORIGIN, expect, getButton, test, waitForHeading } from '../support';
 import { createMixedFiles, openAddMenu, pickThroughMenu, scanThroughMenu } from '../support/upload';
 import { submitUploadForm, throttleUploads } from '../support/upload';
 
 function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function waitForHeading(page: Page, name: string) {
-  return expect(page.getByRole('heading', { name })).toBeVisible({ timeout: 30_000 });
+  return getButton(page, name).last().click();
 }
 
 test.beforeEach(async ({ page, t, signIn }) => {
@@ -84,11 +80,11 @@ test('refusals', async ({ page, t, devApi, device, captureScreen }) => {
   const files = [...createMixedFiles(await devApi.createSpecimen('payslip')), protectedFile];
   await pickThroughMenu(page, t, device, files);
   await submitUploadForm(page, t, 4);
-  await waitForHeading(page, t('intake.password.title'));
+  await waitForHeading(page, t('documents.locked.promptTitle'));
   await captureScreen('password');
 
-  await page.getByLabel(t('intake.password.label')).fill('wrong');
-  await pressButton(page, t('intake.password.submit'));
+  await page.getByLabel(t('documents.locked.password')).fill('wrong');
+  await pressButton(page, t('intake.queue.unlockAndSave'));
   await expect(page.getByRole('dialog').getByText(t('errors.password_incorrect'))).toBeVisible();
   await captureScreen('password-incorrect');
 

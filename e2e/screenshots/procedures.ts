@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { API_ORIGIN, expect, test } from '../support';
+import { API_ORIGIN, expect, getButton, getExactButton, test, waitForHeading } from '../support';
 import {
   addLargeExtra,
   createProcedure,
   createReadyRentalFile,
   createUndatedPdf,
-  getButton,
-  getExactButton,
   openChecklist,
   openProceduresTab,
   requestBundle,
@@ -22,10 +20,6 @@ const PROCEDURES_URL = `${API_ORIGIN}/procedure*`;
 async function closeSheet(page: Page, t: TFunction): Promise<void> {
   await getExactButton(page, t('common.close')).last().dispatchEvent('click');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function waitForHeading(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('heading', { name })).toBeVisible({ timeout: 30_000 });
 }
 
 /** Shows the bundle job of every procedure in the given state. */

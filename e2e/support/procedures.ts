@@ -1,9 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Procedure } from '@liasse/api-client';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { randomBytes } from 'node:crypto';
 
 import type { AccountApi } from './accountApi';
 import type { TestFile } from './devApi';
+import { getButton, getExactButton } from './locators';
 
 /** A one-page PDF with no date. `incompressibleByteCount` survives any size reduction. */
 export function createUndatedPdf(name: string, incompressibleByteCount = 0): TestFile {
@@ -32,6 +34,11 @@ export async function createProcedure(api: AccountApi, templateCode: string): Pr
   return (await api.sendJson<{ id: string }>('POST', '/procedures', { templateCode })).id;
 }
 
+export async function getOnlyProcedure(api: AccountApi): Promise<Procedure> {
+  const [procedure] = (await api.getJson<{ items: [Procedure] }>('/procedures')).items;
+  return procedure;
+}
+
 /** A rental file whose required documents are in the safe. Returns its id. */
 export async function createReadyRentalFile(api: AccountApi): Promise<string> {
   await api.uploadSpecimen('id_card', { monthsAgo: 24 });
@@ -43,15 +50,6 @@ export async function createReadyRentalFile(api: AccountApi): Promise<string> {
 export async function addLargeExtra(api: AccountApi, procedureId: string): Promise<void> {
   const { id: docId } = await api.uploadFile(createUndatedPdf('Plan.pdf', 2_500_000));
   await api.sendJson('POST', `/procedures/${procedureId}/documents`, { docId });
-}
-
-/** Matches by substring, since a row's name is all of its texts. */
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name });
-}
-
-export function getExactButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export async function openProceduresTab(page: Page, t: TFunction): Promise<void> {

@@ -1,13 +1,15 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from liasse.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser, LockedUser
 from liasse.database.ownership import get_owned_record
 from liasse.errors import ErrorCode
+from liasse.pdf.media_types import MediaType
 from liasse.procedures import bundle_queue, schemas, service
 from liasse.procedures.models import Procedure
 from liasse.web.dependencies import CurrentTransaction
+from liasse.web.downloads import BINARY_RESPONSE
 from liasse.web.error_handling import NOT_FOUND_ERRORS, describe_errors
 
 router = APIRouter(tags=["procedures"], responses=AUTHENTICATION_ERRORS)
@@ -94,6 +96,22 @@ def add_procedure_document(
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
     service.add_document(transaction, user, procedure, body.doc_id)
     return service.describe_procedure(transaction, user, procedure)
+
+
+@router.get(
+    "/procedures/{procedure_id}/letter",
+    response_class=Response,
+    responses={
+        **BINARY_RESPONSE,
+        **describe_errors(ErrorCode.NOT_FOUND, ErrorCode.PROCEDURE_NOT_READY),
+    },
+)
+def get_procedure_letter(
+    transaction: CurrentTransaction, user: CurrentUser, procedure_id: str
+) -> Response:
+    """The power of attorney letter alone, as a PDF dated today."""
+    procedure = get_owned_record(transaction, user, Procedure, procedure_id)
+    return Response(service.build_letter(transaction, user, procedure), media_type=MediaType.PDF)
 
 
 @router.post(

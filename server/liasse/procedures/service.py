@@ -11,8 +11,11 @@ from liasse.audit_log.service import record_activity
 from liasse.database.base import create_id
 from liasse.database.transaction import Transaction
 from liasse.documents.models import Document, DocumentSource
+from liasse.documents.parsing import REQUEST_PARSER_TIMEOUT_SECONDS
 from liasse.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
 from liasse.events.bus import Topic
+from liasse.pdf.bundle.letter import draw_letter
+from liasse.pdf.bundle.request import PowerOfAttorney
 from liasse.procedures import schedule, schemas
 from liasse.procedures.checklist import Choices
 from liasse.procedures.evaluation import (
@@ -170,6 +173,20 @@ def delete_procedure(transaction: Transaction, user: User, procedure: Procedure)
     _record_change(transaction, user, procedure, AuditAction.PROCEDURE_DELETED)
     transaction.session.delete(procedure)
     transaction.publish_event(user.id, Topic.TASKS)
+
+
+def build_letter(transaction: Transaction, user: User, procedure: Procedure) -> bytes:
+    form = evaluate_procedure(transaction, user, procedure).form
+    if form is None:
+        raise NotFoundError("letter")
+    if not form.is_complete:
+        raise ApiError(ErrorCode.PROCEDURE_NOT_READY, "A required field of `form` is empty.")
+    return transaction.services.parser_pool.run(
+        draw_letter,
+        PowerOfAttorney(**form.model_dump()),
+        transaction.today,
+        timeout_seconds=REQUEST_PARSER_TIMEOUT_SECONDS,
+    )
 
 
 def check_open(procedure: Procedure) -> None:

@@ -71,6 +71,25 @@ def test_the_letter_opens_a_power_of_attorney(user, id_card, build_bundle):
     assert "donne procuration à Léo Dubois" in extract_texts(attorney.read_bundle())[0]
 
 
+def test_the_letter_is_downloaded_alone(user):
+    attorney = ProcedureClient(user, "power_of_attorney")
+    attorney.update(form=COMPLETE_FORM)
+
+    [text] = extract_texts(user.get(f"{attorney.url}/letter").content)
+
+    assert "donne procuration à Léo Dubois" in text
+
+
+def test_an_incomplete_form_has_no_letter(user):
+    attorney = ProcedureClient(user, "power_of_attorney")
+
+    assert get_error(user.get(f"{attorney.url}/letter")) == (409, "procedure_not_ready")
+
+
+def test_a_template_without_a_form_has_no_letter(user, rental):
+    assert get_error(user.get(f"{rental.url}/letter")) == (404, "not_found")
+
+
 def test_a_pdf_with_a_user_password_is_bundled_readable(user, ready_rental, build_bundle):
     locked = user.add_document(create_text_pdf(password="secret"), password="secret")
     ready_rental.add_document(locked["id"])

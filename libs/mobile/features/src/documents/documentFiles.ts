@@ -67,24 +67,26 @@ export function useDocumentPreview(documentId: string): {
   return { query, progress };
 }
 
-export type SavableDocument = Pick<Document, 'id' | 'fileName'>;
+export interface RemoteFile {
+  route: string;
+  fileName: string;
+}
 
-/** Downloads the originals, then lets the user choose where to save them. */
-export function useSaveDocuments(): UseMutationResult<
-  'saved' | 'cancelled',
-  Error,
-  SavableDocument[]
-> {
+export function getOriginalFile({ id, fileName }: Pick<Document, 'id' | 'fileName'>): RemoteFile {
+  return { route: `/documents/${id}/content`, fileName };
+}
+
+/** Downloads the files, whose names must differ, then lets the user choose where to save them. */
+export function useSaveFiles(): UseMutationResult<'saved' | 'cancelled', Error, RemoteFile[]> {
   const { cryptography, filePicker, fileStore } = usePlatform();
   const transfers = useTransfers();
   return useMutation({
-    mutationFn: async (documents: SavableDocument[]) => {
+    mutationFn: async (remoteFiles: RemoteFile[]) => {
       const directory = `copies/${createUuid(cryptography)}`;
       try {
         const files: LocalFile[] = [];
-        for (const { id, fileName } of documents) {
-          const path = `${directory}/${id}/${fileName}`;
-          files.push(await transfers.downloadFile({ route: `/documents/${id}/content`, path }));
+        for (const { route, fileName } of remoteFiles) {
+          files.push(await transfers.downloadFile({ route, path: `${directory}/${fileName}` }));
         }
         return await filePicker.saveFiles(files);
       } finally {

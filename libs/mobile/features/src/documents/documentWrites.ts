@@ -46,10 +46,14 @@ export function useDeleteDocument(): (document: DocumentReference) => void {
 }
 
 /** Takes the password. Not queued, so that the password is never stored on the phone. */
-export function useUnlockDocument(documentId: string): UseMutationResult<Document, Error, string> {
+export function useUnlockDocument(): UseMutationResult<
+  Document,
+  Error,
+  { documentId: string; password: string }
+> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (password: string) => unlockDocument(documentId, { password }),
+    mutationFn: ({ documentId, password }) => unlockDocument(documentId, { password }),
     onSuccess: (document) => {
       patchLibrary(queryClient, { items: [document] });
       void invalidateTopics(queryClient, ['documents', 'procedures']);

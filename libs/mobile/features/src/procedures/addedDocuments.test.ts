@@ -62,3 +62,11 @@ test('both sides of a card are picked together', () => {
 
   expect(planAddition(requirement, sides).choice).toEqual({ docIds: ['front', 'back'] });
 });
+
+test('the other side of a card is picked with the side already matched', () => {
+  const requirement = createTestRequirement({ docIds: ['front'] });
+
+  const { choice } = planAddition(requirement, [UPLOAD], true);
+
+  expect(choice).toEqual({ docIds: ['front', 'upload'] });
+});

@@ -39,6 +39,7 @@ export function getUploadPreset(requirement: ProcedureRequirement): UploadPreset
 export function planAddition(
   requirement: ProcedureRequirement,
   documents: Document[],
+  isOtherSide = false,
 ): AdditionPlan {
   const [presetKind] = requirement.acceptedTypes;
   if (!presetKind || documents.length === 0) return { documentEdits: [], choice: null };
@@ -57,8 +58,8 @@ export function planAddition(
       ? isPicked && status === 'matched'
       : status === 'matched' || (documents.length > 1 && takesSeveralDocuments(requirement)));
   if (needsPick) {
-    const pickedIds = series ? [...new Set([...requirement.docIds, ...docIds])] : docIds;
-    return { documentEdits, choice: { docIds: pickedIds } };
+    const keptIds = series || isOtherSide ? requirement.docIds : [];
+    return { documentEdits, choice: { docIds: [...new Set([...keptIds, ...docIds])] } };
   }
   const isOverridden = isPicked || status === 'skipped';
   return { documentEdits, choice: isOverridden ? { docIds: null, isSkipped: false } : null };

@@ -1,12 +1,6 @@
 import type { BundleJob, Procedure } from '@liasse/api-client';
-import {
-  createTestBundleJob,
-  createTestDocument,
-  createTestPayslips,
-  createTestProcedure,
-  createTestWordingContext,
-} from '../testing';
-import { describeBundleFailure, getOfferedSizeLimit, listSeparateFiles } from './bundle';
+import { createTestBundleJob, createTestProcedure, createTestWordingContext } from '../testing';
+import { describeBundleFailure, describeBundleInputs, getOfferedSizeLimit } from './bundle';
 
 const context = createTestWordingContext();
 
@@ -15,22 +9,13 @@ function describeFailure(job: Partial<BundleJob>, values: Partial<Procedure> = {
   return describeBundleFailure(procedure, context);
 }
 
-test('separate files are numbered in bundle order and named by type and period', () => {
-  const procedure = createTestProcedure({
-    requirements: [createTestPayslips()],
-    extraDocIds: ['extra'],
-    documents: [
-      createTestDocument({ id: 'extra', fileName: 'Garant.heic' }),
-      createTestDocument({ id: 'october', docType: 'payslip', issuedAt: '2026-10-30' }),
-      createTestDocument({ id: 'december', docType: 'payslip', periodMonth: '2026-12' }),
-    ],
-  });
+test.each([
+  [true, '1 document · 8 pages + cover page'],
+  [false, '1 document · 8 pages'],
+])('with hasCoverPage %s, the inputs read "%s"', (hasCoverPage, expectedText) => {
+  const procedure = createTestProcedure({ orderedDocIds: ['document-1'], pageCount: 8 });
 
-  expect(listSeparateFiles(procedure, context.t).map(({ fileName }) => fileName)).toEqual([
-    '01 Pay slip 2026-12.pdf',
-    '02 Pay slip 2026-10.pdf',
-    '03 Garant.heic',
-  ]);
+  expect(describeBundleInputs(procedure, hasCoverPage, context.t)).toBe(expectedText);
 });
 
 test('a size between two offered limits selects the larger', () => {

@@ -1,9 +1,6 @@
 import type { BuiltBundle, BundleErrorCode, BundleJob, Procedure } from '@liasse/api-client';
 import type { TFunction } from '@liasse/core';
-import type { SavableDocument } from '../documents/documentFiles';
-import { getDocumentTypeLabel } from '../documents/documentTypes';
 import { describeFileDefect } from './missingReason';
-import { findProcedureDocuments } from './requirementRow';
 import { joinDetails, type WordingContext } from './wording';
 
 const MAX_BUNDLE_SIZE_BYTES = 50_000_000;
@@ -26,11 +23,16 @@ export function describeBuildBlocker(procedure: Procedure, t: TFunction): string
   return procedure.isFormMissing ? t('procedures.bundle.letterMissing') : null;
 }
 
-export function describeBundleInputs(procedure: Procedure, t: TFunction): string {
+export function describeBundleInputs(
+  procedure: Procedure,
+  hasCoverPage: boolean,
+  t: TFunction,
+): string {
   const documentCount = procedure.orderedDocIds.length + (procedure.form ? 1 : 0);
+  const pages = t('documents.pageCount', { count: procedure.pageCount });
   return joinDetails([
     t('documents.documentCount', { count: documentCount }),
-    t('documents.pageCount', { count: procedure.pageCount }),
+    hasCoverPage ? t('procedures.bundle.pagesWithCover', { pages }) : pages,
   ]);
 }
 
@@ -43,21 +45,6 @@ export function describeBundle(
     formatSize(document.sizeBytes),
     options.watermarkText && t('procedures.bundle.watermarked'),
   ]);
-}
-
-/** The originals in bundle order, named so that they sort that way: "03 Pay slip 2026-12.pdf". */
-export function listSeparateFiles(procedure: Procedure, t: TFunction): SavableDocument[] {
-  return findProcedureDocuments(procedure, procedure.orderedDocIds).map((document, index) => {
-    const { id, fileName, docType, periodMonth, issuedAt } = document;
-    const number = String(index + 1).padStart(2, '0');
-    const requirement = procedure.requirements.find(({ docIds }) => docIds.includes(id));
-    if (!requirement || docType === 'other') return { id, fileName: `${number} ${fileName}` };
-    const unit = requirement.series?.unit;
-    const period =
-      unit === 'year' ? issuedAt?.slice(0, 4) : unit && (periodMonth ?? issuedAt?.slice(0, 7));
-    const name = [number, getDocumentTypeLabel(document, t), period].filter(Boolean).join(' ');
-    return { id, fileName: name + fileName.slice(fileName.lastIndexOf('.')) };
-  });
 }
 
 export type BundleRemedy = { label: string } & (

@@ -7,6 +7,7 @@ export * from './missingReason';
 export * from './queries';
 export * from './requirementRow';
 export * from './schedule';
+export * from './separateFiles';
 export * from './summary';
 export * from './useIsRequirementQueued';
 export * from './wording';

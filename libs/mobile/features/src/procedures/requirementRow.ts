@@ -8,7 +8,7 @@ import type { StatusTone, WordingContext } from './wording';
 
 export type RequirementFix =
   | { type: 'add'; accessibilityLabel: string }
-  | { type: 'include' }
+  | { type: 'include' | 'addOtherSide' }
   | { type: 'setIssueDate' | 'setExpiryDate' | 'askIdCardQuestion' | 'unlock'; document: Document };
 
 export interface RequirementRowModel {
@@ -77,8 +77,20 @@ export function buildRequirementRow(
     fix:
       procedure.state === 'closed'
         ? null
-        : getFix(requirement, nearestDocument ?? documents[0], context),
+        : getFix(requirement, nearestDocument ?? findDescribedDocument(documents), context),
   };
+}
+
+/** Only one side of a card prints its expiry. */
+function findDescribedDocument(documents: Document[]): Document | undefined {
+  return documents.find(({ expiresAt }) => expiresAt) ?? documents[0];
+}
+
+/** One photo or one scanned page of a card usually shows only one of its sides. */
+function mayLackOtherSide({ code, docIds }: ProcedureRequirement, document: Document): boolean {
+  const isPicture = document.mime !== 'application/pdf' || document.source === 'scan';
+  const isCard = code === 'identity' && document.subtype !== 'passport';
+  return isCard && isPicture && docIds.length === 1 && document.pageCount === 1;
 }
 
 function getFix(
@@ -90,6 +102,7 @@ function getFix(
   if (status === 'skipped') return { type: 'include' };
   if (document && hasOpenIdCardQuestion(document)) return { type: 'askIdCardQuestion', document };
   if (status === 'matched') {
+    if (document && mayLackOtherSide(requirement, document)) return { type: 'addOtherSide' };
     const isExpiryUnknown = needsExpiryDate || isExpiryEstimated;
     return document && isExpiryUnknown ? { type: 'setExpiryDate', document } : null;
   }
@@ -117,7 +130,7 @@ function describeMatch(
   context: WordingContext,
 ): string {
   const { t } = context;
-  const [document] = documents;
+  const document = findDescribedDocument(documents);
   if (!document) return t('procedures.row.deleted');
   const hasPeriods = requirement.periods.length > 0;
   const subject =

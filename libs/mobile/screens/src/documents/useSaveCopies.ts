@@ -1,30 +1,30 @@
 import { useErrorMessage, useTranslation } from '@liasse/core';
-import { useSaveDocuments, type SavableDocument } from '@liasse/features';
+import { useSaveFiles, type RemoteFile } from '@liasse/features';
 import { showFlashMessage } from '@liasse/ui';
 import { useRequireOnline } from '../shared/onlineOnly';
 
 interface SaveCopies {
-  saveCopies: (documents: SavableDocument[]) => void;
+  saveCopies: (files: RemoteFile[]) => void;
   isSaving: boolean;
 }
 
-/** Saves the originals on the phone, and reports success, failure or being offline. */
+/** Saves files on the phone, and reports success, failure or being offline. */
 export function useSaveCopies(): SaveCopies {
   const { t } = useTranslation();
-  const { mutate, isPending } = useSaveDocuments();
+  const { mutate, isPending } = useSaveFiles();
   const requireOnline = useRequireOnline();
   const getErrorMessage = useErrorMessage();
 
-  function startSaving(documents: SavableDocument[]): void {
-    const message = t('documents.saved', { count: documents.length });
-    mutate(documents, {
+  function startSaving(files: RemoteFile[]): void {
+    const message = t('documents.saved', { count: files.length });
+    mutate(files, {
       onSuccess: (outcome) => outcome === 'saved' && showFlashMessage({ message, tone: 'success' }),
       onError: (error) => showFlashMessage({ message: getErrorMessage(error), tone: 'error' }),
     });
   }
 
   return {
-    saveCopies: (documents) => requireOnline(() => startSaving(documents))(),
+    saveCopies: (files) => requireOnline(() => startSaving(files))(),
     isSaving: isPending,
   };
 }

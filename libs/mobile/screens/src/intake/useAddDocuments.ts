@@ -8,8 +8,8 @@ import { useAppNavigation } from '../navigation/types';
 export interface AddDocumentsOptions {
   preset?: UploadPreset;
   /**
-   * Receives the confirmed documents, duplicates included, when the calling screen is focused
-   * again; then each upload confirmed later, for as long as that screen is mounted.
+   * Receives all of the batch's confirmed documents, duplicates included, when the calling screen
+   * is focused again, and after each later confirmation for as long as that screen is mounted.
    */
   onAdded?: (documents: Document[]) => void;
 }
@@ -35,9 +35,9 @@ export function useAddDocuments(): AddDocuments {
     useCallback(() => {
       for (const listener of listeners.current) {
         const batchResults = results.filter(({ batchId }) => batchId === listener.batchId);
-        const newResults = batchResults.slice(listener.reportedCount);
+        if (batchResults.length === listener.reportedCount) continue;
         listener.reportedCount = batchResults.length;
-        if (newResults.length > 0) listener.onAdded(newResults.map(({ document }) => document));
+        listener.onAdded(batchResults.map(({ document }) => document));
       }
     }, [results]),
   );

@@ -25,7 +25,7 @@ export function DiscardWriteSheet({
         write.files.length > 0 ? 'common.queue.discardFileMessage' : 'common.queue.discardMessage',
       )}
       confirm={{ label: t('common.discard'), onPress: () => void queue.discard(write) }}
-      cancelLabel={t('common.cancel')}
+      cancelLabel={t('common.queue.keep')}
       closeLabel={t('common.close')}
     />
   );

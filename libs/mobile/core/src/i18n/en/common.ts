@@ -43,6 +43,7 @@ export const common = {
     sending: 'Sending…',
     retryItem: 'Retry {{label}}',
     discardItem: 'Discard {{label}}',
+    keep: 'Keep it',
     discardTitle: 'Discard “{{label}}”?',
     discardMessage: 'This change has not reached your safe and will be lost.',
     discardFileMessage: 'This file has not reached your safe. Liasse’s copy will be deleted.',

@@ -15,7 +15,7 @@ export const intake = {
     issuedAt: 'Issue date (optional)',
     issuedAtPlaceholder: 'Read from the document',
     issuedAtSharedHint: 'This date applies to every file.',
-    title: 'Title (optional)',
+    title: 'Name (optional)',
     titlePlaceholder: 'Read from the document',
   },
   rejections: {
@@ -105,14 +105,9 @@ export const intake = {
     organizationRemoved: 'The organization you chose has been removed.',
     saveToMyDocuments: 'Save to My documents',
     enterPassword: 'Enter password',
+    unlockAndSave: 'Unlock and save',
     upgrade: 'See Premium',
     actionOnItem: '{{action}}: {{label}}',
     refused: '“{{label}}” was not saved',
-  },
-  password: {
-    title: 'Protected PDF',
-    message: 'Enter this file’s password so that Liasse can read it. The password is not kept.',
-    label: 'PDF password',
-    submit: 'Unlock and save',
   },
 };

@@ -34,7 +34,7 @@ export const auth: typeof en = {
   },
   signIn: {
     title: 'Se connecter',
-    message: 'Bon retour. Vos papiers vous attendent.',
+    message: 'Vos papiers vous attendent.',
     forgotPassword: 'Mot de passe oublié ?',
   },
   forgotPassword: {

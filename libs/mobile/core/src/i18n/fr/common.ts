@@ -45,6 +45,7 @@ export const common: typeof en = {
     sending: 'Envoi en cours…',
     retryItem: 'Réessayer {{label}}',
     discardItem: 'Abandonner {{label}}',
+    keep: 'Garder',
     discardTitle: 'Abandonner « {{label}} » ?',
     discardMessage: 'Cette modification n’est pas arrivée dans votre coffre et sera perdue.',
     discardFileMessage:

@@ -17,7 +17,7 @@ export const intake: typeof en = {
     issuedAt: 'Date d’émission (facultatif)',
     issuedAtPlaceholder: 'Lue dans le document',
     issuedAtSharedHint: 'Cette date s’applique à tous les fichiers.',
-    title: 'Titre (facultatif)',
+    title: 'Nom (facultatif)',
     titlePlaceholder: 'Lu dans le document',
   },
   rejections: {
@@ -109,15 +109,9 @@ export const intake: typeof en = {
     organizationRemoved: 'L’organisme choisi a été retiré.',
     saveToMyDocuments: 'Ranger dans Mes documents',
     enterPassword: 'Saisir le mot de passe',
-    upgrade: 'Voir Premium',
+    unlockAndSave: 'Déverrouiller et enregistrer',
+    upgrade: 'Découvrir Premium',
     actionOnItem: '{{action}} : {{label}}',
     refused: '« {{label}} » n’a pas été enregistré',
-  },
-  password: {
-    title: 'PDF protégé',
-    message:
-      'Saisissez le mot de passe de ce fichier pour que Liasse puisse le lire. Il n’est pas conservé.',
-    label: 'Mot de passe du PDF',
-    submit: 'Déverrouiller et enregistrer',
   },
 };

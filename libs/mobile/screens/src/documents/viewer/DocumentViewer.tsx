@@ -1,5 +1,5 @@
 import { useTranslation } from '@liasse/core';
-import type { LibraryDocument } from '@liasse/features';
+import { getOriginalFile, type LibraryDocument } from '@liasse/features';
 import { MenuSheet, Screen } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
@@ -33,7 +33,7 @@ export function DocumentViewer({ document }: { document: LibraryDocument }): Rea
   const saveAction = {
     label: t('documents.actions.saveCopy'),
     busy: isSaving,
-    onPress: () => saveCopies([document]),
+    onPress: () => saveCopies([getOriginalFile(document)]),
   };
 
   function getSheetProps(name: SheetName): { visible: boolean; onClose: () => void } {
@@ -41,7 +41,7 @@ export function DocumentViewer({ document }: { document: LibraryDocument }): Rea
   }
 
   function renderContent(): ReactElement {
-    if (document.isPasswordRequired) return <LockedDocument documentId={document.id} />;
+    if (document.isPasswordRequired) return <LockedDocument document={document} />;
     if (document.processingState === 'ready' && !document.isBundleable) {
       return <DynamicForm document={document} saveAction={saveAction} />;
     }

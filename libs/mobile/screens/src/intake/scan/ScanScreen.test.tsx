@@ -31,7 +31,7 @@ it('sends every page in one upload with source=scan', async () => {
 it('sends the title', async () => {
   const app = await openScanner();
 
-  await fillField('Title (optional)', ' Lease ');
+  await fillField('Name (optional)', ' Lease ');
 
   expect((await submitScan(app)).fields.title).toBe('Lease');
 });

@@ -142,4 +142,17 @@ describe('onAdded', () => {
 
     await waitFor(() => expect(onAdded).toHaveBeenCalledTimes(1));
   });
+
+  it('receives the whole batch when its uploads are confirmed one by one', async () => {
+    const onAdded = jest.fn();
+    const files = [createTestFile('front'), createTestFile('back')];
+    const { device } = await openForm({ onAdded, files });
+    await act(() => device.setOnline(false));
+    await pressButton('Upload 2 files');
+    await pressButton('Done');
+
+    await act(() => device.setOnline(true));
+
+    await waitFor(() => expect(onAdded.mock.lastCall?.[0]).toHaveLength(2));
+  });
 });

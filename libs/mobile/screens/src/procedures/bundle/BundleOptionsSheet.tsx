@@ -65,7 +65,7 @@ export function BundleOptionsSheet(props: BundleOptionsSheetProps): ReactElement
       onClose={onClose}
       closeLabel={t('common.close')}
       title={t('procedures.bundle.build')}
-      subtitle={describeBundleInputs(procedure, t)}
+      subtitle={describeBundleInputs(procedure, values.hasCoverPage, t)}
       footer={
         <>
           <ErrorNotice error={build.error} />

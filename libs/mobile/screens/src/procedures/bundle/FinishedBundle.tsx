@@ -1,6 +1,7 @@
 import type { BuiltBundle, Procedure } from '@liasse/api-client';
 import {
   describeBundle,
+  getOriginalFile,
   getProcedureTitle,
   listSeparateFiles,
   useThumbnailUri,
@@ -84,7 +85,7 @@ export function FinishedBundle(props: FinishedBundleProps): ReactElement {
           trailing={bundleCopy.isSaving && spinner}
           chevron={!bundleCopy.isSaving}
           disabled={bundleCopy.isSaving}
-          onPress={() => bundleCopy.saveCopies([bundle.document])}
+          onPress={() => bundleCopy.saveCopies([getOriginalFile(bundle.document)])}
         />
         {separateFiles.length > 0 && (
           <ListRow

@@ -13,7 +13,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Thumbnail } from '../../documents/Thumbnail';
 import { useDocumentDatePrompt } from '../../documents/useDocumentDatePrompt';
-import { useAppNavigation } from '../../navigation/types';
+import { useUnlockPrompt } from '../../documents/useUnlockPrompt';
 import { QueuedIcon } from '../../shared/QueuedIcon';
 import { REQUIREMENT_ICONS } from '../icons';
 import { ReadyIcon } from '../ReadyIcon';
@@ -39,9 +39,9 @@ interface RequirementRowProps {
 export function RequirementRow({ procedure, requirement }: RequirementRowProps): ReactElement {
   const context = useWordingContext();
   const { t } = context;
-  const navigation = useAppNavigation();
   const editProcedure = useEditProcedure();
   const { promptForDate, askIdCardQuestion, datePrompt } = useDocumentDatePrompt();
+  const { promptForPassword, unlockPrompt } = useUnlockPrompt();
   const isQueued = useIsRequirementQueued(procedure.id, requirement);
   const [openSheet, setOpenSheet] = useState<RequirementSheetName>();
   const row = buildRequirementRow(procedure, requirement, context);
@@ -91,6 +91,10 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
             onPickDate={() => promptForDate(fix.document, 'issuedAt')}
           />
         );
+      case 'addOtherSide':
+        return renderFooterButton(t('procedures.row.addOtherSide'), 'id-card', () =>
+          setOpenSheet('addOtherSide'),
+        );
       case 'setExpiryDate':
         return renderFooterButton(t('procedures.row.setExpiry'), 'calendar-plus', () =>
           promptForDate(fix.document, 'expiresAt'),
@@ -100,8 +104,8 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
           askIdCardQuestion(fix.document),
         );
       case 'unlock':
-        return renderFooterButton(t('procedures.row.unlock'), 'lock-open', () =>
-          navigation.navigate('DocumentViewer', { documentId: fix.document.id }),
+        return renderFooterButton(t('documents.locked.unlock'), 'lock-open', () =>
+          promptForPassword(fix.document),
         );
       default:
         return null;
@@ -137,6 +141,7 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
         onPromptForDate={promptForDate}
       />
       {datePrompt}
+      {unlockPrompt}
     </>
   );
 }

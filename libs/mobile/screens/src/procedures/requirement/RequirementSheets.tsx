@@ -21,7 +21,7 @@ import { IssueDateButtons } from './IssueDateButtons';
 import { RequirementChooser } from './RequirementChooser';
 import { RequirementDetailsSheet } from './RequirementDetailsSheet';
 
-export type RequirementSheetName = 'details' | 'add' | 'choose';
+export type RequirementSheetName = 'details' | 'add' | 'addOtherSide' | 'choose';
 
 interface RequirementSheetsProps {
   procedure: Procedure;
@@ -42,6 +42,7 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
   const library = useDocuments().data;
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const closeSheet = (): void => onChangeSheet(undefined);
+  const isAddingOtherSide = openSheet === 'addOtherSide';
 
   const undatedDocument = addedIds
     .flatMap((addedId) => library?.find(({ id }) => id === addedId) ?? [])
@@ -55,7 +56,7 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
   }
 
   function applyAddedDocuments(documents: Document[]): void {
-    const { documentEdits, choice } = planAddition(requirement, documents);
+    const { documentEdits, choice } = planAddition(requirement, documents, isAddingOtherSide);
     documentEdits.forEach(({ document, edit }) => updateDocument(document, edit));
     if (choice) saveChoice(choice);
     if (requirement.maxAgeMonths !== null) {
@@ -81,9 +82,13 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
       />
       <AddToChecklistMenu
         procedure={procedure}
-        visible={openSheet === 'add'}
+        visible={openSheet === 'add' || isAddingOtherSide}
         onClose={closeSheet}
-        title={describeAddition(requirement, context)}
+        title={
+          isAddingOtherSide
+            ? t('procedures.row.addOtherSide')
+            : describeAddition(requirement, context)
+        }
         subtitle={describeRequirement(requirement, t)}
         preset={getUploadPreset(requirement)}
         onAdded={applyAddedDocuments}
