@@ -13,8 +13,8 @@ from typing import Any
 from pypdf import PdfWriter
 
 from liasse.pdf.bundle.images import Encoding, ReducibleImage
-from liasse.pdf.bundle.pages import get_encoded_data
 from liasse.pdf.bundle.request import BundleTooLargeError, attribute_errors_to
+from liasse.pdf.normalization.objects import get_encoded_data
 
 _THREAD_COUNT = 4
 _SAMPLE_COUNT = 4
