@@ -22,9 +22,11 @@ const DATE_PATTERNS = {
   dateTime: 'd MMM yyyy, HH:mm',
 };
 
+// Every row calls `useFormatters`, and constructing an `Intl` format is slow.
 const CONVENTIONS = {
   en: {
     locale: enGB,
+    numberFormat: new Intl.NumberFormat('en', { maximumFractionDigits: 1 }),
     dayToken: 'd',
     sizeUnits: ['B', 'kB', 'MB', 'GB', 'TB'],
     adjacentDays: ['yesterday', 'today', 'tomorrow'],
@@ -32,6 +34,7 @@ const CONVENTIONS = {
   },
   fr: {
     locale: fr,
+    numberFormat: new Intl.NumberFormat('fr', { maximumFractionDigits: 1 }),
     // Before a month, date-fns writes this ordinal as French does: "1er mars", but "2 mars".
     dayToken: 'do',
     sizeUnits: ['o', 'ko', 'Mo', 'Go', 'To'],
@@ -60,8 +63,8 @@ function parseDate(date: DateInput): Date {
 }
 
 export function createFormatters(language: Language, clock: Clock): Formatters {
-  const { locale, dayToken, sizeUnits, adjacentDays, justNow } = CONVENTIONS[language];
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const { numberFormat, locale, dayToken, sizeUnits, adjacentDays, justNow } =
+    CONVENTIONS[language];
 
   function formatDate(date: DateInput, style: keyof typeof DATE_PATTERNS = 'medium'): string {
     const pattern = DATE_PATTERNS[style].replace('d MMM', `${dayToken} MMM`);
@@ -107,5 +110,6 @@ export function useFormatters(): Formatters {
 }
 
 export function useToday(): CalendarDate {
-  return getParisDate(useCurrentTime());
+  const time = useCurrentTime();
+  return useMemo(() => getParisDate(time), [time]);
 }

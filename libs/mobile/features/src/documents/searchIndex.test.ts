@@ -1,6 +1,6 @@
 import { createI18n } from '@liasse/core';
 import { createTestDocument } from '../testing';
-import { createDocumentIndexer, filterDocuments, type DocumentFilters } from './searchIndex';
+import { createSearchTextGetter, filterDocuments, type DocumentFilters } from './searchIndex';
 
 const { t } = createI18n('fr');
 const documents = [
@@ -14,11 +14,11 @@ const documents = [
     connectionId: 'connection-1',
   }),
 ];
-const indexDocuments = createDocumentIndexer(t, new Map([['connection-1', 'Trésor public']]));
+const getSearchText = createSearchTextGetter(t, new Map([['connection-1', 'Trésor public']]));
 
 function findIds(filters: Partial<DocumentFilters>) {
-  const entries = filterDocuments(indexDocuments(documents), { searchText: '', ...filters });
-  return entries.map(({ document }) => document.id);
+  const matches = filterDocuments(documents, { searchText: '', ...filters }, getSearchText);
+  return matches.map(({ id }) => id);
 }
 
 test.each([
@@ -54,5 +54,19 @@ test.each<[Partial<DocumentFilters>, string]>([
 });
 
 test('an unchanged document is not indexed again', () => {
-  expect(indexDocuments([...documents])[0]).toBe(indexDocuments(documents)[0]);
+  findIds({ searchText: 'engie' });
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+
+  documents.forEach(getSearchText);
+
+  expect(normalize).not.toHaveBeenCalled();
+});
+
+test('a document is found by its organization’s new name', () => {
+  findIds({ searchText: 'tresor' });
+  const getRenamedText = createSearchTextGetter(t, new Map([['connection-1', 'DGFiP']]));
+
+  expect(filterDocuments(documents, { searchText: 'dgfip' }, getRenamedText)).toEqual([
+    documents[1],
+  ]);
 });

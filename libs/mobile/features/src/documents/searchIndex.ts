@@ -1,15 +1,6 @@
-import type { DocType } from '@liasse/api-client';
-import { normalizeSearchText, toCalendarDate, type TFunction } from '@liasse/core';
+import type { DocType, Document } from '@liasse/api-client';
+import { normalizeSearchText, type TFunction } from '@liasse/core';
 import { getDocumentTypeLabel } from './documentTypes';
-import type { LibraryDocument } from './queuedChanges';
-
-/** What searching and grouping need of a document, computed once instead of on each keystroke. */
-export interface SearchEntry {
-  document: LibraryDocument;
-  searchText: string;
-  /** `YYYY-MM`, in the phone's time zone. */
-  addedMonth: string;
-}
 
 export interface DocumentFilters {
   searchText: string;
@@ -18,15 +9,25 @@ export interface DocumentFilters {
   connectionId?: string;
 }
 
-/** Returns a function that indexes a library, reusing the entries of unchanged documents. */
-export function createDocumentIndexer(
+export type SearchTextGetter = (document: Document) => string;
+
+interface IndexEntry {
+  typeText: string;
+  organizationName: string | undefined;
+  searchText: string;
+}
+
+/** Shared by every list, because normalizing a large library's text takes several frames. */
+const index = new WeakMap<Document, IndexEntry>();
+
+/** The getter normalizes a document's text on first use, and again when one of its labels changes. */
+export function createSearchTextGetter(
   t: TFunction,
-  organizationNames: ReadonlyMap<string, string>,
-): (documents: LibraryDocument[]) => SearchEntry[] {
-  const entries = new WeakMap<LibraryDocument, SearchEntry>();
+  organizationNames: ReadonlyMap<string | null, string>,
+): SearchTextGetter {
   const typeTexts = new Map<string, string>();
 
-  function getTypeText(document: LibraryDocument): string {
+  function getTypeText(document: Document): string {
     const { docType, subtype } = document;
     const text =
       typeTexts.get(subtype ?? docType) ??
@@ -35,32 +36,34 @@ export function createDocumentIndexer(
     return text;
   }
 
-  function createEntry(document: LibraryDocument): SearchEntry {
-    const { title, issuer, folder, connectionId, issuedAt, createdAt } = document;
-    const organizationName = connectionId && organizationNames.get(connectionId);
-    const issueYear = issuedAt?.slice(0, 4);
-    const texts = [title, issuer, organizationName, getTypeText(document), folder, issueYear];
-    const entry = {
-      document,
-      searchText: normalizeSearchText(texts.join(' ')),
-      addedMonth: toCalendarDate(new Date(createdAt)).slice(0, 7),
-    };
-    entries.set(document, entry);
-    return entry;
-  }
-
-  return (documents) => documents.map((document) => entries.get(document) ?? createEntry(document));
+  return (document) => {
+    const typeText = getTypeText(document);
+    const organizationName = organizationNames.get(document.connectionId);
+    const entry = index.get(document);
+    if (entry?.typeText === typeText && entry.organizationName === organizationName) {
+      return entry.searchText;
+    }
+    const { title, issuer, folder, issuedAt } = document;
+    const texts = [title, issuer, organizationName, typeText, folder, issuedAt?.slice(0, 4)];
+    const searchText = normalizeSearchText(texts.join(' '));
+    index.set(document, { typeText, organizationName, searchText });
+    return searchText;
+  };
 }
 
-/** Every word of `filters.searchText` must occur, in any order. Keeps the order of `entries`. */
-export function filterDocuments(entries: SearchEntry[], filters: DocumentFilters): SearchEntry[] {
+/** Every word of `filters.searchText` must occur, in any order. Keeps the order of `documents`. */
+export function filterDocuments<Item extends Document>(
+  documents: readonly Item[],
+  filters: DocumentFilters,
+  getSearchText: SearchTextGetter,
+): Item[] {
   const { docType, folder, connectionId } = filters;
-  const terms = normalizeSearchText(filters.searchText).split(' ');
-  return entries.filter(
-    ({ document, searchText }) =>
+  const terms = normalizeSearchText(filters.searchText).split(' ').filter(Boolean);
+  return documents.filter(
+    (document) =>
       (docType === undefined || document.docType === docType) &&
       (folder === undefined || document.folder === folder) &&
       (connectionId === undefined || document.connectionId === connectionId) &&
-      terms.every((term) => searchText.includes(term)),
+      terms.every((term) => getSearchText(document).includes(term)),
   );
 }

@@ -1,14 +1,14 @@
 import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { filterDocuments, useDocuments } from '@liasse/features';
+import { useDocuments } from '@liasse/features';
 import { Button, CardList, ListState, Sheet } from '@liasse/ui';
 import type { EmptyStateProps } from '@liasse/ui';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useListState } from '../shared/QueryState';
 import { DocumentRow } from './DocumentRow';
 import { DocumentSearchField } from './DocumentSearchField';
 import { getDocumentId, toggleId } from './selection';
-import { useSearchIndex } from './useSearchIndex';
+import { useFilteredDocuments } from './useFilteredDocuments';
 
 export interface DocumentChooserSheetProps {
   visible: boolean;
@@ -85,10 +85,13 @@ function ChooserList(props: ChooserListProps): ReactElement {
   const { filter, maxCount = Infinity, empty, selectedIds, onPress } = props;
   const { t } = useTranslation();
   const query = useDocuments();
-  const [searchText, setSearchText] = useState('');
-  const documents = filterDocuments(useSearchIndex(query.data), { searchText })
-    .map(({ document }) => document)
-    .filter((document) => filter?.(document) ?? true);
+  const [filters, setFilters] = useState({ searchText: '' });
+  const { searchText } = filters;
+  const matches = useFilteredDocuments(query.data, filters);
+  const sections = useMemo(
+    () => [{ key: 'documents', items: filter ? matches.filter(filter) : matches }],
+    [matches, filter],
+  );
   const isFull = maxCount > 1 && selectedIds.length >= maxCount;
   const listState = useListState(query, {
     isEmpty: true,
@@ -100,11 +103,14 @@ function ChooserList(props: ChooserListProps): ReactElement {
 
   return (
     <>
-      <DocumentSearchField value={searchText} onChangeText={setSearchText} />
+      <DocumentSearchField
+        value={searchText}
+        onChangeText={(text) => setFilters({ searchText: text })}
+      />
       <CardList
         // A new search starts at the top.
         key={searchText}
-        sections={[{ key: 'documents', items: documents }]}
+        sections={sections}
         getKey={getDocumentId}
         header={props.children}
         empty={<ListState {...listState} />}

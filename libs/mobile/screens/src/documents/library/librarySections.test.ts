@@ -6,12 +6,9 @@ import { buildLibrarySections, type LibraryOrder } from './librarySections';
 const formatters = createFormatters('en', { getTime: () => TEST_TIME });
 
 function getSectionTitles(issueDates: (string | null)[], order: LibraryOrder = 'documentDate') {
-  const entries = issueDates.map((issuedAt) => ({
-    document: createTestDocument({ issuedAt }),
-    searchText: '',
-    addedMonth: '2027-01',
-  }));
-  const sections = buildLibrarySections(entries, order, '2027-01-11', formatters);
+  const createdAt = '2027-01-10T12:00:00Z';
+  const documents = issueDates.map((issuedAt) => createTestDocument({ issuedAt, createdAt }));
+  const sections = buildLibrarySections(documents, order, '2027-01-11', formatters);
   return sections.map(({ title, count }) => `${title}: ${count}`);
 }
 

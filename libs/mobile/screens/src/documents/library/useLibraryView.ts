@@ -1,10 +1,10 @@
 import { defineStorageKey, useFormatters, useStoredValue, useToday } from '@liasse/core';
-import { compareByDateAdded, filterDocuments } from '@liasse/features';
+import { compareByDateAdded } from '@liasse/features';
 import type { DocumentFilters, LibraryDocument } from '@liasse/features';
 import type { CardListSection } from '@liasse/ui';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { z } from 'zod';
-import { useSearchIndex } from '../useSearchIndex';
+import { useFilteredDocuments } from '../useFilteredDocuments';
 import { buildLibrarySections, type LibraryOrder } from './librarySections';
 
 const NO_FILTERS: DocumentFilters = { searchText: '' };
@@ -33,23 +33,19 @@ export function useLibraryView(documents: LibraryDocument[] | undefined): Librar
   const today = useToday();
   const [order, setOrder] = useStoredValue(orderPreference);
   const [filters, setFilters] = useState(NO_FILTERS);
-  // Typing stays responsive while the rows render.
-  const deferredFilters = useDeferredValue(filters);
   const sortedDocuments = useMemo(
     () => (order === 'dateAdded' ? documents?.slice().sort(compareByDateAdded) : documents),
     [documents, order],
   );
-  const index = useSearchIndex(sortedDocuments);
-  const results = useMemo(() => {
-    const entries = filterDocuments(index, deferredFilters);
-    return {
-      matches: entries.map(({ document }) => document),
-      sections: buildLibrarySections(entries, order, today, formatters),
-    };
-  }, [index, deferredFilters, order, today, formatters]);
+  const matches = useFilteredDocuments(sortedDocuments, filters);
+  const sections = useMemo(
+    () => buildLibrarySections(matches, order, today, formatters),
+    [matches, order, today, formatters],
+  );
 
   return {
-    ...results,
+    matches,
+    sections,
     filters,
     isFiltered: Object.values(filters).some(Boolean),
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
