@@ -153,6 +153,17 @@ test('missing dates', async ({ page, t, api, device, signIn, captureScreen }) =>
   await captureScreen('date-needed');
 });
 
+test('row fixes', async ({ page, t, api, signIn, captureScreen }) => {
+  await api.uploadSpecimen('id_card', { monthsAgo: 24, format: 'jpeg' }, { subtype: 'id_card' });
+  const credentials = { identifier: 'camille', password: 'protected-document' };
+  await api.sendJson('POST', '/connections', { orgId: 'edf', credentials });
+  await createProcedure(api, 'rental_file');
+  await signIn();
+  await openChecklist(page, t, t('procedures.templates.rental_file'));
+  await expect(getExactButton(page, t('documents.locked.unlock'))).toBeVisible();
+  await captureScreen('other-side-and-locked');
+});
+
 test('power of attorney', async ({ page, t, api, signIn, captureScreen }) => {
   await api.uploadSpecimen('id_card', { monthsAgo: 24 });
   await createProcedure(api, 'power_of_attorney');

@@ -16,7 +16,7 @@ const PAGE_SIZE = 1000;
 const EMPTY_LIBRARY: Library = { items: [], revision: 0, hasMore: false };
 
 /** Returns `library` itself when `changes` is empty, so that nothing is rendered or stored again. */
-export function applyChanges(library: Library, changes: DocumentChanges): Library {
+function applyChanges(library: Library, changes: DocumentChanges): Library {
   const { items, deletedIds, revision, hasMore } = changes;
   const outdatedIds = new Set([...deletedIds, ...items.map(({ id }) => id)]);
   if (outdatedIds.size === 0 && revision === library.revision) return library;

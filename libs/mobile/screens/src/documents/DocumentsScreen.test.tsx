@@ -27,7 +27,7 @@ async function selectBill() {
 test('an empty library offers to add a document', async () => {
   await renderLibrary([]);
 
-  await pressButton('Add a document');
+  await pressButton('Add documents');
 
   expect(await screen.findByRole('button', { name: /^Scan/ })).toBeOnTheScreen();
 });

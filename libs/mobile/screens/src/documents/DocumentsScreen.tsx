@@ -1,5 +1,5 @@
 import { useTranslation } from '@liasse/core';
-import { useDocuments } from '@liasse/features';
+import { useDocuments, useQueuedUploads } from '@liasse/features';
 import { Button, IconButton, Screen, type TextFieldRef } from '@liasse/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
@@ -23,6 +23,9 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
   const hasDocuments = Boolean(query.data?.length);
   const shouldFocusSearch = route.params?.focusSearch;
   const { searchText, folder, connectionId } = view.filters;
+  const hasQueuedUploads = useQueuedUploads({ folder, connectionId }).length > 0;
+  // An empty state has its own button, which the floating one would cover on a small screen.
+  const isListEmpty = query.data !== undefined && view.matches.length === 0 && !hasQueuedUploads;
   const openAddMenu = (): void => setIsAdding(true);
 
   useEffect(() => {
@@ -64,7 +67,7 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
       banner={<ConnectionStrip />}
       footer={selection.isActive && selectionActions.toolbar}
       floatingAction={
-        selection.isActive || searchText !== ''
+        selection.isActive || searchText !== '' || isListEmpty
           ? undefined
           : { label: t('documents.addDocuments'), onPress: openAddMenu }
       }

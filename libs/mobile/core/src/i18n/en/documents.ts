@@ -66,9 +66,9 @@ export const documents = {
     clear: 'Show all documents',
   },
   idCard: {
-    question: 'Is this a French ID card issued to an adult?',
+    question: 'Was it issued to an adult?',
     explanation:
-      'A card issued from 2004 to 2013 to someone aged 18 or over stays valid for 5 years after its printed date.',
+      'A French ID card issued from 2004 to 2013 to someone aged 18 or over stays valid for 5 years after its printed date.',
     yes: 'Yes, to an adult',
     no: 'No, keep the printed date',
     extended: 'The expiry becomes {{date}}',
@@ -76,7 +76,6 @@ export const documents = {
     prompt: 'This card may be valid 5 years past its printed date.',
     check: 'Check',
   },
-  add: 'Add a document',
   addDocuments: 'Add documents',
   folders: 'Folders',
   detected: 'Detected',
@@ -163,7 +162,7 @@ export const documents = {
     page: 'Page {{pageNumber}} of {{pageCount}}',
     expiry: 'Until {{date}}',
     reading: 'Reading the type and the date…',
-    detectedHint: 'Read from the document. Tap a value to correct it.',
+    detectedHint: 'Detected values. Tap one to correct it.',
     confirm: 'Confirm',
     failed: 'This file is kept, but couldn’t be read. To use it in a bundle, add another copy.',
     undrawable: {

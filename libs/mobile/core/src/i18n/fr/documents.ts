@@ -68,9 +68,9 @@ export const documents: typeof en = {
     clear: 'Voir tous les documents',
   },
   idCard: {
-    question: 'Est-ce une carte d’identité française délivrée à un majeur ?',
+    question: 'Carte délivrée à un majeur ?',
     explanation:
-      'Une carte délivrée entre 2004 et 2013 à une personne majeure reste valable 5 ans après la date imprimée.',
+      'Une carte d’identité française délivrée entre 2004 et 2013 à une personne majeure reste valable 5 ans après la date imprimée.',
     yes: 'Oui, à un majeur',
     no: 'Non, garder la date imprimée',
     extended: 'L’expiration passe au {{date}}',
@@ -78,7 +78,6 @@ export const documents: typeof en = {
     prompt: 'Cette carte est peut-être valable 5 ans de plus.',
     check: 'Vérifier',
   },
-  add: 'Ajouter un document',
   addDocuments: 'Ajouter des documents',
   folders: 'Classeurs',
   detected: 'Détecté',
@@ -104,8 +103,8 @@ export const documents: typeof en = {
     start: 'Sélectionner',
     all: 'Tout',
     none: 'Aucun',
-    count_one: '{{count}} choisi',
-    count_other: '{{count}} choisis',
+    count_one: '{{count}} sélectionné',
+    count_other: '{{count}} sélectionnés',
     limit: 'Vous pouvez sélectionner {{maxCount}} documents à la fois.',
   },
   actions: {
@@ -133,8 +132,8 @@ export const documents: typeof en = {
   delete: {
     title_one: 'Supprimer « {{title}} » ?',
     title_other: 'Supprimer {{count}} documents ?',
-    permanent_one: 'Il est retiré de votre coffre, définitivement.',
-    permanent_other: 'Ils sont retirés de votre coffre, définitivement.',
+    permanent_one: 'Il est définitivement retiré de votre coffre.',
+    permanent_other: 'Ils sont définitivement retirés de votre coffre.',
     checklist_one: 'Il est retiré de la démarche « {{name}} ».',
     checklist_other: 'La démarche « {{name}} » utilise au moins l’un d’eux.',
     bundle: 'La démarche « {{name}} » perd son dossier assemblé.',
@@ -167,7 +166,7 @@ export const documents: typeof en = {
     page: 'Page {{pageNumber}} sur {{pageCount}}',
     expiry: 'Jusqu’au {{date}}',
     reading: 'Lecture du type et de la date…',
-    detectedHint: 'Lu dans le document. Touchez une valeur pour la corriger.',
+    detectedHint: 'Valeurs détectées. Touchez pour corriger.',
     confirm: 'Confirmer',
     failed:
       'Ce fichier est conservé, mais n’a pas pu être lu. Pour l’assembler, ajoutez-en une autre copie.',

@@ -50,7 +50,7 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
     illustration: <PaperStack />,
     title: t('documents.empty.title'),
     message: t('documents.empty.message'),
-    action: { icon: 'plus', label: t('documents.add'), onPress: onAdd },
+    action: { icon: 'plus', label: t('documents.addDocuments'), onPress: onAdd },
   };
   const listState = useListState(query, {
     isEmpty: view.isFiltered || !hasQueuedUploads,
