@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
 import { useHaptics } from '../theme/haptics';
-import { createThemedStyles, useIsLargeText } from '../theme/theme';
+import { createThemedStyles, useIsLargeText, useIsNarrowWindow } from '../theme/theme';
 
 export interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -17,6 +17,9 @@ export interface SegmentedControlProps<Value> {
   disabled?: boolean;
 }
 
+// Tabs do not scroll away with their content, so they must stay on one line.
+const MAX_TAB_FONT_SCALE = 1.5;
+
 export function SegmentedControl<Value>({
   label,
   options,
@@ -28,8 +31,9 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const playHaptic = useHaptics();
   const isLargeText = useIsLargeText();
-  // Four labels, or large text, fit only when each segment starts from its label's width.
-  const flexBasis = options.length > 3 || isLargeText ? 'auto' : 0;
+  const maxEqualSegmentCount = useIsNarrowWindow() ? 2 : 3;
+  // More labels, or large text, fit only when each segment starts from its label's width.
+  const flexBasis = options.length > maxEqualSegmentCount || isLargeText ? 'auto' : 0;
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -52,7 +56,12 @@ export function SegmentedControl<Value>({
             hitSlop={{ top: 6, bottom: 6 }}
             style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
-            <Text variant="control" color={isSelected ? 'text' : 'textMuted'} align="center">
+            <Text
+              variant="control"
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={tabs ? MAX_TAB_FONT_SCALE : undefined}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -51,7 +51,7 @@ export function Screen(props: ScreenProps): ReactElement {
           ? [
               styles.title,
               hasBar && styles.titleUnderBar,
-              Boolean(props.titleLeading) && styles.titleWithLeading,
+              Boolean(props.titleLeading ?? props.subtitle) && styles.detailedTitle,
             ]
           : undefined
       }
@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   title: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   titleUnderBar: { paddingTop: 0 },
-  titleWithLeading: { paddingBottom: spacing.md },
+  detailedTitle: { paddingBottom: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '../buttons/Touchable';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { createThemedStyles, useIsNarrowWindow, useTheme } from '../theme/theme';
 
 export interface TabBarProps<Key extends string> {
   tabs: readonly { key: Key; label: string; icon: IconName }[];
   selectedKey: Key;
   onSelect: (key: Key) => void;
 }
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export function TabBar<Key extends string>({
   tabs,
@@ -24,7 +22,7 @@ export function TabBar<Key extends string>({
   const styles = useStyles();
   const { spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       role="tablist"

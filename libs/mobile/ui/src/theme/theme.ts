@@ -46,6 +46,11 @@ export function createThemedStyles<
 }
 
 const LARGE_FONT_SCALE = 1.5;
+const NARROW_WINDOW_WIDTH = 360;
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}
 
 /** True when the system text size calls for stacking what normally sits side by side. */
 export function useIsLargeText(): boolean {
