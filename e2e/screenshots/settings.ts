@@ -50,6 +50,21 @@ test.describe('demo account', () => {
     await captureScreen('upgrade-offline');
   });
 
+  test('no store adapter', async ({ page, t, device, signIn, captureScreen }) => {
+    await device.setState({ billingStatus: 'absent' });
+    await device.restartApp();
+    await signIn();
+    await openSettings(page, t);
+    await expect(page.getByText(t('settings.upgrade.unavailable'))).toBeVisible();
+    await captureScreen('billing-unavailable');
+
+    await page.getByRole('button', { name: t('common.back') }).click();
+    await openCatalogue(page, t);
+    await selectOrganization(page, t, 'SFR');
+    await expect(page.getByText(t('settings.upgrade.unavailable'))).toBeVisible();
+    await captureScreen('upgrade-unavailable');
+  });
+
   test('activity', async ({ page, t, signIn, captureScreen }) => {
     await signIn();
     await page.route(`${API_ORIGIN}/activity*`, () => {});
@@ -142,6 +157,33 @@ test('purchase', async ({ page, t, device, signIn, captureScreen }) => {
   await page.getByRole('button', { name: t('settings.deletion.confirm') }).click();
   await expect(page.getByText(t('errors.account_password_incorrect'))).toBeVisible();
   await captureScreen('delete-account-password');
+});
+
+test('offers loading', async ({ page, t, device, signIn, captureScreen }) => {
+  await device.setState({ billingStatus: 'stalled' });
+  await signIn();
+  await openSettings(page, t, t('settings.plan.tryPremium'));
+  await captureScreen('upgrade-offers-loading');
+});
+
+test('offers failed', async ({ page, t, device, signIn, captureScreen }) => {
+  await device.setState({ billingStatus: 'failing' });
+  await signIn();
+  await openSettings(page, t, t('settings.plan.tryPremium'));
+  await expect(page.getByText(t('settings.upgrade.offersFailed'))).toBeVisible();
+  await captureScreen('upgrade-offers-failed');
+
+  await device.setState({ isOnline: false });
+  await captureScreen('upgrade-offers-offline');
+});
+
+test('empty activity', async ({ page, t, signIn, captureScreen }) => {
+  const json = { items: [], nextCursor: null };
+  await page.route(`${API_ORIGIN}/activity*`, (route) => route.fulfill({ json }));
+  await signIn();
+  await openSettings(page, t, t('settings.activity.title'));
+  await expect(page.getByText(t('settings.activity.emptyTitle'))).toBeVisible();
+  await captureScreen('activity-empty');
 });
 
 test('change of password', async ({ page, t, signIn, captureScreen }) => {

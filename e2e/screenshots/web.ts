@@ -102,3 +102,8 @@ test('new documents digest', async ({ page, captureScreen }) => {
   await page.goto(`${API_ORIGIN}/dev/digest-mail`);
   await captureScreen('mail-digest');
 });
+
+test('outage', async ({ page, captureScreen }) => {
+  await page.goto(`${API_ORIGIN}/dev/outage-page`);
+  await captureScreen('outage');
+});

@@ -24,6 +24,7 @@ from liasse.messaging.mail_layout import render_mail
 from liasse.pdf.media_types import MediaType
 from liasse.schemas import ApiModel, Page
 from liasse.web.dependencies import PageLanguage, get_services
+from liasse.web.pages import render_page
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 router.include_router(connectors_router)
@@ -58,6 +59,12 @@ def list_messages(
 def preview_digest_mail(language: PageLanguage) -> HTMLResponse:
     """Otherwise this e-mail is sent only an hour after a collection."""
     return HTMLResponse(render_mail("", language, build_digest(language, document_count=3)).html)
+
+
+@router.get("/outage-page")
+def preview_outage_page(language: PageLanguage) -> HTMLResponse:
+    """Otherwise this page is served only while the database or the object store is down."""
+    return render_page("web/templates/unavailable.html", language)
 
 
 @router.get("/clock")

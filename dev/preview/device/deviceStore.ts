@@ -20,6 +20,7 @@ const DEFAULT_STATE: DeviceState = {
   biometryKind: 'face_id',
   biometricsOutcome: 'success',
   hasBiometricKey: false,
+  billingStatus: 'available',
   purchaseOutcome: 'purchased',
   scheduledNotifications: [],
   deliveredNotifications: [],

@@ -32,6 +32,8 @@ export interface DeviceState {
   biometryKind: BiometryKind | null;
   biometricsOutcome: 'success' | 'failure';
   hasBiometricKey: boolean;
+  /** `absent` is a build without a store adapter, and applies from the next launch. */
+  billingStatus: 'available' | 'stalled' | 'failing' | 'absent';
   purchaseOutcome: PurchaseOutcome;
   scheduledNotifications: ScheduledNotification[];
   deliveredNotifications: LocalNotification[];

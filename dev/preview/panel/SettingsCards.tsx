@@ -56,6 +56,11 @@ export function PromptsCard(): ReactElement {
         options={{ Match: 'success', 'No match': 'failure' }}
       />
       <Setting
+        label="Offers"
+        stateKey="billingStatus"
+        options={{ Load: 'available', Stall: 'stalled', Fail: 'failing' }}
+      />
+      <Setting
         label="Purchase"
         stateKey="purchaseOutcome"
         options={{ Paid: 'purchased', Cancel: 'cancelled', Pending: 'pending', Fail: 'failed' }}

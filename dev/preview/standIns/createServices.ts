@@ -1,10 +1,9 @@
 import type { PlatformServices } from '@liasse/core';
 
 import { version } from '../../../apps/mobile/package.json';
-import { createFakeBilling } from '../../fakeBilling';
 import { API_ORIGIN } from '../apiOrigin';
-import { getDeviceState } from '../device/deviceStore';
 import { archive } from './archive';
+import { createBilling } from './billing';
 import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
@@ -50,9 +49,6 @@ export async function createServices(): Promise<PlatformServices> {
     haptics,
     clock,
     views: { PdfView, WebView, DatePicker, datePickerPresentation: 'inline' },
-    billing: createFakeBilling({
-      getOutcome: () => getDeviceState().purchaseOutcome,
-      store: keyValueStorage.openStore('fake-billing'),
-    }),
+    billing: createBilling(),
   };
 }
