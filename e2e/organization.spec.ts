@@ -58,6 +58,25 @@ test('a notification of new documents opens their organization', async ({
   await expect(page.getByRole('heading', { name: 'EDF' })).toBeVisible();
 });
 
+test('a notification of new documents leaves the Info tab for the documents', async ({
+  page,
+  api,
+  signIn,
+  device,
+}) => {
+  const { id } = await connectWithPendingDocuments(api);
+  await device.setState({ notificationPermission: 'granted' });
+  await signIn();
+  await openOrganization(page, 'Energy', 'EDF');
+  await page.getByRole('tab', { name: 'Info' }).click();
+  await api.sendJson('POST', `/connections/${id}/sync`);
+  await expect.poll(async () => (await device.getState()).deliveredNotifications).toHaveLength(1);
+
+  await device.pressNotification(`documents-${id}`);
+
+  await expect(getBills(page)).toHaveCount(2);
+});
+
 test('disconnecting keeps the documents by default', async ({ page, t, api, signIn }) => {
   await createConnection(api, 'edf');
   await signIn();

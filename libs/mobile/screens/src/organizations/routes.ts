@@ -16,8 +16,8 @@ export type OrganizationsParams = {
   Credentials: { organization: Organization; connectionId?: string };
   /** An abandoned consent removes the connection if `isNewConnection`. */
   Consent: { connectionId: string; request: ConsentRequest; isNewConnection: boolean };
-  /** `screen` selects the first tab shown. */
-  Organization: { connectionId: string; screen?: 'OrganizationTasks' };
+  /** `screen` selects the tab. */
+  Organization: { connectionId: string; screen?: 'OrganizationDocuments' | 'OrganizationTasks' };
   InfoEditor: { connectionId: string; entry?: LocalInfoEntry };
 };
 

@@ -14,7 +14,9 @@ export function RemindersBackground(): null {
       notifications.subscribeToPress(({ route, taskId, procedureId, connectionId }) => {
         if (route === 'Task' && taskId) navigation.navigate(route, { taskId });
         if (route === 'Checklist' && procedureId) navigation.navigate(route, { procedureId });
-        if (route === 'Organization' && connectionId) navigation.navigate(route, { connectionId });
+        if (route === 'Organization' && connectionId) {
+          navigation.navigate(route, { connectionId, screen: 'OrganizationDocuments' });
+        }
       }),
     [notifications, navigation],
   );
