@@ -55,6 +55,7 @@ p {
 footer {
   margin-top: 20px;
   text-align: center;
+  text-wrap: balance;
 }
 
 :focus-visible {
@@ -160,6 +161,7 @@ input[aria-invalid='true'] {
   color: var(--color-on-primary);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

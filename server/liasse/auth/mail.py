@@ -8,7 +8,7 @@ _IGNORE_EN = "If you did not ask for this, you can ignore this e-mail."
 def build_verification_mail(language: Language, url: str) -> MailContent:
     select_text = language.select_text
     return MailContent(
-        subject=select_text(fr="Confirmez votre adresse e-mail", en="Confirm your e-mail address"),
+        subject=select_text(fr="Confirmez votre adresse", en="Confirm your e-mail address"),
         paragraphs=[
             select_text(
                 fr="Bienvenue sur Liasse. Confirmez votre adresse pour ouvrir votre coffre-fort.",

@@ -55,7 +55,7 @@ def test_concurrent_sign_ups_of_one_address_all_succeed(sign_up):
 def test_mail_uses_the_language_of_the_account(sign_up, read_mail):
     sign_up(language="fr")
 
-    assert read_mail().subject == "Confirmez votre adresse e-mail"
+    assert read_mail().subject == "Confirmez votre adresse"
 
 
 def test_short_password_is_refused_without_being_echoed(sign_up):

@@ -5,7 +5,7 @@
 {% block content %}
 <p>
   {{ select_text(
-    fr="Le lien a expiré, a été fermé ou est incomplet. Demandez-en un nouveau à l’expéditeur.",
+    fr="Le lien a expiré, a été désactivé ou est incomplet. Demandez-en un nouveau à l’expéditeur.",
     en="The link has expired, was closed or is incomplete. Ask the sender for a new one.",
   ) }}
 </p>

@@ -19,7 +19,6 @@ const DATE_PATTERNS = {
   monthYear: 'MMMM yyyy',
   month: 'MMM',
   day: 'd',
-  dateTime: 'd MMM yyyy, HH:mm',
 };
 
 // Every row calls `useFormatters`, and constructing an `Intl` format is slow.
@@ -31,6 +30,7 @@ const CONVENTIONS = {
     sizeUnits: ['B', 'kB', 'MB', 'GB', 'TB'],
     adjacentDays: ['yesterday', 'today', 'tomorrow'],
     justNow: 'just now',
+    timeSeparator: ', ',
   },
   fr: {
     locale: fr,
@@ -40,6 +40,7 @@ const CONVENTIONS = {
     sizeUnits: ['o', 'ko', 'Mo', 'Go', 'To'],
     adjacentDays: ['hier', 'aujourd’hui', 'demain'],
     justNow: 'à l’instant',
+    timeSeparator: ' à ',
   },
 } satisfies Record<Language, unknown>;
 
@@ -63,7 +64,7 @@ function parseDate(date: DateInput): Date {
 }
 
 export function createFormatters(language: Language, clock: Clock): Formatters {
-  const { numberFormat, locale, dayToken, sizeUnits, adjacentDays, justNow } =
+  const { numberFormat, locale, dayToken, sizeUnits, adjacentDays, justNow, timeSeparator } =
     CONVENTIONS[language];
 
   function formatDate(date: DateInput, style: keyof typeof DATE_PATTERNS = 'medium'): string {
@@ -71,10 +72,14 @@ export function createFormatters(language: Language, clock: Clock): Formatters {
     return format(parseDate(date), pattern, { locale });
   }
 
+  function formatTime(instant: DateInput): string {
+    return format(parseDate(instant), 'HH:mm');
+  }
+
   return {
     formatDate,
-    formatTime: (instant) => format(parseDate(instant), 'HH:mm'),
-    formatDateTime: (instant) => formatDate(instant, 'dateTime'),
+    formatTime,
+    formatDateTime: (instant) => formatDate(instant) + timeSeparator + formatTime(instant),
     formatRelativeTime(instant) {
       const date = parseDate(instant);
       if (Math.abs(date.getTime() - clock.getTime()) < 60_000) return justNow;

@@ -17,7 +17,7 @@ export function useTaskWordingContext(): TaskWordingContext {
 }
 
 /** "today", "tomorrow", "Thu 14 Jan" within a week, otherwise "22 Jan". */
-export function formatTaskDay(instant: string | number, context: TaskWordingContext): string {
+function formatTaskDay(instant: string | number, context: TaskWordingContext): string {
   const { t, formatDate, currentTime } = context;
   const dayCount = getDayCountUntil(instant, currentTime);
   if (dayCount === 0) return t('reminders.today');
@@ -29,7 +29,8 @@ export function formatTaskDay(instant: string | number, context: TaskWordingCont
 }
 
 export function formatTaskInstant(instant: string | number, context: TaskWordingContext): string {
-  return `${formatTaskDay(instant, context)},\u00a0${context.formatTime(instant)}`;
+  const day = formatTaskDay(instant, context);
+  return context.t('reminders.dayAndTime', { day, time: context.formatTime(instant) });
 }
 
 /** False when `dueAt` stands for a whole day. */

@@ -47,7 +47,9 @@ export const shareFormSchema = fieldsSchema.superRefine((values, context) => {
   if (values.mode === 'contact' && values.channel === 'sms' && !values.phoneNumber) {
     addError('phoneNumber', 'common.form.required');
   }
-  if (values.validity === 'custom' && !values.lastDay) addError('lastDay', 'common.form.required');
+  if (values.validity === 'custom' && !values.lastDay) {
+    addError('lastDay', 'shares.composer.lastDayRequired');
+  }
   if (values.hasCode && !/^\d{4,8}$/.test(values.code)) {
     addError('code', 'shares.composer.codeInvalid');
   }

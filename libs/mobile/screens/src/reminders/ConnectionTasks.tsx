@@ -17,7 +17,6 @@ export function ConnectionTasks({ connectionId }: { connectionId: string }): Rea
   const { renderTask, snoozeSheet } = useTaskRows({ showsOrganization: false });
   const addAction = {
     label: t('reminders.connection.add'),
-    icon: 'plus' as const,
     onPress: () => navigation.navigate('TaskEditor', { connectionId }),
   };
   const listState = useListState(query, {
@@ -42,7 +41,7 @@ export function ConnectionTasks({ connectionId }: { connectionId: string }): Rea
         footer={
           tasks.length > 0 && (
             <Card>
-              <ActionRow {...addAction} />
+              <ActionRow icon="plus" {...addAction} />
             </Card>
           )
         }

@@ -36,7 +36,7 @@ export function RemindersScreen(): ReactElement {
       icon: 'bell',
       title: t('reminders.empty.title'),
       message: t('reminders.empty.message'),
-      action: { ...addAction, icon: 'plus' },
+      action: addAction,
     },
   });
 

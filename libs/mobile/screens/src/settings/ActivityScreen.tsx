@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
 import { useListState } from '../shared/QueryState';
 import { useBackAction } from '../shared/useBackAction';
+import { useRefetchOnPull } from '../shared/useRefresh';
 import { getActivitySections, type ActivityRow } from './activityViewModel';
 
 function renderRow({ icon, tone, title, subtitle, time }: ActivityRow): ReactElement {
@@ -63,8 +64,7 @@ export function ActivityScreen(): ReactElement {
         renderItem={renderRow}
         empty={<ListState {...listState} />}
         footer={renderFooter()}
-        refreshing={activity.isRefetching}
-        onRefresh={() => void activity.refetch()}
+        {...useRefetchOnPull(activity.refetch)}
         onEndReached={activity.isFetchNextPageError ? undefined : loadNextPage}
       />
     </Screen>

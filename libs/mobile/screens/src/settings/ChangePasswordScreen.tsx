@@ -1,6 +1,6 @@
 import { getErrorCode, useTranslation } from '@liasse/core';
 import { passwordChangeSchema, useChangePassword } from '@liasse/features';
-import { Notice, Screen, showFlashMessage } from '@liasse/ui';
+import { Notice, Screen, showFlashMessage, Stack } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../navigation/types';
 import { ErrorNotice } from '../shared/ErrorNotice';
@@ -37,25 +37,28 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         <OnlineButton label={t('common.save')} busy={change.isPending} onPress={submitForm} />
       }
     >
-      <FormPasswordField
-        control={form.control}
-        name="currentPassword"
-        label={t('settings.password.current')}
-        error={isPasswordWrong ? t('errors.account_password_incorrect') : undefined}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <FormPasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('settings.password.new')}
-        hint={t('auth.signUp.passwordHint')}
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
-      />
-      {!isPasswordWrong && <ErrorNotice error={change.error} />}
-      <Notice plain icon="shield-check" message={t('settings.password.message')} />
+      <Stack gap="lg">
+        <FormPasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('settings.password.current')}
+          error={isPasswordWrong ? t('errors.account_password_incorrect') : undefined}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <FormPasswordField
+          control={form.control}
+          name="newPassword"
+          label={t('settings.password.new')}
+          hint={t('auth.signUp.passwordHint')}
+          autoComplete="new-password"
+          returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
+        />
+        {!isPasswordWrong && <ErrorNotice error={change.error} />}
+        <Notice plain icon="shield-check" message={t('settings.password.message')} />
+      </Stack>
       {discardSheet}
     </Screen>
   );

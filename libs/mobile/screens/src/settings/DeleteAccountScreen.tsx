@@ -1,4 +1,4 @@
-import { useAccountScope, usePlatform, useTranslation } from '@liasse/core';
+import { getErrorCode, useAccountScope, usePlatform, useTranslation } from '@liasse/core';
 import { passwordCheckSchema, useAccount, useDeleteAccount } from '@liasse/features';
 import {
   Button,
@@ -97,14 +97,20 @@ function DeletionForm({ onCancel }: { onCancel: () => void }): ReactElement {
   const deletion = useDeleteAccount(() =>
     showFlashMessage({ message: t('settings.deletion.done'), tone: 'success' }),
   );
+  const isPasswordWrong = getErrorCode(deletion.error) === 'account_password_incorrect';
 
   return (
     <>
       <Text variant="small" color="textMuted">
         {t('settings.deletion.confirmMessage', { email })}
       </Text>
-      <FormPasswordField control={form.control} name="password" label={t('auth.password')} />
-      <ErrorNotice error={deletion.error} />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        error={isPasswordWrong ? t('errors.account_password_incorrect') : undefined}
+      />
+      {!isPasswordWrong && <ErrorNotice error={deletion.error} />}
       <OnlineButton
         variant="destructive"
         label={t('settings.deletion.confirm')}

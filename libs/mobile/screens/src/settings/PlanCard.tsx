@@ -28,7 +28,7 @@ export function PlanCard({ account }: { account: Account }): ReactElement {
         style={{ columnGap: spacing.md }}
       >
         <Heading>{t(`settings.plan.name.${account.plan}`)}</Heading>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {account.email}
         </Text>
       </Stack>

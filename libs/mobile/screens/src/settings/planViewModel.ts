@@ -30,8 +30,13 @@ export function getPlanMeters(
     limit: number | null,
     formatAmount: (amount: number) => string = String,
   ): MeterProps {
+    if (limit === null) {
+      return {
+        label,
+        valueLabel: t('settings.plan.unlimited', { used: formatAmount(usedAmount) }),
+      };
+    }
     const used = usedAmount === 0 ? '0' : formatAmount(usedAmount);
-    if (limit === null) return { label, valueLabel: t('settings.plan.unlimited', { used }) };
     const valueLabel = t('settings.plan.usage', { used, limit: formatAmount(limit) });
     return { label, valueLabel, progress: usedAmount / limit };
   }

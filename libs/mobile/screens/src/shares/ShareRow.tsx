@@ -25,7 +25,7 @@ export function ShareRow({
   return (
     <ListRow
       title={getShareTitle(share, firstDocument, t)}
-      titleLines={2}
+      titleLines={3}
       subtitle={`${getShareAudience(share, t)} · ${getViewCountText(share, t)}`}
       leading={
         firstDocument ? <Thumbnail document={firstDocument} /> : <DocumentThumbnail icon="file" />

@@ -64,7 +64,7 @@ export const organizations = {
   consent: {
     secure: 'Secure connection',
     insecure: 'Connection not secure',
-    privacy: 'You sign in on the organization’s own site. Liasse never sees your password.',
+    privacy: 'Liasse never sees your password.',
     pageFailedTitle: 'This page couldn’t be loaded',
     pageFailedMessage: 'Check your connection, or try again in a few minutes.',
     failedTitle: 'Your consent couldn’t be recorded',
@@ -159,6 +159,7 @@ export const organizations = {
     addDocument: 'Add a document',
     removedTitle: 'This organization was removed',
     removedMessage: 'The documents that you kept are in the Documents tab.',
+    openDocuments: 'See my documents',
     emptyTitle: 'No document yet',
     emptyMessage: 'What {{name}} sends you is filed here.',
     collecting: 'Looking for new documents…',

@@ -16,6 +16,7 @@ export const reminders = {
   late_one: '{{count}} day late',
   late_other: '{{count}} days late',
   snoozedUntil: 'Snoozed until {{date}}',
+  dayAndTime: '{{day}}, {{time}}',
   thenSeparator: ', then ',
   add: 'Add a reminder',
   markDone: 'Mark as done',

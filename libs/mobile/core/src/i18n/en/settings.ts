@@ -141,7 +141,7 @@ export const settings = {
     originals: 'Your original files',
     originalsDetail: 'Sorted by universe and organization',
     records: 'All your records',
-    recordsDetail: 'Procedures, reminders, shares, notes and activity',
+    recordsDetail: 'Procedures, reminders, shares, info and activity',
     checked: 'Checked one by one',
     checkedDetail: 'Each file is identical to the one in your safe',
     unencrypted: 'The ZIP is not encrypted. Keep it somewhere safe.',

@@ -51,6 +51,7 @@ export const shares = {
     dayCount_other: '{{count}} days',
     custom: 'Custom',
     lastDay: 'Last day',
+    lastDayRequired: 'Choose the last day of validity.',
     lastDayHint: 'Up to 90 days from now.',
     until: 'Until {{date}}, {{time}}',
     expiryInvalid: 'Choose a date in the next 90 days, and check your phone’s date and time.',
@@ -90,8 +91,8 @@ export const shares = {
     revoke: 'Revoke',
     revokeTitle: 'Revoke this share?',
     revokeMessage: 'Files that were already downloaded stay with the recipient.',
-    revokeRemoved: 'The link stops working at once',
-    revokeKept: 'Your documents stay in your safe',
+    revokeRemoved: 'The link stops working at once.',
+    revokeKept: 'Your documents stay in your safe.',
     revoked: 'Share revoked',
   },
 };

@@ -11,10 +11,10 @@ export const home: typeof en = {
   universeLabel_other: '{{universe}}, {{count}} organismes',
   empty: {
     title: 'Vos papiers, dans un seul coffre',
-    message: 'Factures et bulletins de paie arrivent tout seuls.',
+    message: 'Vos factures arrivent toutes seules.',
     action: 'Connecter un premier organisme',
   },
-  attention: '{{name}} : action requise',
+  attention: '{{name}} à vérifier',
   storage: {
     label: 'Stockage',
     usage: '{{used}} sur {{limit}}',

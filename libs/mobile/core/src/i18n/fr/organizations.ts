@@ -21,7 +21,7 @@ export const organizations: typeof en = {
     other: 'Autres',
   },
   universe: {
-    emptyTitle: 'Aucun organisme ici',
+    emptyTitle: 'Aucun organisme',
     emptyMessage: 'Connectez-en un : ses documents seront classés dans cet univers.',
     emptyFinancesMessage: 'Connectez votre banque pour suivre vos soldes ici.',
     lastDocument: 'Dernier document le {{date}}',
@@ -30,7 +30,7 @@ export const organizations: typeof en = {
   bank: {
     accounts: 'Comptes',
     accountsOf: 'Comptes · {{name}}',
-    readAt: 'Relevé {{time}}',
+    readAt: 'Actualisé {{time}}',
     total: 'Solde total',
     accountCount_one: '{{count}} compte',
     accountCount_other: '{{count}} comptes',
@@ -67,8 +67,7 @@ export const organizations: typeof en = {
   consent: {
     secure: 'Connexion sécurisée',
     insecure: 'Connexion non sécurisée',
-    privacy:
-      'Vous vous identifiez sur le site de l’organisme. Liasse ne voit jamais votre mot de passe.',
+    privacy: 'Liasse ne voit jamais votre mot de passe.',
     pageFailedTitle: 'Cette page n’a pas pu être chargée',
     pageFailedMessage: 'Vérifiez votre connexion, ou réessayez dans quelques minutes.',
     failedTitle: 'Votre accord n’a pas pu être enregistré',
@@ -76,7 +75,7 @@ export const organizations: typeof en = {
   },
   progress: {
     runningTitle: 'Connexion à {{name}}',
-    runningMessage: 'Vous pouvez quitter cet écran : Liasse continue sans vous.',
+    runningMessage: 'Vous pouvez quitter cet écran : la collecte se poursuit.',
     doneTitle: 'Connexion à {{name}} réussie',
     doneMessage: 'Liasse cherchera vos nouveaux documents chaque jour.',
     doneBankMessage: 'Liasse relèvera vos soldes chaque jour.',
@@ -114,7 +113,7 @@ export const organizations: typeof en = {
       message: 'Renouvelez votre accord sur le site {{name}} pour reprendre la collecte.',
     },
     consent_not_given: {
-      title: 'Accord non donné',
+      title: 'Accord manquant',
       message: 'Liasse ne peut rien collecter chez {{name}} sans votre accord.',
     },
     storage_full: {
@@ -131,7 +130,7 @@ export const organizations: typeof en = {
       message: 'Vous n’avez rien à faire : Liasse réessaiera automatiquement.',
     },
     error: {
-      title: 'La collecte échoue',
+      title: 'Échec de la collecte',
       message:
         'Les dernières tentatives pour joindre {{name}} ont échoué. Synchronisez, ou reconnectez l’organisme si cela persiste.',
     },
@@ -146,7 +145,7 @@ export const organizations: typeof en = {
     },
     manual: {
       title: 'Sans collecte automatique',
-      message: 'Importez ou scannez les documents que {{name}} vous envoie.',
+      message: 'Importez ou scannez vos documents {{name}}.',
     },
     collectable: {
       title: 'La collecte automatique est disponible',
@@ -166,8 +165,9 @@ export const organizations: typeof en = {
     addDocument: 'Ajouter un document',
     removedTitle: 'Cet organisme a été retiré',
     removedMessage: 'Les documents que vous avez conservés sont dans l’onglet Documents.',
+    openDocuments: 'Voir mes documents',
     emptyTitle: 'Aucun document',
-    emptyMessage: 'Ce que {{name}} vous envoie est classé ici.',
+    emptyMessage: 'Vos documents {{name}} seront classés ici.',
     collecting: 'Recherche de nouveaux documents…',
     skipped_one: '{{count}} fichier n’a pas pu être lu lors de la dernière synchronisation.',
     skipped_other: '{{count}} fichiers n’ont pas pu être lus lors de la dernière synchronisation.',
@@ -198,7 +198,7 @@ export const organizations: typeof en = {
     keepHint: 'Rien ne quitte votre coffre',
     deleteDocuments_one: 'Supprimer son document',
     deleteDocuments_other: 'Supprimer ses {{count}} documents',
-    deleteHint: 'Définitivement, vos imports compris',
+    deleteHint: 'Définitivement, même vos ajouts',
   },
   info: {
     emptyTitle: 'Aucune info',
@@ -209,7 +209,7 @@ export const organizations: typeof en = {
     copyEntry: 'Copier {{label}}, {{value}}',
     copyHint: 'Touchez une ligne pour la copier.',
     copied: 'Copié : {{label}}',
-    label: 'Nom',
+    label: 'Intitulé',
     value: 'Valeur',
     suggestions: {
       contract: 'Numéro de contrat',

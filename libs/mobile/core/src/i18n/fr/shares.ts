@@ -9,7 +9,7 @@ export const shares: typeof en = {
   deletedDocuments: 'Documents supprimés',
   titleWithOthers_one: '{{title}} et {{count}} autre',
   titleWithOthers_other: '{{title}} et {{count}} autres',
-  noViews: 'Pas consulté',
+  noViews: 'Non consulté',
   viewCount_one: '{{count}} consultation',
   viewCount_other: '{{count}} consultations',
   expiresIn: 'Expire {{time}}',
@@ -54,8 +54,9 @@ export const shares: typeof en = {
     dayCount_other: '{{count}} jours',
     custom: 'Autre',
     lastDay: 'Dernier jour',
+    lastDayRequired: 'Choisissez le dernier jour de validité.',
     lastDayHint: 'Dans 90 jours au plus tard.',
-    until: 'Jusqu’au {{date}}, {{time}}',
+    until: 'Jusqu’au {{date}} à {{time}}',
     expiryInvalid:
       'Choisissez une date dans les 90 prochains jours et vérifiez l’heure de votre téléphone.',
     code: 'Code de sécurité',
@@ -66,8 +67,7 @@ export const shares: typeof en = {
     newCode: 'Proposer un autre code',
     createLink: 'Créer le lien',
     send: 'Envoyer',
-    rateLimited:
-      'Vous avez envoyé beaucoup de partages en une heure. Réessayez plus tard ou créez un lien.',
+    rateLimited: 'Trop d’envois en une heure. Réessayez plus tard ou créez un lien.',
   },
   details: {
     title: 'Partage',
@@ -95,8 +95,8 @@ export const shares: typeof en = {
     revoke: 'Révoquer',
     revokeTitle: 'Révoquer ce partage ?',
     revokeMessage: 'Les fichiers déjà téléchargés restent chez le destinataire.',
-    revokeRemoved: 'Le lien cesse aussitôt de fonctionner',
-    revokeKept: 'Vos documents restent dans votre coffre',
+    revokeRemoved: 'Le lien cesse aussitôt de fonctionner.',
+    revokeKept: 'Vos documents restent dans votre coffre.',
     revoked: 'Partage révoqué',
   },
 };

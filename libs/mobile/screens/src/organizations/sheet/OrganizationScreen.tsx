@@ -17,7 +17,10 @@ import { OrganizationTabs } from './OrganizationTabs';
 /** A longer name leaves no room for the status pill on a narrow phone. */
 const SHORT_NAME_LENGTH = 6;
 
-export function OrganizationScreen({ route }: ScreenProps<'Organization'>): ReactElement {
+export function OrganizationScreen({
+  route,
+  navigation,
+}: ScreenProps<'Organization'>): ReactElement {
   const { t } = useTranslation();
   const back = useBackAction();
   const query = useConnection(route.params.connectionId);
@@ -29,6 +32,10 @@ export function OrganizationScreen({ route }: ScreenProps<'Organization'>): Reac
       tone: 'neutral',
       title: t('organizations.sheet.removedTitle'),
       message: t('organizations.sheet.removedMessage'),
+      action: {
+        label: t('organizations.sheet.openDocuments'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true }),
+      },
     },
   });
 

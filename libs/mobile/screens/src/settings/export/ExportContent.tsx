@@ -47,7 +47,6 @@ export function ExportContent({ state }: { state: ExportState }): ReactElement {
       return (
         <>
           <EmptyState
-            card
             title={t(`settings.export.${state.status}`)}
             message={
               state.status === 'downloading'
@@ -74,7 +73,7 @@ export function ExportContent({ state }: { state: ExportState }): ReactElement {
 
 function ExportOutcome(props: EmptyStateProps): ReactElement {
   useAnnouncement(props.title);
-  return <EmptyState card {...props} />;
+  return <EmptyState {...props} />;
 }
 
 function ExportIntroduction(): ReactElement {

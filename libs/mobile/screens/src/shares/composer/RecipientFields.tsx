@@ -88,11 +88,7 @@ function ContactFields({ control }: ShareFieldsProps): ReactElement {
         onClose={() => setIsRecentOpen(false)}
         title={recentLabel}
         closeLabel={t('common.close')}
-        options={recentRecipients.map((value) => ({
-          value,
-          label: value,
-          icon: isEmail ? 'mail' : 'smartphone',
-        }))}
+        options={recentRecipients.map((value) => ({ value, label: value }))}
         value={recipient.value}
         onSelect={recipient.onChange}
       />
