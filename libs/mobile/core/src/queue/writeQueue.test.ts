@@ -137,6 +137,22 @@ it('holds later writes to a refused record, and sends those to other records', a
   expect(getSentTitles()).toEqual(['first', 'other record']);
 });
 
+it.each([
+  ['tasks', ['first', 'first', 'second']],
+  ['account', ['first', 'second', 'first']],
+] as const)('after a tasks edit fails, orders a later %s edit as %j', async (topic, expected) => {
+  const { queue, advanceTime } = await startQueue();
+  const laterOperation = { ...operation, kind: 'later', topics: [topic] };
+  sendWrite.mockRejectedValueOnce(new ApiError('network'));
+  await queue.enqueue({ ...operation, topics: ['tasks'] }, RENAME);
+
+  await queue.enqueue(laterOperation, { recordId: 'b', payload: { title: 'second' } });
+  await flushPromises();
+  await advanceTime(2_000);
+
+  expect(getSentTitles()).toEqual(expected);
+});
+
 it('sends an edit while an upload is in progress', async () => {
   const { enqueue } = await startQueue();
   sendWrite.mockImplementationOnce(neverResolve);

@@ -2,7 +2,7 @@ import { getBackoffMs } from '../backoff';
 import { getErrorCode, isTransientError } from '../http/apiError';
 import { Observable } from '../observable';
 import type { KeyValueStore, LocalFile } from '../platform';
-import { invalidateTopics } from '../query/topics';
+import { invalidateTopics, type Topic } from '../query/topics';
 import { createUuid } from '../uuid';
 import { loadWrites, saveWrites } from './queueStorage';
 import type { OutboxFile, QueuedWrite, WriteContext, WriteOperation } from './writeOperation';
@@ -130,6 +130,9 @@ export class WriteQueue {
     const writes = this.writes.getValue();
     const busyLanes = new Set(writes.filter(({ status }) => status === 'sending').map(getLane));
     const seenRecordIds = new Set<string>();
+    // Two records can share data, such as a procedure and its deadline's task, so an edit does not
+    // overtake an earlier one of the same topic that is backing off.
+    const delayedTopics = new Set<Topic>();
     let shortestDelayMs = Infinity;
     for (const write of writes) {
       const isFirstForRecord = !seenRecordIds.has(write.recordId);
@@ -137,11 +140,14 @@ export class WriteQueue {
       const operation = this.operations.get(write.kind);
       if (!operation || !isFirstForRecord || write.status !== 'waiting') continue;
 
+      const lane = getLane(write);
+      const topics = lane === 'edit' ? operation.topics : [];
       const delayMs = write.nextAttemptTime - clock.getTime();
-      if (delayMs > 0) {
-        shortestDelayMs = Math.min(shortestDelayMs, delayMs);
-      } else if (!busyLanes.has(getLane(write))) {
-        busyLanes.add(getLane(write));
+      if (delayMs > 0) shortestDelayMs = Math.min(shortestDelayMs, delayMs);
+      if (delayMs > 0 || topics.some((topic) => delayedTopics.has(topic))) {
+        topics.forEach((topic) => delayedTopics.add(topic));
+      } else if (!busyLanes.has(lane)) {
+        busyLanes.add(lane);
         void this.sendWrite(write, operation);
       }
     }
