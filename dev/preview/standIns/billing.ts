@@ -1,10 +1,9 @@
-import type { Billing, Offer } from '@liasse/core';
+import type { Billing, KeyValueStorage, Offer } from '@liasse/core';
 
 import { createFakeBilling } from '../../fakeBilling';
 import { getDeviceState } from '../device/deviceStore';
-import { keyValueStorage } from './keyValueStorage';
 
-export function createBilling(): Billing | null {
+export function createBilling(keyValueStorage: KeyValueStorage): Billing | null {
   if (getDeviceState().billingStatus === 'absent') return null;
   const billing = createFakeBilling({
     getOutcome: () => getDeviceState().purchaseOutcome,

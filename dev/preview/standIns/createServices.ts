@@ -49,6 +49,6 @@ export async function createServices(): Promise<PlatformServices> {
     haptics,
     clock,
     views: { PdfView, WebView, DatePicker, datePickerPresentation: 'inline' },
-    billing: createBilling(),
+    billing: createBilling(keyValueStorage),
   };
 }
