@@ -119,8 +119,7 @@ def evaluate_procedures(
 ) -> list[Evaluation]:
     procedure_ids = [procedure.id for procedure in procedures]
     tasks = find_tasks(transaction, procedure_ids)
-    job_query = select(BundleJob).where(BundleJob.procedure_id.in_(procedure_ids))
-    jobs = {job.procedure_id: job for job in transaction.session.scalars(job_query)}
+    jobs = _load_jobs(transaction, procedure_ids)
     candidates = _load_open_candidates(transaction, user, procedures)
     checklists = [
         _get_checklist(procedure, candidates, tasks, transaction.today) for procedure in procedures
@@ -167,6 +166,17 @@ def _read_manifest(cipher: Cipher, procedure: Procedure) -> BundleManifest | Non
     return BundleManifest.model_validate_json(
         cipher.decrypt_text(procedure.encrypted_bundle_manifest)
     )
+
+
+def _load_jobs(transaction: Transaction, procedure_ids: Sequence[str]) -> dict[str, BundleJob]:
+    """Refresh the procedures too, or a job that just succeeded would be seen without its bundle."""
+    rows = transaction.session.execute(
+        select(BundleJob, Procedure)
+        .join(Procedure)
+        .where(Procedure.id.in_(procedure_ids))
+        .execution_options(populate_existing=True)
+    )
+    return {procedure.id: job for job, procedure in rows}
 
 
 def _load_open_candidates(

@@ -7,12 +7,15 @@ from types import SimpleNamespace
 
 import pytest
 
+from liasse.accounts.models import User
 from liasse.database.transaction import begin_transaction
 from liasse.documents.models import Document
 from liasse.pdf.errors import ParserFailedError
 from liasse.procedures import bundle_run
 from liasse.procedures.bundle_queue import LOST_JOB_DELAY, MAX_ATTEMPT_COUNT, requeue_lost_jobs
 from liasse.procedures.bundle_run import run_bundle_job
+from liasse.procedures.models import Procedure
+from liasse.procedures.service import describe_procedure
 from tests.pdf.fixtures.pdfs import create_dynamic_xfa_pdf
 from tests.procedures.scenarios import add_bill
 
@@ -44,6 +47,17 @@ def kill_worker_during_build(services, job_id):
 def get_failure(procedure):
     job = procedure["bundleJob"]
     return job["errorCode"], job["failedDocId"], procedure["bundleDocId"]
+
+
+def test_a_job_that_succeeds_during_a_read_is_shown_with_its_bundle(services, ready_rental, job_id):
+    with begin_transaction(services) as transaction:
+        procedure = transaction.session.get_one(Procedure, ready_rental.read()["id"])
+        owner = transaction.session.get_one(User, procedure.user_id)
+        run_bundle_job(services, job_id)
+
+        description = describe_procedure(transaction, owner, procedure)
+
+    assert description.bundle is not None
 
 
 def test_a_dynamic_xfa_form_fails_the_job_by_name(user, ready_rental, build_bundle):
