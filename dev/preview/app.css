@@ -62,3 +62,12 @@ body > div[style*='safe-area-inset-top'] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
 }
+
+/*
+ * As on a phone, a covered screen keeps its layout. Under React Navigation's `display: none`,
+ * FlashList would measure each row as 0 high, and mount them all to fill the viewport.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
