@@ -44,6 +44,18 @@ it('lets a slow refetch finish before it starts the next one', async () => {
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
+it('refetches less often while events keep coming', async () => {
+  const { socket, queryClient } = await startLiveUpdates();
+  const invalidateQueries = jest.spyOn(queryClient, 'invalidateQueries');
+
+  for (let eventIndex = 0; eventIndex < 25; eventIndex++) {
+    socket.onmessage({ data: '{"topic":"tasks"}' });
+    await jest.advanceTimersByTimeAsync(200);
+  }
+
+  expect(invalidateQueries.mock.calls.length).toBeLessThan(10);
+});
+
 it('reconnects after the socket closes', async () => {
   const { socket, createSocket } = await startLiveUpdates();
 

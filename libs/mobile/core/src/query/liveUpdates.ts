@@ -6,6 +6,13 @@ import { invalidateTopics, isTopic, TOPICS, type Topic } from './topics';
 
 /** A sync sends one event per document; events within this window cause one refetch. */
 const BATCH_WINDOW_MS = 150;
+/** The window grows while events keep coming, as in a multi-file upload. */
+const WINDOW_GROWTH_FACTOR = 1.5;
+const MAX_BATCH_WINDOW_MS = 1000;
+
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
 
 /** Refetches the topics that the server announces, and reconnects until unsubscribed. */
 export function subscribeToLiveUpdates(apiOrigin: string, queryClient: QueryClient): Unsubscribe {
@@ -19,10 +26,12 @@ export function subscribeToLiveUpdates(apiOrigin: string, queryClient: QueryClie
   /** Refetches never overlap: on a slow network, each would cancel the previous one's request. */
   async function refetchWhileChanged(topic: Topic): Promise<void> {
     refetchingTopics.add(topic);
-    while (changedTopics.has(topic)) {
-      await new Promise<void>((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
-      changedTopics.delete(topic);
-      if (isSubscribed) await invalidateTopics(queryClient, [topic]);
+    let windowMs = BATCH_WINDOW_MS;
+    await sleep(windowMs);
+    while (isSubscribed && changedTopics.delete(topic)) {
+      await invalidateTopics(queryClient, [topic]);
+      windowMs = Math.min(windowMs * WINDOW_GROWTH_FACTOR, MAX_BATCH_WINDOW_MS);
+      await sleep(windowMs);
     }
     refetchingTopics.delete(topic);
   }

@@ -24,6 +24,8 @@ export interface WriteOperation<Payload = unknown> {
   kind: string;
   /** Refetched before the write leaves the queue, so that an overlaid row does not flicker. */
   topics: Topic[];
+  /** Refetched likewise, but only after the last of the waiting writes of this kind. */
+  batchTopics?: Topic[];
   /** The write's title in the list of waiting changes. */
   getLabel(payload: Payload, t: TFunction): string;
   /** Must be idempotent: it runs again after a lost response or a kill. */

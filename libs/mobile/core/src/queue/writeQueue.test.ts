@@ -66,6 +66,27 @@ it('sends a held write once on reconnect', async () => {
   expect(queue.writes.getValue()).toEqual([]);
 });
 
+it.each([
+  ['accepted', () => Promise.resolve()],
+  ['refused', () => Promise.reject(new ApiError('not_found', 404))],
+])('refetches batchTopics once when the last write is %s', async (_outcome, sendLastWrite) => {
+  const { device, queue, runtime } = await startQueue();
+  const invalidateQueries = jest.spyOn(
+    runtime.account.getValue()!.queryClient,
+    'invalidateQueries',
+  );
+  sendWrite.mockResolvedValueOnce(undefined).mockImplementationOnce(sendLastWrite);
+  device.setOnline(false);
+  for (const recordId of ['a', 'b']) {
+    await queue.enqueue({ ...operation, batchTopics: ['tasks'] }, { ...RENAME, recordId });
+  }
+
+  device.setOnline(true);
+  await flushPromises();
+
+  expect(invalidateQueries.mock.calls).toEqual([[{ queryKey: ['tasks'] }]]);
+});
+
 it('doubles the delay after each transient failure', async () => {
   const { enqueue, advanceTime } = await startQueue();
   sendWrite.mockRejectedValue(new ApiError('internal_error', 500));

@@ -177,13 +177,23 @@ export class WriteQueue {
         files,
         onProgress,
       });
-      await invalidateTopics(queryClient, operation.topics);
+      const batchTopics = this.isLastOfKind(write) ? (operation.batchTopics ?? []) : [];
+      await invalidateTopics(queryClient, [...operation.topics, ...batchTopics]);
       if (!controller.signal.aborted) await this.removeWrite(write);
     } catch (error) {
-      if (!controller.signal.aborted) this.recordFailure(write, error);
+      if (controller.signal.aborted) return;
+      this.recordFailure(write, error);
+      // The earlier writes of the batch left this refetch to the one that was refused.
+      if (!isTransientError(error)) void invalidateTopics(queryClient, operation.batchTopics ?? []);
     } finally {
       this.controllers.delete(write.id);
     }
+  }
+
+  private isLastOfKind({ kind }: QueuedWrite): boolean {
+    return !this.writes
+      .getValue()
+      .some((write) => write.kind === kind && write.status === 'waiting');
   }
 
   private recordFailure(write: QueuedWrite, error: unknown): void {

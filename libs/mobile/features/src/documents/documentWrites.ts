@@ -12,7 +12,8 @@ export const MAX_DOCUMENT_NAME_LENGTH = 200;
 
 export const editDocumentWrite: WriteOperation<EditPayload> = {
   kind: 'document.edit',
-  topics: ['documents', 'procedures', 'tasks'],
+  topics: ['documents'],
+  batchTopics: ['procedures', 'tasks'],
   getLabel: ({ title }, t) => t('documents.queue.edit', { title }),
   async sendWrite({ edit }, { recordId, signal, queryClient }) {
     patchLibrary(queryClient, { items: [await updateDocument(recordId, edit, { signal })] });
@@ -21,7 +22,8 @@ export const editDocumentWrite: WriteOperation<EditPayload> = {
 
 export const deleteDocumentWrite: WriteOperation<{ title: string }> = {
   kind: 'document.delete',
-  topics: ['documents', 'procedures', 'shares', 'account'],
+  topics: ['documents'],
+  batchTopics: ['procedures', 'shares', 'account'],
   getLabel: ({ title }, t) => t('documents.queue.delete', { title }),
   async sendWrite(_payload, { recordId, signal, queryClient, services }) {
     await deleteDocument(recordId, { signal }).catch(ignoreNotFound);

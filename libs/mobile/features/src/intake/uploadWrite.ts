@@ -62,7 +62,8 @@ function omitEmptyFields(fields: Record<string, string | undefined>): Record<str
 
 export const uploadWrite: WriteOperation<UploadPayload> = {
   kind: 'document.upload',
-  topics: ['documents', 'account', 'procedures', 'connections'],
+  topics: ['documents'],
+  batchTopics: ['account', 'procedures', 'connections'],
   getLabel: ({ label }) => label,
   async sendWrite({ label, batchId, ...fields }, context) {
     const { recordId, files, signal, onProgress, services, transfers, queryClient } = context;
