@@ -10,6 +10,7 @@ from pathlib import Path
 import structlog
 from celery import Celery, signals
 
+from liasse.allocator import limit_retained_memory
 from liasse.jobs.broker import Broker
 from liasse.jobs.job import Job, QueueName
 from liasse.jobs.registry import HANDLERS
@@ -81,6 +82,7 @@ def _bind_handler(
 
 
 def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> None:
+    limit_retained_memory()
     profile = WORKER_PROFILES[queue_name]
     if profile.parser_modules:
         services.parser_pool.warm_up(profile.parser_modules)

@@ -17,8 +17,6 @@ from liasse.pdf.errors import ParserFailedError
 __all__ = ["DEFAULT_TIMEOUT_SECONDS", "ParserFailedError", "ParserPool"]
 
 DEFAULT_TIMEOUT_SECONDS = 60.0
-# By default, glibc keeps freed buffers of up to 32 MB, such as decoded pages, in each thread.
-_ALLOCATOR_ENVIRONMENT = {"MALLOC_MMAP_THRESHOLD_": "2000000"}
 
 Result = TypeVar("Result")
 ProgressCallback = Callable[[int], None]
@@ -39,7 +37,7 @@ class _ChildProcess:
                 stdout=subprocess.DEVNULL,
                 stderr=subprocess.DEVNULL,
                 # The parent's environment holds secrets.
-                env={"PYTHONPATH": os.pathsep.join(sys.path), **_ALLOCATOR_ENVIRONMENT},
+                env={"PYTHONPATH": os.pathsep.join(sys.path)},
                 # A Ctrl-C is for the parent, which lets running calls finish.
                 process_group=0,
             )

@@ -12,6 +12,8 @@ import traceback
 from io import BufferedIOBase
 from typing import Literal
 
+from liasse.allocator import limit_retained_memory
+
 MessageKind = Literal["progress", "result", "error"]
 
 # A 250-megapixel image takes 1 GB decoded, and 2 GB while it is rotated.
@@ -79,6 +81,7 @@ def _prepare_error(error: Exception) -> Exception:
 
 def _apply_limits(niceness: int) -> None:
     os.nice(niceness)
+    limit_retained_memory()
     # A core dump would write plaintext to disk.
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # macOS, used only for development, refuses this limit.

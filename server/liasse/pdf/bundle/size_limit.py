@@ -16,8 +16,9 @@ from liasse.pdf.bundle.images import Encoding, ReducibleImage
 from liasse.pdf.bundle.request import BundleTooLargeError, attribute_errors_to
 from liasse.pdf.normalization.objects import get_encoded_data
 
-_THREAD_COUNT = 4
-_SAMPLE_COUNT = 4
+# Each thread takes about 40 MB for an A4 page at 300 dpi.
+_THREAD_COUNT = 3
+_SAMPLE_COUNT = _THREAD_COUNT
 # Allows for the image dictionaries, whose length changes with their entries.
 _DICTIONARY_SLACK_BYTES = 64
 
