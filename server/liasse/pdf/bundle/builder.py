@@ -1,7 +1,7 @@
 """Assembles a bundle. Equal requests give equal bytes."""
 
 from collections.abc import Callable, Sequence
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import Future, ThreadPoolExecutor
 from io import BytesIO
 
 from pypdf import PageObject, PdfReader, PdfWriter
@@ -50,16 +50,19 @@ def build_bundle(
     if request.power_of_attorney:
         entries.insert(0, ContentsEntry(LETTER_SECTION_TITLE, LETTER_TITLE, 1))
     links: Sequence[CoverLink] = ()
-    if request.has_cover_page:
-        cover = draw_cover(request, entries)
-        _append_pages(writer, _read_pages(BytesIO(cover.content), watermark=None))
-        links = cover.links
-    first_entry_index = len(writer.pages)
-    overlay = _prepare_watermark(request, OVERLAY_STYLE)
-    if request.power_of_attorney:
-        letter = draw_letter(request.power_of_attorney, request.built_on)
-        _append_pages(writer, _read_pages(BytesIO(letter), overlay))
-    images = _append_sources(writer, request, contents, overlay, on_progress)
+    # pdfium releases the GIL, so identity pages render while the others are drawn and copied.
+    with ThreadPoolExecutor(_BURN_THREAD_COUNT) as executor:
+        burns = _start_burns(executor, request, contents)
+        if request.has_cover_page:
+            cover = draw_cover(request, entries)
+            _append_pages(writer, _read_pages(BytesIO(cover.content), watermark=None))
+            links = cover.links
+        first_entry_index = len(writer.pages)
+        overlay = _prepare_watermark(request, OVERLAY_STYLE)
+        if request.power_of_attorney:
+            letter = draw_letter(request.power_of_attorney, request.built_on)
+            _append_pages(writer, _read_pages(BytesIO(letter), overlay))
+        images = _append_sources(writer, request, contents, burns, overlay, on_progress)
     _add_navigation(writer, entries, first_entry_index, links)
     writer.metadata = {"/Title": request.title, "/Producer": "Liasse"}
     writer.root_object[NameObject("/Lang")] = TextStringObject("fr-FR")
@@ -79,31 +82,35 @@ def _prepare_watermark(request: BundleRequest, style: WatermarkStyle) -> Waterma
     return draw_watermark(request.watermark_text, request.built_on, style)
 
 
+def _start_burns(
+    executor: ThreadPoolExecutor, request: BundleRequest, contents: dict[str, bytes]
+) -> dict[BundleSource, Future[list[PageObject]]]:
+    return {
+        source: executor.submit(
+            _burn_source,
+            source,
+            contents.pop(source.document_id),
+            _prepare_watermark(request, BURNT_STYLE),
+        )
+        for source in request.sources
+        if source.is_identity and request.watermark_text
+    }
+
+
 def _append_sources(
     writer: PdfWriter,
     request: BundleRequest,
     contents: dict[str, bytes],
+    burns: dict[BundleSource, Future[list[PageObject]]],
     overlay: Watermark | None,
     on_progress: Callable[[int], None],
 ) -> list[ReducibleImage]:
     images = []
     page_index = len(writer.pages)
-    # pdfium and Pillow release the GIL, so identity pages render while the others are copied.
-    with ThreadPoolExecutor(_BURN_THREAD_COUNT) as executor:
-        burns = {
-            source: executor.submit(
-                _burn_source,
-                source,
-                contents.pop(source.document_id),
-                _prepare_watermark(request, BURNT_STYLE),
-            )
-            for source in request.sources
-            if source.is_identity and overlay
-        }
-        for index, source in enumerate(request.sources):
-            if source not in burns:
-                images += _copy_source(writer, source, contents.pop(source.document_id), overlay)
-                on_progress(_COPIED_PERCENT * (index + 1) // len(request.sources))
+    for index, source in enumerate(request.sources):
+        if source not in burns:
+            images += _copy_source(writer, source, contents.pop(source.document_id), overlay)
+            on_progress(_COPIED_PERCENT * (index + 1) // len(request.sources))
     for source in request.sources:
         if source in burns:
             pages = [

@@ -17,9 +17,7 @@ REDUCIBLE_MODES = tuple(_PIXEL_FORMAT_BY_MODE)
 
 def reduce_jpeg(content: bytes, mode: str, size: tuple[int, int], quality: int) -> bytes:
     """`mode` is Pillow's mode of `content`, and of the result."""
-    decoder = av.CodecContext.create("mjpeg", "r")
-    decoder.thread_count = 1
-    frame = decoder.decode(av.Packet(content))[0].reformat(
+    frame = _decode_frame(content).reformat(
         *size,
         format=_PIXEL_FORMAT_BY_MODE[mode],
         dst_color_range=ColorRange.JPEG,
@@ -32,6 +30,13 @@ def reduce_jpeg(content: bytes, mode: str, size: tuple[int, int], quality: int) 
     plane = frame.planes[0]
     image = Image.frombuffer("L", size, cast(bytes, plane), "raw", "L", plane.line_size, 1)
     return encode_jpeg(image, quality)
+
+
+def _decode_frame(content: bytes) -> av.VideoFrame:
+    """The decoder ends here, as it would keep the full-size frame in memory."""
+    decoder = av.CodecContext.create("mjpeg", "r")
+    decoder.thread_count = 1
+    return decoder.decode(av.Packet(content))[0]
 
 
 def _encode_color_frame(frame: av.VideoFrame, quality: int) -> bytes:

@@ -1,13 +1,14 @@
 """Chooses the mildest image reduction with which a bundle fits its size limit."""
 
 from bisect import bisect_left
-from collections.abc import Callable, Generator, Sequence
+from collections import Counter
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 from dataclasses import dataclass
+from functools import cache, partial
 from io import BytesIO
 from itertools import accumulate
-from statistics import mean
+from statistics import fmean
 from typing import Any
 
 from pypdf import PdfWriter
@@ -94,46 +95,52 @@ def _reduce_images(
     The estimate spares the passes at levels that are too mild. If it errs, the next level follows.
     """
     images = sorted(images, key=lambda image: len(image.original.data), reverse=True)
+
+    # The cache spares encoding the samples again at the chosen level.
+    @cache
+    def encode_image(level: _Level, index: int) -> Encoding:
+        with attribute_errors_to(images[index].document_id):
+            return images[index].encode(level.max_dpi, level.quality)
+
+    executor = ThreadPoolExecutor(_THREAD_COUNT)
+
+    def encode_images(level: _Level, indexes: Iterable[int]) -> Iterator[Encoding]:
+        return executor.map(partial(encode_image, level), indexes)
+
     saved_bytes = 0
-    for level in _LEVELS[_estimate_level_index(images, excess_bytes) :]:
-        with closing(_encode_images(images, level)) as encodings:
+    try:
+        for level in _LEVELS[_estimate_level_index(images, excess_bytes, encode_images) :]:
+            encodings = encode_images(level, range(len(images)))
             for image, encoding in zip(images, encodings, strict=True):
                 saved_bytes += len(get_encoded_data(image.stream)) - len(encoding.data)
                 image.store(encoding)
                 if saved_bytes >= excess_bytes:
                     return
                 on_progress(saved_bytes / excess_bytes)
+    finally:
+        executor.shutdown(cancel_futures=True)
 
 
-def _estimate_level_index(images: Sequence[ReducibleImage], excess_bytes: int) -> int:
+def _estimate_level_index(
+    images: Sequence[ReducibleImage],
+    excess_bytes: int,
+    encode_images: Callable[[_Level, Iterable[int]], Iterator[Encoding]],
+) -> int:
     """Bisect the levels on a few images, each of which stands for an equal share of the bytes."""
     offsets = list(accumulate(len(image.original.data) for image in images))
     total_bytes = offsets[-1]
-    sample_indexes = [
+    share_counts = Counter(
         bisect_left(offsets, total_bytes * (number + 0.5) / _SAMPLE_COUNT)
         for number in range(_SAMPLE_COUNT)
-    ]
-    samples = {index: images[index] for index in sample_indexes}
+    )
 
     def is_sufficient(level: _Level) -> bool:
-        encodings = _encode_images(list(samples.values()), level)
-        ratios = {
-            index: len(encoding.data) / len(sample.original.data)
-            for (index, sample), encoding in zip(samples.items(), encodings, strict=True)
-        }
-        return total_bytes * (1 - mean(ratios[index] for index in sample_indexes)) >= excess_bytes
+        size_ratios = [
+            len(encoding.data) / len(images[index].original.data)
+            for index, encoding in zip(
+                share_counts, encode_images(level, share_counts), strict=True
+            )
+        ]
+        return total_bytes * (1 - fmean(size_ratios, share_counts.values())) >= excess_bytes
 
     return bisect_left(_LEVELS, True, hi=len(_LEVELS) - 1, key=is_sufficient)
-
-
-def _encode_images(
-    images: Sequence[ReducibleImage], level: _Level
-) -> Generator[Encoding, None, None]:
-    """Closing the generator cancels the images that have not been started."""
-
-    def encode_image(image: ReducibleImage) -> Encoding:
-        with attribute_errors_to(image.document_id):
-            return image.encode(level.max_dpi, level.quality)
-
-    with ThreadPoolExecutor(_THREAD_COUNT) as executor:
-        yield from executor.map(encode_image, images)
