@@ -12,6 +12,24 @@ def test_entries_are_listed_newest_first_with_their_target(user):
     ]
 
 
+def test_deposit_takes_the_current_title(user):
+    document = user.upload_file(title="IMG_0042").json()
+    user.patch(f"/documents/{document['id']}", json={"title": "Bail signé"})
+
+    deposit = user.get("/activity").json()["items"][1]
+
+    assert (deposit["action"], deposit["targetName"]) == ("document_added", "Bail signé")
+
+
+def test_deposit_of_a_deleted_document_keeps_its_recorded_title(user):
+    document = user.upload_file(title="Bail signé").json()
+    user.delete(f"/documents/{document['id']}")
+
+    deposit = user.get("/activity").json()["items"][1]
+
+    assert (deposit["action"], deposit["targetName"]) == ("document_added", "Bail signé")
+
+
 def test_each_change_of_a_task_is_listed(user):
     task_path = f"/tasks/{user.post('/tasks', json={'title': 'Call'}).json()['id']}"
     user.patch(task_path, json={"title": "Call back"})
