@@ -1,6 +1,7 @@
 import type { Area } from '../navigation/types';
 import { ShareComposerScreen } from './composer/ShareComposerScreen';
 import { ShareDetailsScreen } from './details/ShareDetailsScreen';
+import { SharesBackground } from './SharesBackground';
 
 export type SharesTabParams = undefined;
 
@@ -13,4 +14,5 @@ export type SharesParams = {
 export const sharesArea: Area<SharesParams> = {
   screens: { ShareComposer: ShareComposerScreen, ShareDetails: ShareDetailsScreen },
   writes: [],
+  Background: SharesBackground,
 };

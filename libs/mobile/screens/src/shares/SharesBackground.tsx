@@ -1,0 +1,7 @@
+import { useShares } from '@liasse/features';
+
+/** Keeps the shares cached: offline, their tab lists them and a deletion names those affected. */
+export function SharesBackground(): null {
+  useShares();
+  return null;
+}
