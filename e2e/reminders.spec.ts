@@ -98,6 +98,17 @@ test('a notification tap opens the task after the lock', async ({ page, t, devic
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
 });
 
+test('a notification tap closes a sheet that was left open', async ({ page, t, device }) => {
+  await addTask(page, t, { title: TITLE, dayCount: 5 });
+  await page.getByRole('button', { name: `Snooze ${TITLE}` }).click();
+  const notificationId = await advanceToFirstNotification(device);
+
+  await device.pressNotification(notificationId);
+
+  await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a snooze to a chosen date moves the notification', async ({ page, t, device }) => {
   await addTask(page, t, { title: TITLE, dayCount: 5 });
 

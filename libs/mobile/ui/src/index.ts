@@ -58,6 +58,7 @@ export * from './pin/PinDots';
 export * from './progress/ProgressBar';
 export * from './progress/ProgressRing';
 export * from './progress/Spinner';
+export { closeAllSheets } from './sheets/closeAllSheets';
 export * from './sheets/ConfirmSheet';
 export * from './sheets/MenuSheet';
 export * from './sheets/OptionSheet';

@@ -1,5 +1,6 @@
 import { usePlatform } from '@liasse/core';
 import { useAnnounceNewDocuments, useInfoEntries } from '@liasse/features';
+import { closeAllSheets } from '@liasse/ui';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../navigation/types';
 
@@ -17,6 +18,7 @@ export function OrganizationsBackground(): null {
     () =>
       links.subscribe((url) => {
         if (!url.startsWith(DOCUMENTS_LINK)) return;
+        closeAllSheets();
         navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true });
       }),
     [links, navigation],

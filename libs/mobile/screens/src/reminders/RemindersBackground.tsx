@@ -1,5 +1,6 @@
 import { usePlatform } from '@liasse/core';
 import { useReminderNotifications } from '@liasse/features';
+import { closeAllSheets } from '@liasse/ui';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../navigation/types';
 
@@ -12,6 +13,7 @@ export function RemindersBackground(): null {
   useEffect(
     () =>
       notifications.subscribeToPress(({ route, taskId, procedureId, connectionId }) => {
+        closeAllSheets();
         if (route === 'Task' && taskId) navigation.navigate(route, { taskId });
         if (route === 'Checklist' && procedureId) navigation.navigate(route, { procedureId });
         if (route === 'Organization' && connectionId) {

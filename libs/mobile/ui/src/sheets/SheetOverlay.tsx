@@ -30,6 +30,7 @@ import { useAndroidBackPress } from '../navigation/useAndroidBackPress';
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/theme';
+import { useCloseAllHandler } from './closeAllSheets';
 import type { SheetProps } from './Sheet';
 import { useSheetStack } from './SheetHost';
 
@@ -74,6 +75,7 @@ export function SheetOverlay({
   }, [visible, openFraction]);
 
   useAndroidBackPress(isOnTop, requestClose);
+  useCloseAllHandler(visible, requestClose);
   useAnnouncement(isOnTop ? title : undefined);
 
   const panGesture = usePanGesture({
