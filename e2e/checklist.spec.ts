@@ -76,7 +76,7 @@ test('a scan started from a row is matched to it', async ({ page, t, api }) => {
 
 test('a collected PDF is unlocked from its row', async ({ page, api }) => {
   const credentials = { identifier: 'camille', password: 'protected-document' };
-  await api.sendJson('POST', '/connections', { orgId: 'edf', credentials });
+  await api.sendJson('POST', '/connections', { orgId: 'maif', credentials });
 
   await getExactButton(page, 'Unlock').click();
   await page.getByLabel('PDF password').fill('liasse');

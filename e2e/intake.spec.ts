@@ -78,6 +78,17 @@ test('acceptance 10: an offline upload is queued, then sent on reconnect', async
   expect(await listDocuments(api)).toHaveLength(1);
 });
 
+test('a double tap on Upload queues the file once', async ({ page, t, devApi, device }) => {
+  await device.setState({ isOnline: false });
+  await pickThroughMenu(page, t, device, [await devApi.createSpecimen('payslip')]);
+
+  await getExactButton(page, 'Upload 1 file').dblclick();
+
+  await device.restartApp();
+  await enterPin(page);
+  await expect(page.getByText('1 change waiting').first()).toBeVisible();
+});
+
 test('a scan queued offline survives a restart', async ({ page, t, api, device }) => {
   await device.setState({ isOnline: false });
   await scanThroughMenu(page, t);

@@ -156,7 +156,7 @@ test('missing dates', async ({ page, t, api, device, signIn, captureScreen }) =>
 test('row fixes', async ({ page, t, api, signIn, captureScreen }) => {
   await api.uploadSpecimen('id_card', { monthsAgo: 24, format: 'jpeg' }, { subtype: 'id_card' });
   const credentials = { identifier: 'camille', password: 'protected-document' };
-  await api.sendJson('POST', '/connections', { orgId: 'edf', credentials });
+  await api.sendJson('POST', '/connections', { orgId: 'maif', credentials });
   await createProcedure(api, 'rental_file');
   await signIn();
   await openChecklist(page, t, t('procedures.templates.rental_file'));

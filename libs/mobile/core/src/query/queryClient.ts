@@ -1,5 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { getErrorCode, isTransientError } from '../http/apiError';
+
+// With the default timer, the second tap of a double tap arrives before `isPending` is rendered.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
