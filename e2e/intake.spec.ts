@@ -84,6 +84,7 @@ test('a double tap on Upload queues the file once', async ({ page, t, devApi, de
 
   await getExactButton(page, 'Upload 1 file').dblclick();
 
+  await waitForHeading(page, 'Waiting for the network');
   await device.restartApp();
   await enterPin(page);
   await expect(page.getByText('1 change waiting').first()).toBeVisible();

@@ -1,9 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
@@ -17,20 +15,15 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -49,7 +42,6 @@ import File from 'lucide-react-native/icons/file';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import FileClock from 'lucide-react-native/icons/file-clock';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileSearch from 'lucide-react-native/icons/file-search';
@@ -57,7 +49,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import Flag from 'lucide-react-native/icons/flag';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -87,9 +78,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -97,10 +86,8 @@ import Plane from 'lucide-react-native/icons/plane';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
-import Receipt from 'lucide-react-native/icons/receipt';
 import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -132,8 +119,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Unplug from 'lucide-react-native/icons/unplug';
 import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
-import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
@@ -142,10 +127,8 @@ import Zap from 'lucide-react-native/icons/zap';
 export const glyphs = {
   'alarm-clock': AlarmClock,
   archive: Archive,
-  'arrow-down': ArrowDown,
   'arrow-left': ArrowLeft,
   'arrow-right': ArrowRight,
-  'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
   'badge-check': BadgeCheck,
   ban: Ban,
@@ -159,20 +142,15 @@ export const glyphs = {
   'calendar-check': CalendarCheck,
   'calendar-clock': CalendarClock,
   'calendar-plus': CalendarPlus,
-  camera: Camera,
   'camera-off': CameraOff,
   check: Check,
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
-  'chevron-up': ChevronUp,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
   'circle-minus': CircleMinus,
   'circle-pause': CirclePause,
-  'circle-plus': CirclePlus,
-  'circle-question-mark': CircleQuestionMark,
-  'circle-x': CircleX,
   clock: Clock,
   'clock-alert': ClockAlert,
   'cloud-off': CloudOff,
@@ -191,7 +169,6 @@ export const glyphs = {
   'file-archive': FileArchive,
   'file-badge': FileBadge,
   'file-check': FileCheck,
-  'file-clock': FileClock,
   'file-lock': FileLock,
   'file-plus': FilePlus,
   'file-search': FileSearch,
@@ -199,7 +176,6 @@ export const glyphs = {
   'file-x': FileX,
   files: Files,
   'fingerprint-pattern': FingerprintPattern,
-  flag: Flag,
   folder: Folder,
   'folder-input': FolderInput,
   'folder-open': FolderOpen,
@@ -229,9 +205,7 @@ export const glyphs = {
   'log-out': LogOut,
   mail: Mail,
   'mail-check': MailCheck,
-  'map-pin': MapPin,
   'message-square': MessageSquare,
-  minus: Minus,
   moon: Moon,
   package: Package,
   pencil: Pencil,
@@ -239,10 +213,8 @@ export const glyphs = {
   plug: Plug,
   plus: Plus,
   printer: Printer,
-  receipt: Receipt,
   'receipt-euro': ReceiptEuro,
   'refresh-cw': RefreshCw,
-  repeat: Repeat,
   'rotate-ccw': RotateCcw,
   'rotate-cw': RotateCw,
   'scan-face': ScanFace,
@@ -274,8 +246,6 @@ export const glyphs = {
   unplug: Unplug,
   upload: Upload,
   user: User,
-  users: Users,
-  wallet: Wallet,
   'wifi-off': WifiOff,
   x: X,
   zap: Zap,

@@ -10,7 +10,7 @@ import { Icon } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
 import { RowDividerContext } from '../layout/Card';
 import { Text } from '../text/Text';
-import { createThemedStyles, useIsLargeText } from '../theme/theme';
+import { createThemedStyles, useIsLargeText, useIsNarrowWindow } from '../theme/theme';
 import { toneColors, type Tone } from '../theme/tones';
 
 export interface ListRowProps {
@@ -28,6 +28,8 @@ export interface ListRowProps {
   value?: string;
   /** Non-interactive content; a control belongs in `trailingAction`. */
   trailing?: ReactNode;
+  /** Unlike `trailing`, it stays beside the text at large text sizes. */
+  statusIcon?: ReactNode;
   /** Controls, rendered as siblings of the pressable area. */
   leadingAction?: ReactNode;
   trailingAction?: ReactNode;
@@ -59,18 +61,21 @@ export function ListRow(props: ListRowProps): ReactElement {
   const styles = useStyles();
   const hasDivider = useContext(RowDividerContext);
   const isLargeText = useIsLargeText();
+  // A labelled button then goes under the text, while an icon button still fits beside it.
+  const isNarrow = useIsNarrowWindow() && !leadingAction;
   const [isPressed, setIsPressed] = useState(false);
   const mainStyle = [
     styles.main,
     Boolean(leadingAction) && styles.mainAfterAction,
     Boolean(trailingAction) && styles.mainBeforeAction,
     isLargeText && styles.mainLargeText,
+    isNarrow && styles.mainNarrow,
     disabled && styles.disabled,
   ];
 
   return (
     <View style={[hasDivider && styles.divider, isPressed && styles.pressed]}>
-      <View style={[styles.row, isLargeText && styles.wrap]}>
+      <View style={[styles.row, (isLargeText || isNarrow) && styles.wrap]}>
         {leadingAction}
         {onPress ? (
           <Pressable
@@ -145,6 +150,7 @@ function RowContent(props: ListRowProps): ReactElement {
       </View>
       {!isLargeText && valueText}
       {!isLargeText && trailing ? <View>{trailing}</View> : null}
+      {props.statusIcon}
       {selected !== undefined && selectionRole === 'switch' && <SwitchTrack value={selected} />}
       {selected !== undefined && selectionRole !== 'switch' && <CheckMark checked={selected} />}
       {props.chevron && <Icon name="chevron-right" size={18} color="textMuted" />}
@@ -172,6 +178,7 @@ const useStyles = createThemedStyles(({ colors, heights, spacing }) => ({
   mainAfterAction: { paddingLeft: 2 },
   mainBeforeAction: { paddingRight: spacing.sm },
   mainLargeText: { minWidth: '65%' },
+  mainNarrow: { minWidth: '70%' },
   text: { flex: 1, gap: 1 },
   strikethrough: { textDecorationLine: 'line-through' },
   value: { maxWidth: '45%' },

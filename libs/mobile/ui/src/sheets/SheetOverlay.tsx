@@ -29,7 +29,7 @@ import { useBottomInset } from '../layout/useBottomInset';
 import { useAndroidBackPress } from '../navigation/useAndroidBackPress';
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsLargeText } from '../theme/theme';
 import { useCloseAllHandler } from './closeAllSheets';
 import type { SheetProps } from './Sheet';
 import { useSheetStack } from './SheetHost';
@@ -60,6 +60,8 @@ export function SheetOverlay({
   const bottomInset = useBottomInset();
   const isOnTop = useSheetStack(visible);
   const isMotionReduced = useReducedMotion();
+  // At large text sizes, a fixed subtitle can leave no room for the content.
+  const isSubtitleScrolled = useIsLargeText() && scroll;
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
@@ -104,6 +106,12 @@ export function SheetOverlay({
     };
   });
 
+  const subtitleText = subtitle ? (
+    <Text variant="caption" color="textMuted">
+      {subtitle}
+    </Text>
+  ) : null;
+
   return (
     <GestureHandlerRootView style={[styles.overlay, !visible && styles.inactive]}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
@@ -141,11 +149,7 @@ export function SheetOverlay({
               </Pressable>
               <Freeze isFrozen={!visible}>
                 <Heading numberOfLines={3}>{title}</Heading>
-                {subtitle ? (
-                  <Text variant="caption" color="textMuted">
-                    {subtitle}
-                  </Text>
-                ) : null}
+                {!isSubtitleScrolled && subtitleText}
               </Freeze>
             </View>
           </GestureDetector>
@@ -156,6 +160,7 @@ export function SheetOverlay({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
+                {isSubtitleScrolled && subtitleText}
                 {children}
               </ScrollView>
             ) : (

@@ -219,7 +219,8 @@ export const procedures = {
     rowEmpty: 'Say who collects it for you.',
     rowComplete: 'For {{name}}',
     fillIn: 'Fill in',
-    message: 'Liasse writes the letter in French. It opens your file, ready to print and sign.',
+    message:
+      'Liasse writes the letter in French. It comes first in your file, ready to print and sign.',
     principalName: 'Your full name',
     principalAddress: 'Your address',
     proxyName: 'Full name of the person collecting it',

@@ -38,7 +38,7 @@ export function ResultRow({ result }: { result: UploadResult }): ReactElement {
       {...rowProps}
       title={document.title}
       subtitle={[t('intake.progress.saved'), ...typeLabel].join(' · ')}
-      trailing={<Icon name="circle-check" color="success" size={22} />}
+      statusIcon={<Icon name="circle-check" color="success" size={22} />}
       onPress={openDocument}
     />
   );

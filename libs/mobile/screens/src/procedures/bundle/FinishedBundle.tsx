@@ -82,7 +82,7 @@ export function FinishedBundle(props: FinishedBundleProps): ReactElement {
         <ListRow
           icon="download"
           title={t('procedures.bundle.save')}
-          trailing={bundleCopy.isSaving && spinner}
+          statusIcon={bundleCopy.isSaving && spinner}
           chevron={!bundleCopy.isSaving}
           disabled={bundleCopy.isSaving}
           onPress={() => bundleCopy.saveCopies([getOriginalFile(bundle.document)])}
@@ -92,7 +92,7 @@ export function FinishedBundle(props: FinishedBundleProps): ReactElement {
             icon="files"
             title={t('procedures.bundle.saveSeparately')}
             subtitle={t('procedures.bundle.saveSeparatelyHint')}
-            trailing={separateCopies.isSaving && spinner}
+            statusIcon={separateCopies.isSaving && spinner}
             chevron={!separateCopies.isSaving}
             disabled={separateCopies.isSaving}
             onPress={() => separateCopies.saveCopies(separateFiles)}

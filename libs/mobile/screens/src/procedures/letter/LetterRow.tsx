@@ -33,7 +33,7 @@ export function LetterRow({ procedure }: { procedure: Procedure }): ReactElement
           tone={isFormMissing ? 'warning' : 'primary'}
         />
       }
-      trailing={!isFormMissing && <ReadyIcon />}
+      statusIcon={!isFormMissing && <ReadyIcon />}
       trailingAction={
         isFormMissing &&
         isOpen && <Button compact label={t('procedures.letter.fillIn')} onPress={openForm} />

@@ -120,7 +120,7 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
         subtitle={row.message}
         subtitleTone={row.messageTone}
         leading={<RowThumbnail requirement={requirement} row={row} />}
-        trailing={renderStatus(requirement, isQueued)}
+        statusIcon={renderStatus(requirement, isQueued)}
         trailingAction={renderAction()}
         footer={renderFooter()}
         onPress={() => setOpenSheet('details')}
