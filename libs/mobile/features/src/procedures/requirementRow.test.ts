@@ -41,14 +41,14 @@ const MESSAGE_CASES: (RowCase & { name: string } & Record<Language, string>)[] =
     requirement: { reason: 'max_age_exceeded', nearestAgeMonths: 5, validUntil: '2026-11-04' },
     document: BILL,
     en: 'Your EDF bill is 5 months old. It must be 3 months old at most.',
-    fr: 'Votre facture EDF a 5 mois. Ancienneté maximale : 3 mois.',
+    fr: 'Votre facture EDF a 5 mois. Ancienneté max. : 3 mois.',
   },
   {
     name: 'a bill that is too old by a few days',
     requirement: { reason: 'max_age_exceeded', nearestAgeMonths: 3, validUntil: '2027-01-04' },
     document: BILL,
     en: 'Your EDF bill was good until 4 Jan. It must be 3 months old at most.',
-    fr: 'Votre facture EDF était valable jusqu’au 4 janv. Ancienneté maximale : 3 mois.',
+    fr: 'Votre facture EDF était valable jusqu’au 4 janv. Ancienneté max. : 3 mois.',
   },
   {
     name: 'a bill that will be too old at the appointment',
@@ -56,7 +56,7 @@ const MESSAGE_CASES: (RowCase & { name: string } & Record<Language, string>)[] =
     document: BILL,
     procedure: { referenceDate: '2027-03-02' },
     en: 'Your EDF bill will be too old on 2 Mar. It must be 3 months old at most.',
-    fr: 'Le 2 mars, votre facture EDF ne sera plus valable. Ancienneté maximale : 3 mois.',
+    fr: 'Le 2 mars, votre facture EDF ne sera plus valable. Ancienneté max. : 3 mois.',
   },
   {
     name: 'an expired card',
@@ -143,7 +143,7 @@ describe.each(['en', 'fr'] as const)('the message in %s', (language) => {
 
 test.each([
   ['en', ['Oct', 'Nov missing', 'Dec']],
-  ['fr', ['Oct.', 'Nov. manquant', 'Déc.']],
+  ['fr', ['Oct.', 'Nov. absent', 'Déc.']],
 ] as const)('an incomplete series names its missing month in %s', (language, expectedLabels) => {
   const { periods } = buildRow({ requirement: createTestPayslips() }, language);
 

@@ -103,8 +103,8 @@ export const documents: typeof en = {
     start: 'Sélectionner',
     all: 'Tout',
     none: 'Aucun',
-    count_one: '{{count}} sélectionné',
-    count_other: '{{count}} sélectionnés',
+    count_one: '{{count}} choisi',
+    count_other: '{{count}} choisis',
     limit: 'Vous pouvez sélectionner {{maxCount}} documents à la fois.',
   },
   actions: {
