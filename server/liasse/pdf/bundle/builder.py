@@ -12,14 +12,13 @@ from liasse.pdf.bundle.cover import ContentsEntry, CoverLink, draw_cover
 from liasse.pdf.bundle.images import ReducibleImage, find_reducible_images
 from liasse.pdf.bundle.letter import LETTER_SECTION_TITLE, LETTER_TITLE, draw_letter
 from liasse.pdf.bundle.pages import copy_drawing
-from liasse.pdf.bundle.raster import rasterize_page
+from liasse.pdf.bundle.raster import burn_watermark
 from liasse.pdf.bundle.request import Bundle, BundleRequest, BundleSource, attribute_errors_to
 from liasse.pdf.bundle.size_limit import write_within_limit
 from liasse.pdf.bundle.watermark import (
     BURNT_STYLE,
     OVERLAY_STYLE,
     Watermark,
-    WatermarkStyle,
     apply_watermark,
     draw_watermark,
 )
@@ -58,7 +57,7 @@ def build_bundle(
             _append_pages(writer, _read_pages(BytesIO(cover.content), watermark=None))
             links = cover.links
         first_entry_index = len(writer.pages)
-        overlay = _prepare_watermark(request, OVERLAY_STYLE)
+        overlay = _draw_overlay(request)
         if request.power_of_attorney:
             letter = draw_letter(request.power_of_attorney, request.built_on)
             _append_pages(writer, _read_pages(BytesIO(letter), overlay))
@@ -76,10 +75,10 @@ def build_bundle(
     return Bundle(content, len(writer.pages))
 
 
-def _prepare_watermark(request: BundleRequest, style: WatermarkStyle) -> Watermark | None:
+def _draw_overlay(request: BundleRequest) -> Watermark | None:
     if not request.watermark_text:
         return None
-    return draw_watermark(request.watermark_text, request.built_on, style)
+    return draw_watermark(request.watermark_text, request.built_on, OVERLAY_STYLE)
 
 
 def _start_burns(
@@ -90,7 +89,7 @@ def _start_burns(
             _burn_source,
             source,
             contents.pop(source.document_id),
-            _prepare_watermark(request, BURNT_STYLE),
+            draw_watermark(request.watermark_text, request.built_on, BURNT_STYLE),
         )
         for source in request.sources
         if source.is_identity and request.watermark_text
@@ -131,11 +130,10 @@ def _copy_source(
         return find_reducible_images(source.document_id, pages, content)
 
 
-def _burn_source(
-    source: BundleSource, content: bytes, watermark: Watermark | None
-) -> list[PageObject]:
+def _burn_source(source: BundleSource, content: bytes, watermark: Watermark) -> list[PageObject]:
     with attribute_errors_to(source.document_id):
-        return [rasterize_page(page) for page in _read_source(source, BytesIO(content), watermark)]
+        pages = _read_source(source, BytesIO(content), watermark=None)
+        return [burn_watermark(page, watermark) for page in pages]
 
 
 def _read_source(

@@ -1,7 +1,8 @@
 import pytest
-from PIL import Image, ImageChops, ImageStat
+from PIL import Image, ImageChops, ImageOps, ImageStat
 from pypdf.generic import ArrayObject, FloatObject, NameObject, RectangleObject
 
+from liasse.pdf.bundle import raster
 from liasse.pdf.writing import add_object, build_stream
 from tests.pdf.bundle.sources import (
     WATERMARK_TEXT,
@@ -117,3 +118,23 @@ def test_a_burnt_page_keeps_its_colours():
 
 def test_an_identity_page_is_copied_when_there_is_no_watermark():
     assert extract_texts(bundle_files(create_text_pdf("carte"), identity_indexes=[0])) == ["carte"]
+
+
+@pytest.mark.parametrize("size", [(1512, 2016), (2016, 1134)])
+def test_a_photo_is_burnt_like_any_other_page(size, monkeypatch):
+    gradient = Image.radial_gradient("L").resize(size)
+    photo = encode_image(ImageOps.colorize(gradient, "navy", "white"), "JPEG")
+    pixels = render_pdf(bundle_watermarked(photo, identity_indexes=[0]))
+
+    monkeypatch.setattr(raster, "open_page_photo", lambda page: None)
+    expected = render_pdf(bundle_watermarked(photo, identity_indexes=[0]))
+
+    assert ImageStat.Stat(ImageChops.difference(pixels, expected).convert("L")).mean[0] < 1
+
+
+def test_a_burnt_photo_keeps_its_own_resolution():
+    photo = encode_image(Image.new("RGB", (1512, 2016), "white"), "JPEG")
+
+    (image,) = read_pdf(bundle_watermarked(photo, identity_indexes=[0])).pages[0].images
+
+    assert image.image.width == pytest.approx(1512, abs=1)
