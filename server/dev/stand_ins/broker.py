@@ -32,6 +32,6 @@ def create_filesystem_broker(directory: Path) -> Broker:
             "data_folder_in": str(message_directory),
             "data_folder_out": str(message_directory),
             "control_folder": str(directory / "control"),
-            "polling_interval": 0.02,
+            "polling_interval": 0.01,
         },
     )

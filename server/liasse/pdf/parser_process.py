@@ -25,6 +25,8 @@ MAX_REUSABLE_PEAK_BYTES = 400 * 1024**2
 def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) -> None:
     threading.Thread(target=_exit_with_parent, daemon=True).start()
     _apply_limits(niceness)
+    # By default, a thread that returns from pdfium or Pillow waits 5 ms for the GIL, at each call.
+    sys.setswitchinterval(0.0002)
     # Linux carries the parent's peak over into the child.
     max_peak_bytes = max(MAX_REUSABLE_PEAK_BYTES, _get_peak_bytes())
     stream = socket.socket(fileno=socket_descriptor).makefile("rwb")
