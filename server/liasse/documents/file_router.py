@@ -60,7 +60,7 @@ def get_document_preview(
         return StreamingResponse(chunks, media_type=MediaType.PDF)
     # An image that is opened before its job has run.
     with convert_parser_errors():
-        assets = transaction.services.parser_pool.run(
+        assets = transaction.services.parser_pool.run_function(
             derive_assets,
             store.read_file(document.storage_path),
             timeout_seconds=REQUEST_PARSER_TIMEOUT_SECONDS,

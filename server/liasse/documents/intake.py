@@ -149,7 +149,7 @@ def _write_objects(
 
 def _run_inspection(transaction: Transaction, content: bytes, password: str | None) -> Inspection:
     with convert_parser_errors():
-        return transaction.services.parser_pool.run(
+        return transaction.services.parser_pool.run_function(
             inspect_file, content, password, timeout_seconds=REQUEST_PARSER_TIMEOUT_SECONDS
         )
 

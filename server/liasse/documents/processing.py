@@ -55,7 +55,7 @@ def process_document(services: Services, document_id: str) -> None:
         return
     try:
         content = pending.store.read_file(pending.document.readable_key)
-        assets = services.parser_pool.run(
+        assets = services.parser_pool.run_function(
             derive_assets, content, timeout_seconds=_PARSER_TIMEOUT_SECONDS
         )
     except (FileRejectedError, ObjectNotFoundError, ParserFailedError):
@@ -121,7 +121,7 @@ def _run_detector(
 ) -> Detection | None:
     """A document that cannot be read is still usable, so a failure gives an empty detection."""
     try:
-        return services.parser_pool.run(
+        return services.parser_pool.run_function(
             detector, pdf, pending.today, timeout_seconds=_PARSER_TIMEOUT_SECONDS
         )
     except Exception:

@@ -95,7 +95,7 @@ class _ChildProcess:
             raise value
         return cast("Result", value)
 
-    def stop(self) -> None:
+    def stop_process(self) -> None:
         self._process.kill()
         self._process.communicate()
         with suppress(ConnectionError):
@@ -116,7 +116,7 @@ class ParserPool:
         for _ in range(process_count):
             self._slots.put(None)
 
-    def run(
+    def run_function(
         self,
         function: Callable[..., Result],
         *args: object,
@@ -148,14 +148,14 @@ class ParserPool:
     def close(self) -> None:
         """Wait for the running calls, then stop every process."""
         self._is_closed = True
-        self._update_slots(lambda child: child.stop() if child else None)
+        self._update_slots(lambda child: child.stop_process() if child else None)
 
     def _ensure_started(self, child: _ChildProcess | None) -> _ChildProcess:
         if child and child.is_reusable:
             return child
         replacement = _ChildProcess(self._niceness, self._module_names)
         if child:
-            child.stop()
+            child.stop_process()
         return replacement
 
     def _update_slots(self, update: Callable[[_ChildProcess | None], _ChildProcess | None]) -> None:

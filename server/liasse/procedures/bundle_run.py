@@ -62,7 +62,7 @@ def run_bundle_job(services: Services, job_id: str) -> None:
     if not (attempt := _start_attempt(services, job_id)):
         return
     try:
-        bundle = _build(services, attempt)
+        bundle = _build_pdf(services, attempt)
         with _lock_attempt(services, attempt) as (transaction, user, job):
             if job:
                 procedure = transaction.session.get_one(Procedure, job.procedure_id)
@@ -107,7 +107,7 @@ def _start_attempt(services: Services, job_id: str) -> _Attempt | None:
         )
 
 
-def _build(services: Services, attempt: _Attempt) -> Bundle:
+def _build_pdf(services: Services, attempt: _Attempt) -> Bundle:
     contents: dict[str, bytes] = {}
     for source in attempt.request.sources:
         contents[source.document_id] = _read_normalized_pdf(services, attempt, source.document_id)
@@ -121,7 +121,7 @@ def _build(services: Services, attempt: _Attempt) -> Bundle:
         report_progress(percent)
 
     try:
-        return services.parser_pool.run(
+        return services.parser_pool.run_function(
             build_bundle,
             attempt.request,
             contents,
@@ -134,7 +134,7 @@ def _build(services: Services, attempt: _Attempt) -> Bundle:
             report_progress(_STARTED_PERCENT)
             content = _read_normalized_pdf(services, attempt, source.document_id)
             with attribute_errors_to(source.document_id):
-                services.parser_pool.run(
+                services.parser_pool.run_function(
                     build_bundle,
                     replace(
                         attempt.request, sources=(source,), max_size_bytes=_MAX_INPUT_SIZE_BYTES
@@ -157,7 +157,7 @@ def _read_normalized_pdf(services: Services, attempt: _Attempt, document_id: str
         return content
     # An extra that was just uploaded has no rendition yet, and the bundle does not wait for it.
     with attribute_errors_to(document.id):
-        return services.parser_pool.run(derive_assets, content).rendition or content
+        return services.parser_pool.run_function(derive_assets, content).rendition or content
 
 
 def _create_progress_reporter(services: Services, attempt: _Attempt) -> Callable[[int], None]:

@@ -181,7 +181,7 @@ def build_letter(transaction: Transaction, user: User, procedure: Procedure) -> 
         raise NotFoundError("letter")
     if not form.is_complete:
         raise ApiError(ErrorCode.PROCEDURE_NOT_READY, "A required field of `form` is empty.")
-    return transaction.services.parser_pool.run(
+    return transaction.services.parser_pool.run_function(
         draw_letter,
         PowerOfAttorney(**form.model_dump()),
         transaction.today,

@@ -50,5 +50,5 @@ def build_pdf(*rows, is_stream_reversed=False, rotation=0):
     return output.getvalue()
 
 
-def detect(*rows, **options):
+def detect_rows(*rows, **options):
     return detect_from_text_layer(build_pdf(*rows, **options), TODAY) or Detection()

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from liasse.documents.taxonomy import DocType, Subtype
-from tests.detection.documents import BILL, detect
+from tests.detection.documents import BILL, detect_rows
 
 
 @pytest.mark.parametrize(
@@ -23,7 +23,7 @@ from tests.detection.documents import BILL, detect
     ],
 )
 def test_bill_date_label_gives_the_issue_date(line):
-    assert detect(*BILL, line).issued_at == date(2026, 7, 2)
+    assert detect_rows(*BILL, line).issued_at == date(2026, 7, 2)
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_bill_date_label_gives_the_issue_date(line):
     ],
 )
 def test_other_date_on_a_bill_is_not_the_issue_date(line):
-    assert detect(*BILL, line).issued_at is None
+    assert detect_rows(*BILL, line).issued_at is None
 
 
 @pytest.mark.parametrize(
@@ -56,7 +56,7 @@ def test_other_date_on_a_bill_is_not_the_issue_date(line):
     ],
 )
 def test_utility_bill_is_a_proof_of_address(rows, issuer):
-    detection = detect(*rows)
+    detection = detect_rows(*rows)
     assert (detection.subtype, detection.issuer) == (Subtype.UTILITY_BILL, issuer)
 
 
@@ -69,12 +69,12 @@ def test_utility_bill_is_a_proof_of_address(rows, issuer):
     ],
 )
 def test_operator_bill_is_a_phone_bill(rows, issuer):
-    detection = detect(*rows)
+    detection = detect_rows(*rows)
     assert (detection.doc_type, detection.issuer) == (DocType.PHONE_BILL, issuer)
 
 
 def test_payment_schedule_is_not_a_bill():
-    detection = detect(
+    detection = detect_rows(
         "EDF",
         "# Votre échéancier",
         "Électricité : consommation estimée de 3 400 kWh, compteur 418",
@@ -84,7 +84,7 @@ def test_payment_schedule_is_not_a_bill():
 
 
 def test_bill_with_a_payment_schedule_is_a_bill():
-    detection = detect(*BILL, "Facture du 02/07/2026", "# Votre échéancier", "10 mensualités")
+    detection = detect_rows(*BILL, "Facture du 02/07/2026", "# Votre échéancier", "10 mensualités")
     assert detection.subtype is Subtype.UTILITY_BILL
 
 
@@ -97,11 +97,11 @@ def test_bill_with_a_payment_schedule_is_a_bill():
     ],
 )
 def test_shop_invoice_is_other(rows):
-    assert detect("# Facture", *rows, "Total TTC 499,00").doc_type is DocType.OTHER
+    assert detect_rows("# Facture", *rows, "Total TTC 499,00").doc_type is DocType.OTHER
 
 
 def test_supplier_contract_certificate_is_a_proof_of_address():
-    detection = detect(
+    detection = detect_rows(
         "# Attestation titulaire de contrat",
         "EDF atteste que Léa Petit est titulaire d’un contrat d’électricité.",
     )

@@ -4,7 +4,7 @@ import pytest
 
 from liasse.detection.result import Detection
 from liasse.documents.taxonomy import DocType, Subtype
-from tests.detection.documents import PAGE_BREAK, detect
+from tests.detection.documents import PAGE_BREAK, detect_rows
 
 CONTRACT = ("# Contrat de travail", "Entre les soussignés", "Article 1 : période d’essai")
 EMPLOYER_CERTIFICATE = (
@@ -32,7 +32,7 @@ BIRTH_CERTIFICATE = (
     ],
 )
 def test_certificate_subtype_is_recognized(rows, subtype):
-    assert detect(*rows).subtype is subtype
+    assert detect_rows(*rows).subtype is subtype
 
 
 @pytest.mark.parametrize(
@@ -50,34 +50,34 @@ def test_certificate_subtype_is_recognized(rows, subtype):
     ],
 )
 def test_letter_date_gives_the_issue_date(line):
-    assert detect(*STUDENT_CERTIFICATE, line).issued_at == date(2026, 9, 14)
+    assert detect_rows(*STUDENT_CERTIFICATE, line).issued_at == date(2026, 9, 14)
 
 
 def test_contract_is_dated_on_its_last_page():
-    detection = detect(*CONTRACT, *[PAGE_BREAK, "Article"] * 4, "Fait à Lyon, le 14/09/2026")
+    detection = detect_rows(*CONTRACT, *[PAGE_BREAK, "Article"] * 4, "Fait à Lyon, le 14/09/2026")
     assert detection.issued_at == date(2026, 9, 14)
 
 
 def test_dates_that_an_employer_certificate_quotes_are_not_its_issue_date():
-    assert detect(*EMPLOYER_CERTIFICATE).issued_at is None
+    assert detect_rows(*EMPLOYER_CERTIFICATE).issued_at is None
 
 
 def test_birth_and_marriage_dates_are_not_the_issue_date():
-    assert detect(*BIRTH_CERTIFICATE).issued_at is None
+    assert detect_rows(*BIRTH_CERTIFICATE).issued_at is None
 
 
 def test_birth_certificate_is_dated_by_its_copy():
-    detection = detect(*BIRTH_CERTIFICATE, "Pour extrait conforme, à Nantes, le 14/09/2026")
+    detection = detect_rows(*BIRTH_CERTIFICATE, "Pour extrait conforme, à Nantes, le 14/09/2026")
     assert detection.issued_at == date(2026, 9, 14)
 
 
 def test_benefit_certificate_names_its_issuer():
-    detection = detect("Caf du Rhône", "# Attestation de paiement", "Aide au logement")
+    detection = detect_rows("Caf du Rhône", "# Attestation de paiement", "Aide au logement")
     assert (detection.doc_type, detection.issuer) == (DocType.CERTIFICATE, "CAF")
 
 
 def test_list_of_required_documents_has_no_type():
-    detection = detect(
+    detection = detect_rows(
         "# Pièces à fournir",
         "Carte nationale d’identité ou passeport",
         "Bulletin de salaire",
@@ -89,5 +89,5 @@ def test_list_of_required_documents_has_no_type():
 
 
 def test_document_of_unknown_type_keeps_its_explicit_date():
-    detection = detect("Édité le 14/09/2026", "Compte rendu de la réunion des parents " * 4)
+    detection = detect_rows("Édité le 14/09/2026", "Compte rendu de la réunion des parents " * 4)
     assert detection == Detection(issued_at=date(2026, 9, 14))

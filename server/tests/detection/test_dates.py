@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from tests.detection.documents import BILL, PAYSLIP, detect
+from tests.detection.documents import BILL, PAYSLIP, detect_rows
 
 
 @pytest.mark.parametrize(
@@ -27,25 +27,25 @@ from tests.detection.documents import BILL, PAYSLIP, detect
     ],
 )
 def test_date_format_is_parsed(printed_date):
-    assert detect(*BILL, f"Date de facture : {printed_date}").issued_at == date(2026, 2, 1)
+    assert detect_rows(*BILL, f"Date de facture : {printed_date}").issued_at == date(2026, 2, 1)
 
 
 @pytest.mark.parametrize(("name", "month"), [("juin", 6), ("juil.", 7), ("août", 8), ("sept.", 9)])
 def test_month_name_is_parsed(name, month):
-    assert detect(*BILL, f"Facture du 3 {name} 2026").issued_at == date(2026, month, 3)
+    assert detect_rows(*BILL, f"Facture du 3 {name} 2026").issued_at == date(2026, month, 3)
 
 
 @pytest.mark.parametrize("printed_date", ["31/02/2026", "12/25/2026", "01.02.26.45.10", "12/01"])
 def test_invalid_date_is_left_empty(printed_date):
-    assert detect(*BILL, f"Date de facture : {printed_date}").issued_at is None
+    assert detect_rows(*BILL, f"Date de facture : {printed_date}").issued_at is None
 
 
 def test_future_issue_date_is_left_empty():
-    assert detect(*BILL, "Facture du 21/01/2027").issued_at is None
+    assert detect_rows(*BILL, "Facture du 21/01/2027").issued_at is None
 
 
 def test_range_bound_is_not_an_issue_date():
-    assert detect(*BILL, "Facture du 01/11/2026 au 30/11/2026").issued_at is None
+    assert detect_rows(*BILL, "Facture du 01/11/2026 au 30/11/2026").issued_at is None
 
 
 @pytest.mark.parametrize(
@@ -64,8 +64,8 @@ def test_range_bound_is_not_an_issue_date():
     ],
 )
 def test_period_format_is_parsed(printed_period):
-    assert detect(*PAYSLIP, printed_period).period_month == "2026-12"
+    assert detect_rows(*PAYSLIP, printed_period).period_month == "2026-12"
 
 
 def test_yearly_range_gives_no_period_month():
-    assert detect(*PAYSLIP, "Période du 01/06/2026 au 31/05/2027").period_month is None
+    assert detect_rows(*PAYSLIP, "Période du 01/06/2026 au 31/05/2027").period_month is None

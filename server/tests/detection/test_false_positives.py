@@ -1,7 +1,7 @@
 import pytest
 
 from liasse.documents.taxonomy import DocType
-from tests.detection.documents import PAYSLIP, detect
+from tests.detection.documents import PAYSLIP, detect_rows
 
 ELECTRICITY = "EDF : abonnement d’électricité, compteur à 1 234 kWh"
 HOME = "Assurance habitation MAIF : logement assuré, dégâts des eaux"
@@ -26,7 +26,7 @@ HOLDER = ("République française", "Nom : Martin | Prénoms : Camille", "Née l
     ids=lambda rows: " / ".join(rows[:2]),
 )
 def test_document_that_only_shares_its_vocabulary_is_not_a_proof_of_address(rows):
-    assert detect(*rows).doc_type is not DocType.PROOF_OF_ADDRESS
+    assert detect_rows(*rows).doc_type is not DocType.PROOF_OF_ADDRESS
 
 
 @pytest.mark.parametrize(
@@ -38,8 +38,8 @@ def test_document_that_only_shares_its_vocabulary_is_not_a_proof_of_address(rows
     ],
 )
 def test_document_that_names_an_id_is_not_an_identity_document(heading):
-    assert detect(heading, *HOLDER).doc_type is not DocType.ID_DOCUMENT
+    assert detect_rows(heading, *HOLDER).doc_type is not DocType.ID_DOCUMENT
 
 
 def test_advance_payment_does_not_date_a_pay_slip():
-    assert detect(*PAYSLIP, "Acompte versé le 15/12/2026").issued_at is None
+    assert detect_rows(*PAYSLIP, "Acompte versé le 15/12/2026").issued_at is None

@@ -18,7 +18,7 @@ BILL = render_specimen(SpecimenKind.ENERGY_BILL, date(2026, 1, 4), issuer="EDF")
 
 
 class CrashingParserPool:
-    def run(self, *arguments, **options):
+    def run_function(self, *arguments, **options):
         raise ParserFailedError("exit code -11")
 
 

@@ -58,10 +58,12 @@ class Request:
         container[name] = value
         return self
 
-    def send(self, client, **options):
+    def send_request(self, client, **options):
         """`options` replace the body."""
-        path_values = {name: _quote(value) for name, value in self.values["path"].items()}
-        query = "&".join(f"{name}={_quote(value)}" for name, value in self.values["query"].items())
+        path_values = {name: _quote_value(value) for name, value in self.values["path"].items()}
+        query = "&".join(
+            f"{name}={_quote_value(value)}" for name, value in self.values["query"].items()
+        )
         url = f"{self.operation.path.format(**path_values)}?{query}"
         return client.request(self.operation.method, url, **(options or self._encode_body()))
 
@@ -78,7 +80,7 @@ def encode_text(value):
     return str(value).encode(errors="surrogatepass")
 
 
-def _quote(value):
+def _quote_value(value):
     # httpx refuses a URL of more than 65,536 characters.
     return quote(encode_text(value)[:5000], safe="")
 

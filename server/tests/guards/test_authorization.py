@@ -69,7 +69,7 @@ def send_foreign_ids(user, records, other_records):
         other_id = getattr(other_records, attribute)
         request = build_request(operation, records)
         request.set_value(field, [other_id] if field.is_list else other_id)
-        status_by_case[case] = request.send(user).status_code
+        status_by_case[case] = request.send_request(user).status_code
     return status_by_case
 
 
@@ -88,7 +88,7 @@ def other_records(other_user, run_jobs):
 
 def test_every_private_operation_needs_a_token(client, records):
     statuses = {
-        operation.id: build_request(operation, records).send(client).status_code
+        operation.id: build_request(operation, records).send_request(client).status_code
         for operation in PRIVATE_OPERATIONS
     }
 
@@ -99,7 +99,7 @@ def test_generated_requests_reach_the_owner_s_records(user, records):
     """Otherwise a refusal in the other tests could come from the request itself."""
     codes = {}
     for operation in PRIVATE_OPERATIONS:
-        if (response := build_request(operation, records).send(user)).is_error:
+        if (response := build_request(operation, records).send_request(user)).is_error:
             codes[operation.id] = response.json()["code"]
 
     assert codes == {"submitReceipt": "receipt_invalid", "completeConsent": "token_invalid"}
@@ -122,6 +122,6 @@ def test_another_user_s_id_changes_no_row(engine, user, records, other_records):
 def test_no_read_returns_another_user_s_ids(user, records, other_user, other_records):
     reads = [operation for operation in PRIVATE_OPERATIONS if operation.method == "GET"]
 
-    text = "".join(build_request(operation, records).send(user).text for operation in reads)
+    text = "".join(build_request(operation, records).send_request(user).text for operation in reads)
 
     assert [each for each in (other_user.id, *asdict(other_records).values()) if each in text] == []

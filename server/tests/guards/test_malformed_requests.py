@@ -51,15 +51,15 @@ def test_malformed_field_never_gives_a_server_error(engine, user, records, run_j
                 for field, value in changes:
                     request.set_value(field, value)
                 case = operation.id, [(field.name, value) for field, value in changes]
-                if (response := request.send(user)).status_code == 429:
+                if (response := request.send_request(user)).status_code == 429:
                     with engine.begin() as connection:
                         connection.execute(delete(RateLimitCounter))
-                    response = request.send(user)
+                    response = request.send_request(user)
                 yield case, response
         # An accepted value must not break a job or a later read either.
         run_jobs()
         for operation in (each for each in OPERATIONS if each.method == "GET"):
-            yield operation.id, build_request(operation, records).send(user)
+            yield operation.id, build_request(operation, records).send_request(user)
 
     assert list_server_errors(send_requests()) == []
 
@@ -68,7 +68,10 @@ def test_malformed_json_never_gives_a_server_error(user, records):
     headers = {"Content-Type": "application/json"}
 
     responses = (
-        ((each.id, body), build_request(each, records).send(user, content=body, headers=headers))
+        (
+            (each.id, body),
+            build_request(each, records).send_request(user, content=body, headers=headers),
+        )
         for each in BODY_OPERATIONS
         for body in malformed_values.JSON_BODIES
     )

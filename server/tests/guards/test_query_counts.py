@@ -9,7 +9,7 @@ def count_statements(engine, user, records):
     counts = {}
     for operation in (each for each in OPERATIONS if each.method == "GET"):
         with record_statements(engine) as statements:
-            build_request(operation, records).send(user).raise_for_status()
+            build_request(operation, records).send_request(user).raise_for_status()
         counts[operation.id] = len(statements)
     return counts
 

@@ -20,8 +20,8 @@ import os
 from liasse.pdf.parser_pool import ParserPool
 from tests.pdf.fixtures.parser_functions import report_then_hang
 pool = ParserPool(1)
-print(pool.run(os.getpid), flush=True)
-pool.run(report_then_hang, on_progress=os._exit)
+print(pool.run_function(os.getpid), flush=True)
+pool.run_function(report_then_hang, on_progress=os._exit)
 """
 
 
@@ -42,101 +42,101 @@ def wait_until_exited(process_id):
 
 
 def test_one_child_serves_successive_calls(pool):
-    assert pool.run(os.getpid) == pool.run(os.getpid) != os.getpid()
+    assert pool.run_function(os.getpid) == pool.run_function(os.getpid) != os.getpid()
 
 
 def test_large_bytes_cross_in_both_directions(pool):
-    assert pool.run(bytes.upper, b"a" * 20_000_000) == b"A" * 20_000_000
+    assert pool.run_function(bytes.upper, b"a" * 20_000_000) == b"A" * 20_000_000
 
 
 def test_concurrent_callers_get_their_own_results():
     with closing(ParserPool(2)) as pool, ThreadPoolExecutor(6) as executor:
-        results = list(executor.map(lambda number: pool.run(abs, -number), range(60)))
+        results = list(executor.map(lambda number: pool.run_function(abs, -number), range(60)))
 
     assert results == list(range(60))
 
 
 def test_rejection_propagates_with_its_reason(pool):
     with pytest.raises(FileRejectedError) as raised:
-        pool.run(detect_media_type, b"")
+        pool.run_function(detect_media_type, b"")
 
     assert raised.value.reason is RejectionReason.FILE_EMPTY
 
 
 def test_other_exceptions_propagate(pool):
     with pytest.raises(ZeroDivisionError):
-        pool.run(divmod, 1, 0)
+        pool.run_function(divmod, 1, 0)
 
 
 def test_failed_warm_up_import_is_reported(pool):
     pool.warm_up(["liasse.pdf.absent"])
 
     with pytest.raises(ModuleNotFoundError):
-        pool.run(abs, -1)
+        pool.run_function(abs, -1)
 
 
 def test_progress_reaches_the_caller(pool):
     steps = []
 
-    pool.run(parser_functions.report_progress, 3, on_progress=steps.append)
+    pool.run_function(parser_functions.report_progress, 3, on_progress=steps.append)
 
     assert steps == [0, 1, 2]
 
 
 def test_failing_progress_callback_leaves_no_stale_result(pool):
     with pytest.raises(ZeroDivisionError):
-        pool.run(parser_functions.report_progress, 3, on_progress=lambda step: 1 / step)
+        pool.run_function(parser_functions.report_progress, 3, on_progress=lambda step: 1 / step)
 
-    assert pool.run(abs, -1) == 1
+    assert pool.run_function(abs, -1) == 1
 
 
 def test_hang_fails_only_its_own_call(pool):
     with pytest.raises(ParserFailedError, match="timeout_seconds"):
-        pool.run(time.sleep, 60, timeout_seconds=0.3)
+        pool.run_function(time.sleep, 60, timeout_seconds=0.3)
 
-    assert pool.run(abs, -1) == 1
+    assert pool.run_function(abs, -1) == 1
 
 
 def test_crash_fails_only_its_own_call(pool):
     with pytest.raises(ParserFailedError, match="returncode"):
-        pool.run(os.abort)
+        pool.run_function(os.abort)
 
-    assert pool.run(abs, -1) == 1
+    assert pool.run_function(abs, -1) == 1
 
 
 def test_child_that_died_while_idle_is_replaced(pool):
-    child = psutil.Process(pool.run(os.getpid))
+    child = psutil.Process(pool.run_function(os.getpid))
     child.kill()
     child.wait()
 
-    assert pool.run(abs, -1) == 1
+    assert pool.run_function(abs, -1) == 1
 
 
 def test_allocation_over_the_memory_limit_fails_the_call(pool):
     with pytest.raises(ParserFailedError, match="MEMORY_LIMIT_BYTES"):
-        pool.run(bytes, MEMORY_LIMIT_BYTES)
+        pool.run_function(bytes, MEMORY_LIMIT_BYTES)
 
 
 def test_child_is_replaced_after_a_large_job(pool):
-    first_process_id = pool.run(os.getpid)
+    first_process_id = pool.run_function(os.getpid)
 
-    pool.run(parser_functions.fill_memory, psutil.Process().memory_info().rss)
+    pool.run_function(parser_functions.fill_memory, psutil.Process().memory_info().rss)
 
-    assert pool.run(os.getpid) != first_process_id
+    assert pool.run_function(os.getpid) != first_process_id
 
 
 def test_child_writes_no_core_dump(pool):
-    assert pool.run(resource.getrlimit, resource.RLIMIT_CORE) == (0, 0)
+    assert pool.run_function(resource.getrlimit, resource.RLIMIT_CORE) == (0, 0)
 
 
 def test_child_does_not_inherit_secrets(pool, monkeypatch):
     monkeypatch.setenv("MASTER_KEY", "secret")
 
-    assert pool.run(os.getenv, "MASTER_KEY") is None
+    assert pool.run_function(os.getenv, "MASTER_KEY") is None
 
 
 def test_child_output_stays_out_of_the_logs(pool, capfd):
-    pool.run(parser_functions.print_warnings, "document text")
+    pool.run_function(parser_functions.print_warnings, "document text")
 
     assert tuple(capfd.readouterr()) == ("", "")
 
@@ -144,11 +144,11 @@ def test_child_output_stays_out_of_the_logs(pool, capfd):
 def test_warm_up_imports_modules_before_the_first_call(pool):
     pool.warm_up(["liasse.pdf.limits"])
 
-    assert pool.run(parser_functions.is_imported, "liasse.pdf.limits")
+    assert pool.run_function(parser_functions.is_imported, "liasse.pdf.limits")
 
 
 def test_close_stops_the_children(pool):
-    process_id = pool.run(os.getpid)
+    process_id = pool.run_function(os.getpid)
 
     pool.close()
 

@@ -26,10 +26,10 @@ def ready_rental(rental, id_card, bill):
 
 @pytest.fixture
 def build_bundle(run_jobs):
-    def build(procedure, **options):
+    def run_build(procedure, **options):
         response = procedure.request_bundle(**options)
         assert response.status_code == 202, response.text
         run_jobs()
-        return procedure.read()
+        return procedure.read_procedure()
 
-    return build
+    return run_build

@@ -31,19 +31,19 @@ class ProcedureClient:
         self.id = user.post("/procedures", json={"templateCode": template_code}).json()["id"]
         self.url = f"/procedures/{self.id}"
 
-    def read(self):
+    def read_procedure(self):
         return self._user.get(self.url).json()
 
     def read_requirement(self, code):
-        return find_requirement(self.read(), code)
+        return find_requirement(self.read_procedure(), code)
 
     def read_bundle(self):
-        return self._user.get(f"/documents/{self.read()['bundleDocId']}/content").content
+        return self._user.get(f"/documents/{self.read_procedure()['bundleDocId']}/content").content
 
-    def update(self, **fields):
+    def update_procedure(self, **fields):
         return self._user.patch(self.url, json=fields)
 
-    def choose(self, code, **fields):
+    def update_requirement(self, code, **fields):
         return self._user.put(f"{self.url}/requirements/{code}", json=fields)
 
     def add_document(self, doc_id):

@@ -64,7 +64,7 @@ def test_an_identity_document_among_the_extras_is_burnt(user, ready_rental, buil
 
 def test_the_letter_opens_a_power_of_attorney(user, id_card, build_bundle):
     attorney = ProcedureClient(user, "power_of_attorney")
-    attorney.update(form=COMPLETE_FORM)
+    attorney.update_procedure(form=COMPLETE_FORM)
 
     build_bundle(attorney, hasCoverPage=False)
 
@@ -73,7 +73,7 @@ def test_the_letter_opens_a_power_of_attorney(user, id_card, build_bundle):
 
 def test_the_letter_is_downloaded_alone(user):
     attorney = ProcedureClient(user, "power_of_attorney")
-    attorney.update(form=COMPLETE_FORM)
+    attorney.update_procedure(form=COMPLETE_FORM)
 
     [text] = extract_texts(user.get(f"{attorney.url}/letter").content)
 
@@ -139,7 +139,7 @@ def test_a_bundle_is_kept_but_outdated_when_its_inputs_change(
 
     change(user, ready_rental)
 
-    procedure = ready_rental.read()
+    procedure = ready_rental.read_procedure()
     assert (procedure["isBundleOutdated"], procedure["bundleDocId"]) == (True, bundle_id)
 
 
@@ -152,15 +152,15 @@ def test_a_watermarked_bundle_is_outdated_when_an_extra_is_typed_as_an_id(
 
     user.patch(f"/documents/{extra_id}", json={"subtype": "passport", "expiresAt": "2001-01-01"})
 
-    assert ready_rental.read()["isBundleOutdated"]
+    assert ready_rental.read_procedure()["isBundleOutdated"]
 
 
 def test_a_bundle_is_outdated_when_the_form_changes(user, id_card, build_bundle):
     attorney = ProcedureClient(user, "power_of_attorney")
-    attorney.update(form=COMPLETE_FORM)
+    attorney.update_procedure(form=COMPLETE_FORM)
     build_bundle(attorney)
 
-    procedure = attorney.update(form={"proxyName": "Inès Roux"}).json()
+    procedure = attorney.update_procedure(form={"proxyName": "Inès Roux"}).json()
 
     assert (procedure["state"], procedure["isBundleOutdated"]) == ("ready", True)
 
@@ -168,7 +168,7 @@ def test_a_bundle_is_outdated_when_the_form_changes(user, id_card, build_bundle)
 def test_deleting_the_bundle_makes_the_procedure_ready_again(user, ready_rental, build_bundle):
     user.delete(f"/documents/{build_bundle(ready_rental)['bundleDocId']}")
 
-    procedure = ready_rental.read()
+    procedure = ready_rental.read_procedure()
     assert (procedure["state"], procedure["bundleDocId"]) == ("ready", None)
 
 
@@ -211,7 +211,7 @@ def test_a_rebuild_keeps_the_identical_bundle_of_another_procedure(
 
     build_bundle(ready_rental, hasCoverPage=False)
 
-    assert twin.read()["state"] == "bundled"
+    assert twin.read_procedure()["state"] == "bundled"
 
 
 def test_a_rebuild_may_use_the_quota_of_the_bundle_that_it_replaces(
@@ -250,4 +250,4 @@ def test_a_job_fails_if_a_required_document_was_deleted_first(user, rental, bill
 
     run_jobs()
 
-    assert rental.read()["bundleJob"]["errorCode"] == "procedure_not_ready"
+    assert rental.read_procedure()["bundleJob"]["errorCode"] == "procedure_not_ready"

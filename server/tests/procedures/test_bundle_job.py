@@ -29,11 +29,11 @@ def job_id(services, ready_rental):
 
 
 def intercept_parser(services, before_run):
-    def run(function, *args, **options):
+    def run_function(function, *args, **options):
         before_run(*args)
-        return services.parser_pool.run(function, *args, **options)
+        return services.parser_pool.run_function(function, *args, **options)
 
-    return replace(services, parser_pool=SimpleNamespace(run=run))
+    return replace(services, parser_pool=SimpleNamespace(run_function=run_function))
 
 
 def kill_worker_during_build(services, job_id):
@@ -51,7 +51,7 @@ def get_failure(procedure):
 
 def test_a_job_that_succeeds_during_a_read_is_shown_with_its_bundle(services, ready_rental, job_id):
     with begin_transaction(services) as transaction:
-        procedure = transaction.session.get_one(Procedure, ready_rental.read()["id"])
+        procedure = transaction.session.get_one(Procedure, ready_rental.read_procedure()["id"])
         owner = transaction.session.get_one(User, procedure.user_id)
         run_bundle_job(services, job_id)
 
@@ -82,7 +82,11 @@ def test_a_file_that_crashes_the_parser_fails_the_job_by_name(services, ready_re
 
     run_bundle_job(intercept_parser(services, crash_on_bill), job_id)
 
-    assert get_failure(ready_rental.read()) == ("document_not_bundleable", bill["id"], None)
+    assert get_failure(ready_rental.read_procedure()) == (
+        "document_not_bundleable",
+        bill["id"],
+        None,
+    )
 
 
 def test_a_message_delivered_twice_builds_once(services, job_id):
@@ -101,7 +105,7 @@ def test_a_running_job_publishes_its_progress(user, services, ready_rental, job_
 
     def record_percent(_user_id, topic):
         if topic == "procedures":
-            percents.append(ready_rental.read()["bundleJob"]["progressPercent"])
+            percents.append(ready_rental.read_procedure()["bundleJob"]["progressPercent"])
 
     with services.event_bus.subscribe_listener(record_percent):
         run_bundle_job(services, job_id)
@@ -112,7 +116,7 @@ def test_a_running_job_publishes_its_progress(user, services, ready_rental, job_
 def test_a_document_that_arrives_during_the_build_outdates_it(user, services, ready_rental, job_id):
     run_bundle_job(intercept_parser(services, lambda *_: add_bill(user, age_days=0)), job_id)
 
-    assert ready_rental.read()["isBundleOutdated"]
+    assert ready_rental.read_procedure()["isBundleOutdated"]
 
 
 def test_a_procedure_deleted_during_the_build_stores_nothing(user, services, ready_rental, job_id):
@@ -139,7 +143,7 @@ def test_a_lost_job_is_sent_again(user, services, ready_rental, job_id, run_jobs
     requeue_lost_jobs(services)
     run_jobs()
 
-    assert ready_rental.read()["state"] == "bundled"
+    assert ready_rental.read_procedure()["state"] == "bundled"
 
 
 def test_a_job_that_keeps_killing_its_worker_fails(user, services, ready_rental, job_id):
@@ -148,4 +152,4 @@ def test_a_job_that_keeps_killing_its_worker_fails(user, services, ready_rental,
         user.advance_clock(LOST_JOB_DELAY)
         requeue_lost_jobs(services)
 
-    assert get_failure(ready_rental.read()) == ("internal_error", None, None)
+    assert get_failure(ready_rental.read_procedure()) == ("internal_error", None, None)

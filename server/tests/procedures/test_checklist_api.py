@@ -45,15 +45,15 @@ def test_an_old_bill_is_missing_with_its_age(user, rental):
 
 def test_a_recent_bill_makes_a_draft_ready(user, rental, id_card):
     add_bill(user, age_days=160)
-    state_before = rental.read()["state"]
+    state_before = rental.read_procedure()["state"]
 
     add_bill(user)
 
-    assert (state_before, rental.read()["state"]) == ("draft", "ready")
+    assert (state_before, rental.read_procedure()["state"]) == ("draft", "ready")
 
 
 def test_the_procedure_carries_its_documents_and_page_count(ready_rental, id_card, bill):
-    procedure = ready_rental.read()
+    procedure = ready_rental.read_procedure()
 
     assert (procedure["documents"], procedure["pageCount"]) == ([id_card, bill], 2)
 
@@ -67,11 +67,11 @@ def test_a_document_being_read_gives_the_reason_processing(user, rental):
 def test_a_checklist_goes_back_to_draft_as_its_bill_ages(user, ready_rental):
     user.advance_clock(timedelta(days=100))
 
-    assert ready_rental.read()["state"] == "draft"
+    assert ready_rental.read_procedure()["state"] == "draft"
 
 
 def test_an_appointment_flags_the_bill_that_will_be_too_old(ready_rental):
-    procedure = ready_rental.update(appointmentAt=get_instant(100)).json()
+    procedure = ready_rental.update_procedure(appointmentAt=get_instant(100)).json()
 
     assert find_requirement(procedure, "proof_of_address")["isTooOldAtAppointment"]
 
@@ -79,16 +79,16 @@ def test_an_appointment_flags_the_bill_that_will_be_too_old(ready_rental):
 def test_a_pick_replaces_the_automatic_match(user, ready_rental):
     older = add_bill(user, age_days=40)
 
-    procedure = ready_rental.choose("proof_of_address", docIds=[older["id"]]).json()
+    procedure = ready_rental.update_requirement("proof_of_address", docIds=[older["id"]]).json()
 
     requirement = find_requirement(procedure, "proof_of_address")
     assert (requirement["docIds"], requirement["isPicked"]) == ([older["id"]], True)
 
 
 def test_null_restores_automatic_matching(user, ready_rental, bill):
-    ready_rental.choose("proof_of_address", docIds=[add_bill(user, age_days=40)["id"]])
+    ready_rental.update_requirement("proof_of_address", docIds=[add_bill(user, age_days=40)["id"]])
 
-    ready_rental.choose("proof_of_address", docIds=None)
+    ready_rental.update_requirement("proof_of_address", docIds=None)
 
     assert ready_rental.read_requirement("proof_of_address")["docIds"] == [bill["id"]]
 
@@ -96,28 +96,34 @@ def test_null_restores_automatic_matching(user, ready_rental, bill):
 def test_an_optional_requirement_can_be_left_out(user, rental):
     user.add_document(subtype="employment_contract")
 
-    assert rental.choose("employment", isSkipped=True).json()["orderedDocIds"] == []
+    assert rental.update_requirement("employment", isSkipped=True).json()["orderedDocIds"] == []
 
 
 def test_picking_a_document_ends_a_skip(user, rental):
-    rental.choose("employment", isSkipped=True)
+    rental.update_requirement("employment", isSkipped=True)
 
-    rental.choose("employment", docIds=[user.add_document()["id"]])
+    rental.update_requirement("employment", docIds=[user.add_document()["id"]])
 
     assert rental.read_requirement("employment")["status"] == "matched"
 
 
 def test_a_required_requirement_cannot_be_skipped(rental):
-    assert get_error(rental.choose("identity", isSkipped=True)) == (422, "validation_failed")
+    assert get_error(rental.update_requirement("identity", isSkipped=True)) == (
+        422,
+        "validation_failed",
+    )
 
 
 def test_a_requirement_of_another_template_is_not_found(rental):
-    assert get_error(rental.choose("bank_statements", isSkipped=True)) == (404, "not_found")
+    assert get_error(rental.update_requirement("bank_statements", isSkipped=True)) == (
+        404,
+        "not_found",
+    )
 
 
 CHOICES = {
-    "pick": lambda procedure, doc_id: procedure.choose("payslips", docIds=[doc_id]),
-    "extras": lambda procedure, doc_id: procedure.update(extraDocIds=[doc_id]),
+    "pick": lambda procedure, doc_id: procedure.update_requirement("payslips", docIds=[doc_id]),
+    "extras": lambda procedure, doc_id: procedure.update_procedure(extraDocIds=[doc_id]),
     "addition": lambda procedure, doc_id: procedure.add_document(doc_id),
 }
 
@@ -136,7 +142,7 @@ def test_a_chosen_document_retyped_as_a_bank_statement_drops_out(user, rental, c
 
     user.patch(f"/documents/{document['id']}", json={"docType": "bank_statement"})
 
-    assert rental.read()["orderedDocIds"] == []
+    assert rental.read_procedure()["orderedDocIds"] == []
 
 
 @pytest.mark.parametrize("choose", CHOICES.values(), ids=CHOICES)
@@ -155,13 +161,15 @@ def test_adding_a_matched_document_makes_no_extra(ready_rental, bill):
 
 
 def test_more_than_100_extras_are_refused(rental):
-    response = rental.update(extraDocIds=[str(uuid4()) for _ in range(101)])
+    response = rental.update_procedure(extraDocIds=[str(uuid4()) for _ in range(101)])
 
     assert get_error(response) == (422, "validation_failed")
 
 
 def test_a_step_can_be_ticked(user):
-    procedure = ProcedureClient(user, "id_card_renewal").update(completedSteps=["photo"]).json()
+    procedure = (
+        ProcedureClient(user, "id_card_renewal").update_procedure(completedSteps=["photo"]).json()
+    )
 
     assert [step["code"] for step in procedure["steps"] if step["isDone"]] == ["photo"]
 
@@ -170,13 +178,14 @@ def test_a_power_of_attorney_is_ready_only_once_its_form_is_complete(user, id_ca
     attorney = ProcedureClient(user, "power_of_attorney")
 
     states = [
-        attorney.update(form={name: value}).json()["state"] for name, value in COMPLETE_FORM.items()
+        attorney.update_procedure(form={name: value}).json()["state"]
+        for name, value in COMPLETE_FORM.items()
     ]
 
     assert states == ["draft", "draft", "ready"]
 
 
 def test_a_power_of_attorney_suggests_a_deadline_in_15_days(user):
-    procedure = ProcedureClient(user, "power_of_attorney").read()
+    procedure = ProcedureClient(user, "power_of_attorney").read_procedure()
 
     assert procedure["suggestedDeadlineAt"].startswith(get_date(15))

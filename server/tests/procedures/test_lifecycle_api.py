@@ -19,32 +19,32 @@ def list_tasks(services):
 
 
 def test_a_deadline_is_a_task_with_the_default_reminder(rental, list_tasks):
-    rental.update(deadlineAt=get_instant(10))
+    rental.update_procedure(deadlineAt=get_instant(10))
 
     (task,) = list_tasks()
     assert (task.kind, task.due_at - task.remind_at) == ("deadline", timedelta(days=3))
 
 
 def test_moving_an_appointment_keeps_one_task(rental, list_tasks):
-    rental.update(appointmentAt=get_instant(10))
+    rental.update_procedure(appointmentAt=get_instant(10))
 
-    procedure = rental.update(appointmentAt=get_instant(12)).json()
+    procedure = rental.update_procedure(appointmentAt=get_instant(12)).json()
 
     assert (procedure["appointmentAt"], len(list_tasks())) == (get_instant(12), 1)
 
 
 def test_clearing_a_deadline_deletes_its_task(rental, list_tasks):
-    rental.update(deadlineAt=get_instant(10))
+    rental.update_procedure(deadlineAt=get_instant(10))
 
-    procedure = rental.update(deadlineAt=None).json()
+    procedure = rental.update_procedure(deadlineAt=None).json()
 
     assert (procedure["deadlineAt"], list_tasks()) == (None, [])
 
 
 def test_a_date_does_not_move_when_it_is_saved_again(rental):
-    saved = rental.update(appointmentAt=f"{get_date(10)}T00:30:00+02:00").json()
+    saved = rental.update_procedure(appointmentAt=f"{get_date(10)}T00:30:00+02:00").json()
 
-    saved_again = rental.update(appointmentAt=saved["appointmentAt"]).json()
+    saved_again = rental.update_procedure(appointmentAt=saved["appointmentAt"]).json()
 
     assert (saved_again["appointmentAt"], saved_again["referenceDate"]) == (
         saved["appointmentAt"],
@@ -53,22 +53,22 @@ def test_a_date_does_not_move_when_it_is_saved_again(rental):
 
 
 def test_the_reference_date_is_the_appointments_day_in_paris(rental):
-    procedure = rental.update(appointmentAt=f"{get_date(9)}T23:30:00Z").json()
+    procedure = rental.update_procedure(appointmentAt=f"{get_date(9)}T23:30:00Z").json()
 
     assert procedure["referenceDate"] == get_date(10)
 
 
 def test_an_omitted_field_is_unchanged(rental):
-    rental.update(label=" Rue  Oberkampf ")
+    rental.update_procedure(label=" Rue  Oberkampf ")
 
-    assert rental.update(deadlineAt=get_instant(3)).json()["label"] == "Rue Oberkampf"
+    assert rental.update_procedure(deadlineAt=get_instant(3)).json()["label"] == "Rue Oberkampf"
 
 
 def test_the_list_puts_the_most_urgent_first_and_closed_ones_last(user):
     urgent, later, undated, closed = (ProcedureClient(user, "loan_file") for _ in range(4))
-    urgent.update(appointmentAt=get_instant(2))
-    later.update(deadlineAt=get_instant(5))
-    closed.update(deadlineAt=get_instant(1), isClosed=True)
+    urgent.update_procedure(appointmentAt=get_instant(2))
+    later.update_procedure(deadlineAt=get_instant(5))
+    closed.update_procedure(deadlineAt=get_instant(1), isClosed=True)
 
     items = user.get("/procedures").json()["items"]
 
@@ -76,7 +76,7 @@ def test_the_list_puts_the_most_urgent_first_and_closed_ones_last(user):
 
 
 def test_the_list_of_open_procedures_counts_the_closed_ones(user, rental):
-    ProcedureClient(user, "loan_file").update(isClosed=True)
+    ProcedureClient(user, "loan_file").update_procedure(isClosed=True)
 
     page = user.get("/procedures?isClosed=false").json()
 
@@ -84,44 +84,44 @@ def test_the_list_of_open_procedures_counts_the_closed_ones(user, rental):
 
 
 def test_closing_freezes_the_match(user, ready_rental):
-    closed = ready_rental.update(isClosed=True).json()
+    closed = ready_rental.update_procedure(isClosed=True).json()
 
     add_bill(user, age_days=0)
 
-    assert (closed["state"], ready_rental.read()) == ("closed", closed)
+    assert (closed["state"], ready_rental.read_procedure()) == ("closed", closed)
 
 
 def test_a_closed_procedure_outlives_its_documents(user, ready_rental, id_card, bill):
-    ready_rental.update(isClosed=True)
+    ready_rental.update_procedure(isClosed=True)
 
     user.delete(f"/documents/{bill['id']}")
 
-    assert ready_rental.read()["documents"] == [id_card]
+    assert ready_rental.read_procedure()["documents"] == [id_card]
 
 
 def test_reopening_resumes_matching(user, ready_rental):
-    ready_rental.update(isClosed=True)
+    ready_rental.update_procedure(isClosed=True)
     newer = add_bill(user, age_days=0)
 
-    assert newer["id"] in ready_rental.update(isClosed=False).json()["matchedDocIds"]
+    assert newer["id"] in ready_rental.update_procedure(isClosed=False).json()["matchedDocIds"]
 
 
 def test_closing_ends_the_reminders(rental, list_tasks):
-    rental.update(deadlineAt=get_instant(10))
+    rental.update_procedure(deadlineAt=get_instant(10))
 
-    rental.update(isClosed=True)
+    rental.update_procedure(isClosed=True)
 
     assert [task.done for task in list_tasks()] == [True]
 
 
 def test_a_closed_procedure_refuses_edits(rental):
-    rental.update(isClosed=True)
+    rental.update_procedure(isClosed=True)
 
-    assert get_error(rental.choose("payslips", isSkipped=True)) == (409, "conflict")
+    assert get_error(rental.update_requirement("payslips", isSkipped=True)) == (409, "conflict")
 
 
 def test_deleting_a_procedure_deletes_its_tasks(user, rental, list_tasks):
-    rental.update(deadlineAt=get_instant(10))
+    rental.update_procedure(deadlineAt=get_instant(10))
 
     response = user.delete(rental.url)
 

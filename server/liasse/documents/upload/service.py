@@ -71,7 +71,7 @@ def _assemble_pages(transaction: Transaction, pages: list[bytes], fields: Upload
         message = f"rotations has {len(rotations)} values for {len(pages)} pages."
         raise InvalidFieldError("rotations", "length_mismatch", message)
     with convert_parser_errors():
-        return transaction.services.parser_pool.run(
+        return transaction.services.parser_pool.run_function(
             assemble_scan,
             pages,
             rotations,

@@ -44,7 +44,7 @@ class ReducibleImage:
     # The lowest resolution at which the image is drawn.
     dpi: float
 
-    def encode(self, max_dpi: float, quality: int) -> Encoding:
+    def encode_pixels(self, max_dpi: float, quality: int) -> Encoding:
         """Return the original encoding where re-encoding would not be smaller."""
         ratio = min(1, max_dpi / self.dpi)
         size = (math.ceil(self.size[0] * ratio), math.ceil(self.size[1] * ratio))
@@ -54,12 +54,12 @@ class ReducibleImage:
             data = reduce_jpeg(self.original.data, mode, size, quality)
             encoding = Encoding(data, self.original.entries | size_entries)
         else:
-            jpeg = build_jpeg_xobject(self._render(size), quality)
+            jpeg = build_jpeg_xobject(self._render_samples(size), quality)
             entries = select_entries(jpeg, *_SAMPLE_KEYS, *_ENCODING_KEYS)
             encoding = Encoding(jpeg.get_data(), entries)
         return encoding if len(encoding.data) < len(self.original.data) else self.original
 
-    def store(self, encoding: Encoding) -> None:
+    def apply_encoding(self, encoding: Encoding) -> None:
         for key in (*_SAMPLE_KEYS, *_ENCODING_KEYS):
             self.stream.pop(key, None)
         self.stream.update(create_dictionary(encoding.entries))
@@ -76,7 +76,7 @@ class ReducibleImage:
         mode = Image.open(BytesIO(self.original.data), formats=["JPEG"]).mode
         return mode if mode in REDUCIBLE_MODES else None
 
-    def _render(self, size: PixelSize) -> Image.Image:
+    def _render_samples(self, size: PixelSize) -> Image.Image:
         """pdfium decodes every filter and colour space, and far faster than pypdf."""
         entries = {"/Subtype": NameObject("/Image"), **self.original.entries}
         return render_pixels(

@@ -68,20 +68,20 @@ def write_within_limit(
     on_progress: Callable[[float], None],
 ) -> bytes:
     """`on_progress` receives the fraction of the excess size that is removed so far."""
-    output = _write(writer, max_size_bytes)
+    output = _write_pdf(writer, max_size_bytes)
     if output.size <= max_size_bytes:
         return output.getvalue()
     output.close()
     excess_bytes = output.size - max_size_bytes + _DICTIONARY_SLACK_BYTES * len(images)
     if images:
         _reduce_images(images, excess_bytes, on_progress)
-    output = _write(writer, max_size_bytes)
+    output = _write_pdf(writer, max_size_bytes)
     if output.size > max_size_bytes:
         raise BundleTooLargeError(output.size)
     return output.getvalue()
 
 
-def _write(writer: PdfWriter, max_size_bytes: int) -> _LimitedBuffer:
+def _write_pdf(writer: PdfWriter, max_size_bytes: int) -> _LimitedBuffer:
     output = _LimitedBuffer(max_size_bytes)
     writer.write_stream(output)
     return output
@@ -100,7 +100,7 @@ def _reduce_images(
     @cache
     def encode_image(level: _Level, index: int) -> Encoding:
         with attribute_errors_to(images[index].document_id):
-            return images[index].encode(level.max_dpi, level.quality)
+            return images[index].encode_pixels(level.max_dpi, level.quality)
 
     executor = ThreadPoolExecutor(_THREAD_COUNT)
 
@@ -113,7 +113,7 @@ def _reduce_images(
             encodings = encode_images(level, range(len(images)))
             for image, encoding in zip(images, encodings, strict=True):
                 saved_bytes += len(get_encoded_data(image.stream)) - len(encoding.data)
-                image.store(encoding)
+                image.apply_encoding(encoding)
                 if saved_bytes >= excess_bytes:
                     return
                 on_progress(saved_bytes / excess_bytes)

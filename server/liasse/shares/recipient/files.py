@@ -38,7 +38,7 @@ class SharedFile:
             return self.store.stream_file(self.document.readable_key)
         original = self.store.read_file(self.document.storage_path)
         try:
-            content, _ = parser_pool.run(remove_image_metadata, original)
+            content, _ = parser_pool.run_function(remove_image_metadata, original)
         except (FileRejectedError, ParserFailedError) as error:
             raise FileUnavailableError from error
         return iter([content])

@@ -19,7 +19,7 @@ from tests.pdf.fixtures.reading import render_pdf
 
 
 def create_blank_page(width=400, height=600, *, rotation=0, offset=0, streams=(b"",), user_unit=1):
-    def edit(writer):
+    def edit_page(writer):
         page = writer.pages[0]
         page.mediabox = RectangleObject((0, 0, 2000, 2000))
         page.cropbox = RectangleObject((offset, offset, offset + width, offset + height))
@@ -29,7 +29,7 @@ def create_blank_page(width=400, height=600, *, rotation=0, offset=0, streams=(b
             add_object(writer, build_stream(stream)) for stream in streams
         )
 
-    return edit_pdf(create_text_pdf(""), edit)
+    return edit_pdf(create_text_pdf(""), edit_page)
 
 
 def bundle_watermarked(*files, **options):

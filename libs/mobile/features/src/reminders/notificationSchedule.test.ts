@@ -22,7 +22,7 @@ function createUndatedTasks(days: number[]) {
   );
 }
 
-async function reconcile(
+async function reconcileTasks(
   tasks: Task[],
   pendingIds: string[],
   signal = new AbortController().signal,
@@ -99,14 +99,20 @@ describe('reconcileReminders', () => {
   it('does nothing when the schedule is unchanged', async () => {
     const tasks = [createTestTask()];
 
-    expect(await reconcile(tasks, listIds(tasks))).toEqual({ cancelledIds: [], scheduledIds: [] });
+    expect(await reconcileTasks(tasks, listIds(tasks))).toEqual({
+      cancelledIds: [],
+      scheduledIds: [],
+    });
   });
 
   it('reschedules only the task that changed', async () => {
     const otherTask = createTestTask({ id: 'task-2' });
     const renamedTask = createTestTask({ title: 'Call the landlord' });
 
-    const calls = await reconcile([renamedTask, otherTask], listIds([createTestTask(), otherTask]));
+    const calls = await reconcileTasks(
+      [renamedTask, otherTask],
+      listIds([createTestTask(), otherTask]),
+    );
 
     expect(calls).toEqual({
       cancelledIds: listIds([createTestTask()]),
@@ -115,13 +121,15 @@ describe('reconcileReminders', () => {
   });
 
   it('leaves other notifications alone', async () => {
-    expect((await reconcile([], ['trial-end'])).cancelledIds).toEqual([]);
+    expect((await reconcileTasks([], ['trial-end'])).cancelledIds).toEqual([]);
   });
 
   it('schedules nothing once aborted', async () => {
     const controller = new AbortController();
     controller.abort();
 
-    expect((await reconcile([createTestTask()], [], controller.signal)).scheduledIds).toEqual([]);
+    expect((await reconcileTasks([createTestTask()], [], controller.signal)).scheduledIds).toEqual(
+      [],
+    );
   });
 });
