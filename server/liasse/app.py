@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from pathlib import Path
 
 from fastapi import APIRouter, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
@@ -61,6 +62,13 @@ def create_api() -> FastAPI:
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=2000,
+        compresslevel=1,
+        # Files are already compressed, and a page's compressed size could reveal its token.
+        exclude_content_types=("application/pdf", "application/zip", "image/*", "text/html"),
+    )
     app.add_middleware(RequestContextMiddleware)
     for router in _ROUTERS:
         app.include_router(router)

@@ -6,6 +6,7 @@ from liasse.database.engine import create_database_engine
 from liasse.languages import Language, negotiate_language
 from liasse.web.downloads import build_file_name
 from tests.support.assertions import get_error
+from tests.support.files import create_text_pdf
 
 
 def test_health_is_200_when_the_database_answers(client):
@@ -61,3 +62,15 @@ def test_language_follows_the_highest_quality(header, expected):
 )
 def test_file_name_is_safe(title, expected):
     assert build_file_name(title, ".pdf") == expected
+
+
+def test_long_list_is_compressed(user):
+    assert user.get("/procedure-templates").headers["Content-Encoding"] == "gzip"
+
+
+def test_download_keeps_its_length(user):
+    document = user.add_document(create_text_pdf(page_count=10))
+
+    response = user.get(f"/documents/{document['id']}/content")
+
+    assert response.headers["Content-Length"] == str(document["sizeBytes"])
