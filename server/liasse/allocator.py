@@ -1,12 +1,28 @@
+"""Tunes glibc's malloc. A retained buffer costs memory; a returned one, page faults on reuse."""
+
 import ctypes
 import platform
 
 # From glibc's malloc.h.
+_M_TRIM_THRESHOLD = -1
 _M_MMAP_THRESHOLD = -3
-_MAX_RETAINED_BUFFER_BYTES = 2_000_000
+_SMALL_BUFFER_BYTES = 2_000_000
+# An A4 page at 200 dpi, with 4 bytes a pixel.
+_PAGE_BUFFER_BYTES = 16_000_000
+
+_glibc = ctypes.CDLL(None) if platform.libc_ver()[0] == "glibc" else None
 
 
 def limit_retained_memory() -> None:
     """By default, glibc keeps freed buffers of up to 32 MB, such as files and decoded pages."""
-    if platform.libc_ver()[0] == "glibc":
-        ctypes.CDLL(None).mallopt(_M_MMAP_THRESHOLD, _MAX_RETAINED_BUFFER_BYTES)
+    if _glibc:
+        _glibc.mallopt(_M_MMAP_THRESHOLD, _SMALL_BUFFER_BYTES)
+        _glibc.mallopt(_M_TRIM_THRESHOLD, _SMALL_BUFFER_BYTES)
+        _glibc.malloc_trim(0)
+
+
+def retain_page_buffers() -> None:
+    """Reuse the buffers of decoded pages, until `limit_retained_memory` is called."""
+    if _glibc:
+        _glibc.mallopt(_M_MMAP_THRESHOLD, _PAGE_BUFFER_BYTES)
+        _glibc.mallopt(_M_TRIM_THRESHOLD, 4 * _PAGE_BUFFER_BYTES)

@@ -2,12 +2,14 @@
 
 from collections.abc import Callable, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
+from functools import partial
 from io import BytesIO
 
 from pypdf import PageObject, PdfReader, PdfWriter
 from pypdf.annotations import Link
 from pypdf.generic import NameObject, TextStringObject
 
+from liasse.allocator import limit_retained_memory, retain_page_buffers
 from liasse.pdf.bundle.cover import ContentsEntry, CoverLink, draw_cover
 from liasse.pdf.bundle.images import ReducibleImage, find_reducible_images
 from liasse.pdf.bundle.letter import LETTER_SECTION_TITLE, LETTER_TITLE, draw_letter
@@ -29,6 +31,8 @@ _METADATA_KEYS = ("/Metadata", "/PieceInfo", "/AF", "/LastModified", "/StructPar
 _COPIED_PERCENT = 40
 _REDUCTION_PERCENT = 55
 _BURN_THREAD_COUNT = 2
+_SMALL_BUILD_BYTES = 25_000_000
+_SMALL_BUILD_PAGE_COUNT = 50
 
 
 def build_bundle(
@@ -41,6 +45,7 @@ def build_bundle(
     `contents` maps each document id to its rendition, or to its original if it needs none. It is
     emptied as the sources are copied, so that no source is in memory twice.
     """
+    _tune_allocator(request, sum(map(len, contents.values())))
     writer = create_writer()
     entries = [
         ContentsEntry(source.section_title, source.title, source.page_count)
@@ -61,18 +66,28 @@ def build_bundle(
         if request.power_of_attorney:
             letter = draw_letter(request.power_of_attorney, request.built_on)
             _append_pages(writer, _read_pages(BytesIO(letter), overlay))
-        images = _append_sources(writer, request, contents, burns, overlay, on_progress)
+        pages_by_source = _append_sources(writer, request, contents, burns, overlay, on_progress)
     _add_navigation(writer, entries, first_entry_index, links)
     writer.metadata = {"/Title": request.title, "/Producer": "Liasse"}
     writer.root_object[NameObject("/Lang")] = TextStringObject("fr-FR")
 
     content = write_within_limit(
         writer,
-        images,
+        partial(_find_images, pages_by_source),
         request.max_size_bytes,
         lambda fraction: on_progress(_COPIED_PERCENT + int(_REDUCTION_PERCENT * fraction)),
     )
     return Bundle(content, len(writer.pages))
+
+
+def _tune_allocator(request: BundleRequest, input_size_bytes: int) -> None:
+    """Page faults would take a third of a small build's time. Any other build needs the memory."""
+    page_count = sum(source.page_count for source in request.sources)
+    is_within_limit = input_size_bytes < min(request.max_size_bytes, _SMALL_BUILD_BYTES)
+    if is_within_limit and page_count <= _SMALL_BUILD_PAGE_COUNT:
+        retain_page_buffers()
+    else:
+        limit_retained_memory()
 
 
 def _draw_overlay(request: BundleRequest) -> Watermark | None:
@@ -103,31 +118,38 @@ def _append_sources(
     burns: dict[BundleSource, Future[list[PageObject]]],
     overlay: Watermark | None,
     on_progress: Callable[[int], None],
-) -> list[ReducibleImage]:
-    images = []
+) -> dict[BundleSource, list[PageObject]]:
+    pages_by_source = {}
     page_index = len(writer.pages)
     for index, source in enumerate(request.sources):
         if source not in burns:
-            images += _copy_source(writer, source, contents.pop(source.document_id), overlay)
+            content = contents.pop(source.document_id)
+            pages_by_source[source] = _copy_source(writer, source, content, overlay)
             on_progress(_COPIED_PERCENT * (index + 1) // len(request.sources))
     for source in request.sources:
         if source in burns:
-            pages = [
+            pages_by_source[source] = [
                 writer.insert_page(page, page_index + offset)
                 for offset, page in enumerate(burns[source].result())
             ]
-            images += find_reducible_images(source.document_id, pages, content=None)
         page_index += source.page_count
+    return pages_by_source
+
+
+def _find_images(pages_by_source: dict[BundleSource, list[PageObject]]) -> list[ReducibleImage]:
+    images = []
+    for source, pages in pages_by_source.items():
+        with attribute_errors_to(source.document_id):
+            images += find_reducible_images(source.document_id, pages)
     return images
 
 
 def _copy_source(
     writer: PdfWriter, source: BundleSource, content: bytes, overlay: Watermark | None
-) -> list[ReducibleImage]:
+) -> list[PageObject]:
     # `writer` keeps a reference to the reader, so only closing the stream releases `content`.
     with attribute_errors_to(source.document_id), BytesIO(content) as stream:
-        pages = _append_pages(writer, _read_source(source, stream, overlay))
-        return find_reducible_images(source.document_id, pages, content)
+        return _append_pages(writer, _read_source(source, stream, overlay))
 
 
 def _burn_source(source: BundleSource, content: bytes, watermark: Watermark) -> list[PageObject]:

@@ -17,9 +17,8 @@ from liasse.pdf.bundle.pages import (
     create_stream,
     select_entries,
 )
-from liasse.pdf.bundle.raster import PDFIUM_LOCK, render_pixels
+from liasse.pdf.bundle.raster import open_in_pdfium, render_pixels
 from liasse.pdf.images.encoding import build_jpeg_xobject
-from liasse.pdf.normalization.geometry import read_geometry
 from liasse.pdf.normalization.objects import get_dictionary, get_encoded_data
 
 _MIN_REDUCIBLE_BYTES = 16_000
@@ -84,26 +83,18 @@ class ReducibleImage:
         )
 
 
-def find_reducible_images(
-    document_id: str, pages: Sequence[PageObject], content: bytes | None
-) -> list[ReducibleImage]:
-    """`content` is the PDF that `pages` were copied from; None if each page is a single image."""
+def find_reducible_images(document_id: str, pages: Sequence[PageObject]) -> list[ReducibleImage]:
     streams: dict[int, StreamObject] = {}
     dpi_by_size: dict[PixelSize, float] = {}
-    page_indexes = []
-    for page_index, page in enumerate(pages):
+    image_pages = []
+    for page in pages:
         page_streams = list(filter(_is_reducible, _list_images(page, set())))
         streams.update((id(stream), stream) for stream in page_streams)
         if page_streams:
-            page_indexes.append(page_index)
+            image_pages.append(page)
     if not streams:
         return []
-    placements = (
-        _measure_placements(content, pages, page_indexes)
-        if content
-        else _measure_full_pages(pages, page_indexes)
-    )
-    for size, dpi in placements:
+    for size, dpi in _measure_placements(image_pages):
         dpi_by_size[size] = min(dpi, dpi_by_size.get(size, math.inf))
     return [
         ReducibleImage(
@@ -143,13 +134,10 @@ def _is_reducible(stream: StreamObject) -> bool:
     )
 
 
-def _measure_placements(
-    content: bytes, pages: Sequence[PageObject], page_indexes: Sequence[int]
-) -> list[tuple[PixelSize, float]]:
+def _measure_placements(pages: Sequence[PageObject]) -> list[tuple[PixelSize, float]]:
     placements = []
-    with PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
-        for page_index in page_indexes:
-            page = document[page_index]
+    with open_in_pdfium(pages) as document:
+        for page_index, page in enumerate(document):
             for image in page.get_objects(filter=[pdfium.raw.FPDF_PAGEOBJ_IMAGE]):
                 matrix, container = image.get_matrix(), image.container
                 while container:
@@ -161,15 +149,6 @@ def _measure_placements(
                     placements.append((size, dpi))
             page.close()
     return placements
-
-
-def _measure_full_pages(
-    pages: Sequence[PageObject], page_indexes: Sequence[int]
-) -> Iterator[tuple[PixelSize, float]]:
-    for page_index in page_indexes:
-        page = pages[page_index]
-        size = _get_pixel_size(next(_list_images(page, set())))
-        yield size, _compute_dpi(size, read_geometry(page).displayed_size)
 
 
 def _compute_dpi(size: PixelSize, drawn_size: tuple[float, float]) -> float:

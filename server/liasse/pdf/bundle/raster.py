@@ -1,5 +1,7 @@
 """Renders pages to pixels: the only way to make a watermark inseparable from its page."""
 
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from threading import Lock
 
 import pypdfium2 as pdfium
@@ -14,7 +16,7 @@ from liasse.pdf.normalization.geometry import read_geometry
 from liasse.pdf.writing import create_writer, serialize_pdf
 
 # pdfium is not thread-safe, even across documents.
-PDFIUM_LOCK = Lock()
+_PDFIUM_LOCK = Lock()
 
 _A4_LONG_SIDE_PIXELS_AT_200_DPI = 2338
 _MAX_DPI = 400
@@ -22,18 +24,25 @@ _MAX_DPI = 400
 _MIN_PHOTO_SCALE_RATIO = 0.6
 
 
-def render_pixels(page: PageObject, scale: float, *, is_transparent: bool = False) -> Image.Image:
+@contextmanager
+def open_in_pdfium(pages: Sequence[PageObject]) -> Iterator[pdfium.PdfDocument]:
     writer = create_writer()
-    writer.add_page(page)
+    for page in pages:
+        writer.add_page(page)
     content = serialize_pdf(writer)
+    with _PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
+        yield document
+
+
+def render_pixels(page: PageObject, scale: float, *, is_transparent: bool = False) -> Image.Image:
     fill_color, bitmap_format = (
         ((0, 0, 0, 0), pdfium.raw.FPDFBitmap_BGRA)
         if is_transparent
         else ((255, 255, 255, 255), pdfium.raw.FPDFBitmap_BGR)
     )
-    with PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
+    with open_in_pdfium([page]) as document:
         bitmap = document[0].render(scale, fill_color=fill_color, force_bitmap_format=bitmap_format)
-        # Pillow copies a bitmap whose channels it must reorder, so `image` outlives it.
+        # The pixels are in a buffer that Python owns, so `image` outlives the bitmap.
         image: Image.Image = bitmap.to_pil()
         bitmap.close()
     return image
@@ -51,7 +60,9 @@ def burn_watermark(page: PageObject, watermark: Watermark) -> PageObject:
     else:
         apply_watermark(page, watermark)
         pixels = render_pixels(page, scale)
-    return create_image_page(build_jpeg_xobject(pixels), width * unit, height * unit)
+    # Optimized Huffman tables would double the encoding time, to save 4% of one page.
+    xobject = build_jpeg_xobject(pixels, is_optimized=False)
+    return create_image_page(xobject, width * unit, height * unit)
 
 
 def _draw_on_photo(

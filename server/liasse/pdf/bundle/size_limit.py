@@ -63,7 +63,7 @@ class _LimitedBuffer(BytesIO):
 
 def write_within_limit(
     writer: PdfWriter,
-    images: Sequence[ReducibleImage],
+    find_images: Callable[[], Sequence[ReducibleImage]],
     max_size_bytes: int,
     on_progress: Callable[[float], None],
 ) -> bytes:
@@ -72,6 +72,7 @@ def write_within_limit(
     if output.size <= max_size_bytes:
         return output.getvalue()
     output.close()
+    images = find_images()
     excess_bytes = output.size - max_size_bytes + _DICTIONARY_SLACK_BYTES * len(images)
     if images:
         _reduce_images(images, excess_bytes, on_progress)

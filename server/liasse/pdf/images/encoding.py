@@ -11,14 +11,19 @@ JPEG_QUALITY = 82
 _PNG_PREDICTOR = 15
 
 
-def encode_jpeg(image: Image.Image, quality: int = JPEG_QUALITY) -> bytes:
+def encode_jpeg(
+    image: Image.Image, quality: int = JPEG_QUALITY, *, is_optimized: bool = True
+) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
+    image.save(output, "JPEG", quality=quality, optimize=is_optimized)
     return output.getvalue()
 
 
-def build_jpeg_xobject(image: Image.Image, quality: int = JPEG_QUALITY) -> StreamObject:
-    return _build_xobject(image, encode_jpeg(image, quality), "/DCTDecode", 8)
+def build_jpeg_xobject(
+    image: Image.Image, quality: int = JPEG_QUALITY, *, is_optimized: bool = True
+) -> StreamObject:
+    encoded = encode_jpeg(image, quality, is_optimized=is_optimized)
+    return _build_xobject(image, encoded, "/DCTDecode", 8)
 
 
 def build_flate_xobject(image: Image.Image, bit_depth: int = 8) -> StreamObject:
