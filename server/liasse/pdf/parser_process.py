@@ -33,12 +33,10 @@ def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) 
     try:
         for module_name in module_names:
             importlib.import_module(module_name)
-        # Exempts the modules' objects, so that the collection below takes about a millisecond.
+        # Exempts the modules' objects, so that each call's collection takes about a millisecond.
         gc.freeze()
         while True:
             _serve_call(stream, max_peak_bytes)
-            # pypdf's objects form cycles, which would keep a whole file in memory.
-            gc.collect()
     except Exception as error:
         # A failed import or an unpicklable value would otherwise look like a crash.
         write_message(stream, ("error", _prepare_error(error), False))
@@ -62,12 +60,14 @@ def _serve_call(stream: BufferedIOBase, max_peak_bytes: int) -> None:
             send_message("progress", value)
 
     function, args, reports_progress = pickle.load(stream)
+    kind: MessageKind = "result"
     try:
         result = function(*args, on_progress=send_progress) if reports_progress else function(*args)
     except Exception as error:
-        send_message("error", _prepare_error(error))
-    else:
-        send_message("result", result)
+        kind, result = "error", _prepare_error(error)
+    # pypdf's objects form cycles, which would keep the inputs in memory beside the result.
+    gc.collect()
+    send_message(kind, result)
 
 
 def _prepare_error(error: Exception) -> Exception:
