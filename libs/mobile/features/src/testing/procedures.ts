@@ -40,7 +40,9 @@ export function createTestRequirement(
 }
 
 /** Optional pay slips for October and December, without November. */
-export function createTestPayslips(values: Partial<ProcedureRequirement> = {}): ProcedureRequirement {
+export function createTestPayslips(
+  values: Partial<ProcedureRequirement> = {},
+): ProcedureRequirement {
   return createTestRequirement({
     code: 'payslips',
     isRequired: false,
