@@ -9,6 +9,9 @@ export function useBackAction(label?: string): Action & { accessibilityLabel: st
   return {
     label: label ?? t('common.back'),
     accessibilityLabel: t('common.back'),
-    onPress: () => navigation.goBack(),
+    onPress: () => {
+      // The second tap of a double tap lands on a screen that is already leaving.
+      if (navigation.isFocused()) navigation.goBack();
+    },
   };
 }
