@@ -118,7 +118,7 @@ test('offline', async ({ page, t, api, devApi, device, captureScreen }) => {
   await pressButton(page, t('common.queue.discardItem', { label: 'payslip.pdf' }));
   await captureScreen('queue-discard');
 
-  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.queue.keep'));
   await page.route(`${API_ORIGIN}/documents`, (route) => route.abort());
   await device.setState({ isOnline: true });
   await expect(page.getByRole('dialog').getByText(t('intake.queue.retrying'))).toHaveCount(2);

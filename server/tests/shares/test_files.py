@@ -34,7 +34,7 @@ def unreadable_photo(services, user, document, monkeypatch):
         raise ParserFailedError("parser exited with returncode=-11")
 
     photo = user.add_document(create_photo(), "photo.jpg", title="Photo")
-    monkeypatch.setattr(services.parser_pool, "run", fail_parser)
+    monkeypatch.setattr(services.parser_pool, "run_function", fail_parser)
     return photo
 
 
