@@ -106,7 +106,9 @@ def get_specimen(
     issued_at = get_paris_date(services.clock.get_now()) - relativedelta(months=months_ago)
     content, media_type = render_specimen(kind, issued_at).content, MediaType.PDF
     if file_format == "jpeg":
-        content, media_type = photograph_page(content, seed=months_ago), MediaType.JPEG
+        # pdfium is not thread-safe, and two requests at once would crash this process.
+        content = services.parser_pool.run_function(photograph_page, content, months_ago)
+        media_type = MediaType.JPEG
     elif password:
         content = encrypt_pdf(content, password)
     return Response(content.ljust(padded_size_bytes, b"\n"), media_type=media_type)

@@ -2,6 +2,7 @@
 
 from datetime import date
 from enum import StrEnum
+from threading import Lock
 
 from dev.specimens.layouts import bills, finance, housing, identity, work
 from dev.specimens.rendering import Layout, Specimen, render_layout
@@ -39,6 +40,9 @@ LAYOUT_BY_KIND: dict[SpecimenKind, Layout] = {
     SpecimenKind.HEALTH_STATEMENT: finance.HEALTH_STATEMENT,
 }
 
+# reportlab shares each font's parser between documents, and requests run in threads.
+_FONT_LOCK = Lock()
+
 
 def render_specimen(
     kind: SpecimenKind,
@@ -48,4 +52,5 @@ def render_specimen(
     issuer: str | None = None,
 ) -> Specimen:
     """Returns a text PDF. The same arguments give the same bytes."""
-    return render_layout(LAYOUT_BY_KIND[kind], issued_at, holder_name, issuer)
+    with _FONT_LOCK:
+        return render_layout(LAYOUT_BY_KIND[kind], issued_at, holder_name, issuer)
