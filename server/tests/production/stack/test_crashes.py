@@ -38,13 +38,16 @@ def test_bundle_cut_by_a_crash_is_built_once(stack, user):
     # Enough pages for the build to outlast the requests that detect it.
     procedure = create_ready_procedure(user, page_count=1500)
     procedure.request_bundle()
-    wait_until(lambda: procedure.read()["bundleJob"]["state"] != "queued")
+    wait_until(lambda: procedure.read_procedure()["bundleJob"]["state"] != "queued")
     restart_abruptly(stack, stack.workers[QueueName.BUNDLES])
-    assert procedure.read()["bundleJob"]["state"] == "running"
+    assert procedure.read_procedure()["bundleJob"]["state"] == "running"
 
     recover_lost_jobs(stack)
     wait_until_idle(stack)
 
     sources = [document["source"] for document in user.get("/documents").json()["items"]]
-    assert (procedure.read()["bundleJob"]["state"], sources.count("bundle")) == ("succeeded", 1)
+    assert (procedure.read_procedure()["bundleJob"]["state"], sources.count("bundle")) == (
+        "succeeded",
+        1,
+    )
     assert not check_integrity(stack.services).has_data_loss
