@@ -91,6 +91,8 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
         hostname=f"{queue_name}@%h",
         queues=[queue_name.value],
         pool_cls="threads",
+        # After a broker restart, Celery's event loop can block in a read and stop taking jobs.
+        use_eventloop=False,
         concurrency=profile.thread_count,
         quiet=True,
         without_gossip=True,
