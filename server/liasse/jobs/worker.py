@@ -1,7 +1,6 @@
 """Celery's worker and beat, started without Celery's command line."""
 
 import gc
-import sys
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -57,6 +56,9 @@ def create_worker(services: Services, broker: Broker) -> Celery:
     celery = broker.create_celery()
     celery.conf.update(
         worker_enable_remote_control=False,
+        # After reconnecting in the same process, a consumer can misread frames and stall.
+        broker_connection_retry=False,
+        broker_connection_retry_on_startup=True,
         # The thread pool acknowledges late, and a full prefetch window would stall a burst.
         worker_prefetch_multiplier=256,
     )
@@ -81,7 +83,8 @@ def _bind_handler(
     return run_job
 
 
-def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> None:
+def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> bool:
+    """Return True after a requested shutdown, and False after losing the broker."""
     limit_retained_memory()
     profile = WORKER_PROFILES[queue_name]
     if profile.parser_modules:
@@ -91,7 +94,7 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
         hostname=f"{queue_name}@%h",
         queues=[queue_name.value],
         pool_cls="threads",
-        # After a broker restart, Celery's event loop can block in a read and stop taking jobs.
+        # The blocking loop, which development's transport uses too.
         use_eventloop=False,
         concurrency=profile.thread_count,
         quiet=True,
@@ -102,7 +105,7 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> Non
     # Keeps full collections short, as in the API.
     gc.freeze()
     worker.start()
-    sys.exit(worker.exitcode)
+    return not worker.exitcode
 
 
 def run_beat(broker: Broker, state_path: Path) -> None:
