@@ -65,8 +65,10 @@ async def _send_events(websocket: WebSocket, queue: asyncio.Queue[Topic], sessio
             topic = await queue.get()
             try:
                 await run_in_transaction(websocket, check_session)
-            except (ApiError, SQLAlchemyError):
-                # A client whose session is still open reconnects, and refetches every topic.
+            except SQLAlchemyError:
+                # The session cannot be checked, and the client could not refetch either.
+                continue
+            except ApiError:
                 await websocket.close(status.WS_1008_POLICY_VIOLATION)
                 return
             await websocket.send_json({"topic": topic})
