@@ -10,6 +10,7 @@ import sys
 import threading
 import traceback
 from io import BufferedIOBase
+from pathlib import Path
 from typing import Literal
 
 from liasse.allocator import limit_retained_memory
@@ -27,8 +28,6 @@ def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) 
     _apply_limits(niceness)
     # By default, a thread that returns from pdfium or Pillow waits 5 ms for the GIL, at each call.
     sys.setswitchinterval(0.0002)
-    # Linux carries the parent's peak over into the child.
-    max_peak_bytes = max(MAX_REUSABLE_PEAK_BYTES, _get_peak_bytes())
     stream = socket.socket(fileno=socket_descriptor).makefile("rwb")
     try:
         for module_name in module_names:
@@ -36,7 +35,7 @@ def serve_calls(socket_descriptor: int, niceness: int, module_names: list[str]) 
         # Exempts the modules' objects, so that each call's collection takes about a millisecond.
         gc.freeze()
         while True:
-            _serve_call(stream, max_peak_bytes)
+            _serve_call(stream)
     except Exception as error:
         # A failed import or an unpicklable value would otherwise look like a crash.
         write_message(stream, ("error", _prepare_error(error), False))
@@ -49,9 +48,9 @@ def write_message(stream: BufferedIOBase, message: object) -> None:
     stream.flush()
 
 
-def _serve_call(stream: BufferedIOBase, max_peak_bytes: int) -> None:
+def _serve_call(stream: BufferedIOBase) -> None:
     def send_message(kind: MessageKind, value: object) -> None:
-        write_message(stream, (kind, value, _get_peak_bytes() <= max_peak_bytes))
+        write_message(stream, (kind, value, _get_peak_bytes() <= MAX_REUSABLE_PEAK_BYTES))
 
     progress_lock = threading.Lock()
 
@@ -92,8 +91,11 @@ def _apply_limits(niceness: int) -> None:
 
 
 def _get_peak_bytes() -> int:
-    unit_bytes = 1 if sys.platform == "darwin" else 1024
-    return resource.getrusage(resource.RUSAGE_SELF).ru_maxrss * unit_bytes
+    if sys.platform == "darwin":
+        return resource.getrusage(resource.RUSAGE_SELF).ru_maxrss
+    # On Linux, ru_maxrss starts at the parent's peak, whereas exec resets VmHWM.
+    status = Path("/proc/self/status").read_bytes()
+    return int(status.partition(b"VmHWM:")[2].split()[0]) * 1024
 
 
 def _exit_with_parent() -> None:

@@ -12,7 +12,7 @@ import pytest
 from liasse.pdf.errors import FileRejectedError, ParserFailedError, RejectionReason
 from liasse.pdf.media_types import detect_media_type
 from liasse.pdf.parser_pool import ParserPool
-from liasse.pdf.parser_process import MEMORY_LIMIT_BYTES
+from liasse.pdf.parser_process import MAX_REUSABLE_PEAK_BYTES, MEMORY_LIMIT_BYTES
 from tests.pdf.fixtures import parser_functions
 
 ABANDONING_PARENT = """
@@ -120,9 +120,24 @@ def test_allocation_over_the_memory_limit_fails_the_call(pool):
 def test_child_is_replaced_after_a_large_job(pool):
     first_process_id = pool.run_function(os.getpid)
 
-    pool.run_function(parser_functions.fill_memory, psutil.Process().memory_info().rss)
+    pool.run_function(parser_functions.fill_memory, MAX_REUSABLE_PEAK_BYTES)
 
     assert pool.run_function(os.getpid) != first_process_id
+
+
+def test_earlier_peak_of_the_parent_does_not_raise_the_replacement_threshold(pool):
+    parser_functions.fill_memory(2 * MAX_REUSABLE_PEAK_BYTES)
+    first_process_id = pool.run_function(os.getpid)
+
+    pool.run_function(parser_functions.fill_memory, MAX_REUSABLE_PEAK_BYTES)
+
+    assert pool.run_function(os.getpid) != first_process_id
+
+
+def test_earlier_peak_of_the_parent_does_not_replace_a_small_child(pool):
+    parser_functions.fill_memory(MAX_REUSABLE_PEAK_BYTES)
+
+    assert pool.run_function(os.getpid) == pool.run_function(os.getpid)
 
 
 def test_child_writes_no_core_dump(pool):
