@@ -19,11 +19,19 @@ const LIGHT: Variant = {
   isAudited: true,
 };
 
+const NARROW: Variant = {
+  ...LIGHT,
+  name: 'narrow',
+  viewport: { width: 320, height: 640 },
+  isAudited: false,
+};
+
 const VARIANTS: Variant[] = [
   LIGHT,
   { ...LIGHT, name: 'dark', colorScheme: 'dark' },
-  { ...LIGHT, name: 'narrow', viewport: { width: 320, height: 640 }, isAudited: false },
+  NARROW,
   { ...LIGHT, name: 'large-text', fontScale: 2, isAudited: false },
+  { ...NARROW, name: 'narrow-large-text', colorScheme: 'dark', fontScale: 2 },
 ];
 
 // Rules about a browser's keyboard focus, which has no counterpart in the phone's scroll views.
