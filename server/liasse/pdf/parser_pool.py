@@ -20,6 +20,7 @@ DEFAULT_TIMEOUT_SECONDS = 60.0
 
 Result = TypeVar("Result")
 ProgressCallback = Callable[[int], None]
+InputReader = Callable[[str], Iterable[bytes]]
 
 
 class _ChildProcess:
@@ -54,6 +55,7 @@ class _ChildProcess:
         args: tuple[object, ...],
         timeout_seconds: float,
         on_progress: ProgressCallback | None,
+        read_input: InputReader | None,
     ) -> Result:
         self._is_reusable = False
         timed_out = threading.Event()
@@ -72,18 +74,20 @@ class _ChildProcess:
         timer.daemon = True
         timer.start()
         try:
-            # A dead child is reported by the read that follows.
-            with suppress(ConnectionError):
-                parser_process.write_message(self._stream, (function, args, bool(on_progress)))
+            self._send_message((function, args, bool(on_progress), bool(read_input)))
             while True:
                 try:
                     kind, value, is_reusable = pickle.load(self._stream)
                 except (EOFError, ConnectionError, pickle.UnpicklingError):
                     raise build_failure() from None
-                if kind != "progress":
-                    break
-                if on_progress:
+                if kind == "progress" and on_progress:
                     on_progress(value)
+                elif kind == "input" and read_input:
+                    for chunk in read_input(value):
+                        self._send_message(chunk)
+                    self._send_message(None)
+                else:
+                    break
         finally:
             timer.cancel()
             timer.join()
@@ -94,6 +98,11 @@ class _ChildProcess:
         if kind == "error":
             raise value
         return cast("Result", value)
+
+    def _send_message(self, message: object) -> None:
+        # A dead child is reported by the read that follows.
+        with suppress(ConnectionError):
+            parser_process.write_message(self._stream, message)
 
     def stop_process(self) -> None:
         self._process.kill()
@@ -122,11 +131,13 @@ class ParserPool:
         *args: object,
         timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
         on_progress: ProgressCallback | None = None,
+        read_input: InputReader | None = None,
     ) -> Result:
         """Return `function(*args)`, computed in a child. `function` must be importable.
 
         `timeout_seconds` starts once a process is free. If `on_progress` is given, `function`
         receives an `on_progress` keyword argument whose calls run it in the calling thread.
+        Likewise for `read_input`, whose chunks `function` receives joined, one call at a time.
         """
         child = self._slots.get()
         try:
@@ -134,7 +145,7 @@ class ParserPool:
                 raise RuntimeError("ParserPool is closed")
             child = self._ensure_started(child)
             try:
-                return child.call_function(function, args, timeout_seconds, on_progress)
+                return child.call_function(function, args, timeout_seconds, on_progress, read_input)
             finally:
                 child = self._ensure_started(child)
         finally:

@@ -9,13 +9,13 @@ import socket
 import sys
 import threading
 import traceback
-from io import BufferedIOBase
+from io import BufferedIOBase, BytesIO
 from pathlib import Path
 from typing import Literal
 
 from liasse.allocator import limit_retained_memory
 
-MessageKind = Literal["progress", "result", "error"]
+MessageKind = Literal["progress", "input", "result", "error"]
 
 # A 250-megapixel image takes 1 GB decoded, and 2 GB while it is rotated.
 MEMORY_LIMIT_BYTES = 3 * 1024**3
@@ -52,16 +52,28 @@ def _serve_call(stream: BufferedIOBase) -> None:
     def send_message(kind: MessageKind, value: object) -> None:
         write_message(stream, (kind, value, _get_peak_bytes() <= MAX_REUSABLE_PEAK_BYTES))
 
-    progress_lock = threading.Lock()
+    stream_lock = threading.Lock()
 
     def send_progress(value: int) -> None:
-        with progress_lock:
+        with stream_lock:
             send_message("progress", value)
 
-    function, args, reports_progress = pickle.load(stream)
+    def read_input(key: str) -> bytes:
+        content = BytesIO()
+        with stream_lock:
+            send_message("input", key)
+            content.writelines(iter(lambda: pickle.load(stream), None))
+        return content.getvalue()
+
+    function, args, reports_progress, reads_input = pickle.load(stream)
+    callbacks: dict[str, object] = {}
+    if reports_progress:
+        callbacks["on_progress"] = send_progress
+    if reads_input:
+        callbacks["read_input"] = read_input
     kind: MessageKind = "result"
     try:
-        result = function(*args, on_progress=send_progress) if reports_progress else function(*args)
+        result = function(*args, **callbacks)
     except Exception as error:
         kind, result = "error", _prepare_error(error)
     # pypdf's objects form cycles, which would keep the inputs in memory beside the result.

@@ -49,6 +49,25 @@ def test_large_bytes_cross_in_both_directions(pool):
     assert pool.run_function(bytes.upper, b"a" * 20_000_000) == b"A" * 20_000_000
 
 
+def test_a_child_reads_each_input_on_demand(pool):
+    chunks_by_key = {"first": [b"a", b"", b"b"], "second": [b"c"]}
+
+    contents = pool.run_function(
+        parser_functions.read_inputs, "second", "first", read_input=chunks_by_key.get
+    )
+
+    assert contents == [b"c", b"ab"]
+
+
+def test_an_error_while_reading_an_input_propagates(pool):
+    def read_input(_key):
+        yield b"a"
+        raise ConnectionResetError
+
+    with pytest.raises(ConnectionResetError):
+        pool.run_function(parser_functions.read_inputs, "first", read_input=read_input)
+
+
 def test_concurrent_callers_get_their_own_results():
     with closing(ParserPool(2)) as pool, ThreadPoolExecutor(6) as executor:
         results = list(executor.map(lambda number: pool.run_function(abs, -number), range(60)))
