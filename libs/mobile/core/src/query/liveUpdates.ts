@@ -10,7 +10,7 @@ const BATCH_WINDOW_MS = 150;
 const WINDOW_GROWTH_FACTOR = 1.5;
 const MAX_BATCH_WINDOW_MS = 1000;
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -27,11 +27,11 @@ export function subscribeToLiveUpdates(apiOrigin: string, queryClient: QueryClie
   async function refetchWhileChanged(topic: Topic): Promise<void> {
     refetchingTopics.add(topic);
     let windowMs = BATCH_WINDOW_MS;
-    await sleep(windowMs);
+    await waitForDuration(windowMs);
     while (isSubscribed && changedTopics.delete(topic)) {
       await invalidateTopics(queryClient, [topic]);
       windowMs = Math.min(windowMs * WINDOW_GROWTH_FACTOR, MAX_BATCH_WINDOW_MS);
-      await sleep(windowMs);
+      await waitForDuration(windowMs);
     }
     refetchingTopics.delete(topic);
   }

@@ -1,11 +1,17 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import { getErrorCode, isTransientError } from '../http/apiError';
 
 // With the default timer, the second tap of a double tap arrives before `isPending` is rendered.
 notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
+  // Drops a settled mutation, whose variables can hold a password. A finite `gcTime` would too, but
+  // its timer restarts for as long as a mutation is pending after its screen has closed.
+  const mutationCache: MutationCache = new MutationCache({
+    onSettled: (_data, _error, _variables, _result, mutation) => mutationCache.remove(mutation),
+  });
   return new QueryClient({
+    mutationCache,
     defaultOptions: {
       queries: {
         staleTime: 30_000,
@@ -16,7 +22,7 @@ export function createQueryClient(): QueryClient {
           failureCount < 1 && isTransientError(error) && getErrorCode(error) !== 'timeout',
       },
       // A mutation fails offline instead of pausing: writes that can wait use the write queue.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
