@@ -1,6 +1,8 @@
 import { createFile, listFilePaths, readUri } from '../testing/mockFileSystem';
 
-import { handleTask, type MockTask, writeFile } from '../testing/mockBlobUtil';
+import { DeviceEventEmitter } from 'react-native';
+
+import { handleTask, type MockTask, PROGRESS_EVENT, writeFile } from '../testing/mockBlobUtil';
 import { fileTransfer } from './fileTransfer';
 
 const request = { url: 'https://api.test/documents', headers: { Authorization: 'Bearer token' } };
@@ -121,5 +123,28 @@ describe('downloadFile', () => {
     const result = fileTransfer.downloadFile({ ...download, signal: controller.signal });
 
     await expect(result).rejects.toThrow('aborted before it started');
+  });
+});
+
+describe('progress listeners', () => {
+  test('are removed after the last transfer', async () => {
+    await fileTransfer.downloadFile(download);
+
+    expect(DeviceEventEmitter.listenerCount(PROGRESS_EVENT)).toBe(0);
+  });
+
+  test('are kept while another transfer is running', async () => {
+    const startedTask = new Promise<MockTask>((resolve) =>
+      handleTask.mockImplementationOnce(resolve),
+    );
+    const runningDownload = fileTransfer.downloadFile(download);
+    const task = await startedTask;
+
+    await fileTransfer.downloadFile({ ...download, path: 'previews/other.pdf' });
+    const listenerCount = DeviceEventEmitter.listenerCount(PROGRESS_EVENT);
+    task.respond(200, 'body');
+    await runningDownload;
+
+    expect(listenerCount).toBeGreaterThan(0);
   });
 });

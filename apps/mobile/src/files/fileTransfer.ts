@@ -1,4 +1,5 @@
 import type { FileTransfer, TransferRequest } from '@liasse/core';
+import { DeviceEventEmitter } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 
 import {
@@ -13,6 +14,11 @@ import { getMimeType, sanitizeFileName, toPath } from './paths';
 
 /** A redirect could carry the bearer token to a host that is not pinned. */
 const REQUEST_OPTIONS = { followRedirect: false };
+
+/** blob-util 0.25.1 adds a listener for this event to each request, and never removes it. */
+const DOWNLOAD_PROGRESS_EVENT = 'ReactNativeBlobUtilProgress';
+
+let runningTaskCount = 0;
 
 function createHeaders({ headers }: TransferRequest): Record<string, string> {
   return { ...headers, 'Cache-Control': 'no-store' };
@@ -33,10 +39,13 @@ async function runTask(
   const task = startTask();
   const cancelTask = (): void => void task.cancel();
   signal?.addEventListener('abort', cancelTask);
+  runningTaskCount += 1;
   try {
     return await task;
   } finally {
     signal?.removeEventListener('abort', cancelTask);
+    runningTaskCount -= 1;
+    if (runningTaskCount === 0) DeviceEventEmitter.removeAllListeners(DOWNLOAD_PROGRESS_EVENT);
   }
 }
 

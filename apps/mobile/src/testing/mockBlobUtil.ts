@@ -1,3 +1,4 @@
+import { DeviceEventEmitter } from 'react-native';
 import type {
   FetchBlobResponse,
   FS,
@@ -81,6 +82,8 @@ export const fs = {
   },
 } satisfies Partial<FS>;
 
+export const PROGRESS_EVENT = 'ReactNativeBlobUtilProgress';
+
 type FetchArguments = Parameters<ReactNativeBlobUtil['fetch']>;
 
 export interface MockTask {
@@ -96,6 +99,8 @@ export const handleTask = jest.fn<void, [MockTask]>();
 
 function startTask(options: ReactNativeBlobUtilConfig, request: FetchArguments): unknown {
   const task = { options, request } as MockTask;
+  // As in the library, this listener outlives the request.
+  DeviceEventEmitter.addListener(PROGRESS_EVENT, () => undefined);
   const promise = new Promise<Partial<FetchBlobResponse>>((resolve, reject) => {
     task.fail = reject;
     task.respond = (status, body) => {
