@@ -1,9 +1,10 @@
-import { expect, test, type AccountApi } from './support';
+import { enterPin, expect, test, type AccountApi } from './support';
 import {
   allowConsent,
   createConnection,
   getVisibleText,
   openCatalogue,
+  requestBankApp,
   selectOrganization,
   submitCredentials,
   waitUntilConnected,
@@ -72,6 +73,23 @@ test('a bank’s consent leads to its balances', async ({ page, t, signIn }) => 
 
   await waitUntilConnected(page, t, 'BNP Paribas');
   await expect(page.getByText(/€[\d,]+\.\d\d/).first()).toBeVisible();
+});
+
+test('a consent continues after a visit to the bank’s app', async ({ page, t, device, signIn }) => {
+  await signIn();
+  await openCatalogue(page, t);
+  await selectOrganization(page, t, 'BNP Paribas');
+  await requestBankApp(page);
+  await page.getByRole('button', { name: 'Open the app' }).click();
+  await expect
+    .poll(() => device.getState())
+    .toMatchObject({ outputs: [{ url: 'test-bank://confirm' }] });
+
+  await device.suspendApp(180);
+  await enterPin(page);
+  await allowConsent(page);
+
+  await waitUntilConnected(page, t, 'BNP Paribas');
 });
 
 test('a second bank is refused on the free plan', async ({ page, t, signIn }) => {

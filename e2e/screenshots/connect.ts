@@ -2,6 +2,7 @@ import { API_ORIGIN, expect, test } from '../support';
 import {
   allowConsent,
   openCatalogue,
+  requestBankApp,
   selectOrganization,
   submitCredentials,
   waitUntilConnected,
@@ -55,6 +56,11 @@ test('consent', async ({ page, t, signIn, captureScreen }) => {
   const denyLink = page.frameLocator('iframe').getByRole('link', { name: /Deny|Refuser/ });
   await expect(denyLink).toBeVisible();
   await captureScreen('consent');
+
+  await requestBankApp(page);
+  await expect(page.getByText(t('organizations.consent.appTitle'))).toBeVisible();
+  await captureScreen('consent-open-app');
+  await page.getByRole('button', { name: t('organizations.consent.stay') }).click();
 
   await denyLink.click();
   await expect(

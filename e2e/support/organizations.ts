@@ -60,6 +60,13 @@ export async function allowConsent(page: Page): Promise<void> {
     .click();
 }
 
+export async function requestBankApp(page: Page): Promise<void> {
+  await page
+    .frameLocator('iframe')
+    .getByRole('link', { name: /in the app|dans l’appli/ })
+    .click();
+}
+
 export async function waitUntilConnected(page: Page, t: TFunction, name: string): Promise<void> {
   const title = t('organizations.progress.doneTitle', { name });
   await expect(page.getByRole('heading', { name: title })).toBeVisible({ timeout: 60_000 });

@@ -51,6 +51,11 @@
     </p>
     <a class="primary" href="{{ allow_url }}">{{ select_text(fr="Autoriser", en="Allow") }}</a>
     <a href="{{ deny_url }}">{{ select_text(fr="Refuser", en="Deny") }}</a>
+    {% if is_bank %}
+    <a href="test-bank://confirm"
+      >{{ select_text(fr="Valider dans l’appli", en="Confirm in the app") }}</a
+    >
+    {% endif %}
     <small
       >{{ select_text(fr="Page de test, sans lien avec cet organisme.", en="A test page, unrelated
       to this organization.") }}</small

@@ -1,4 +1,4 @@
-import { parseConsentRedirect, parsePageOrigin } from './consentUrl';
+import { parseAppLink, parseConsentRedirect, parsePageOrigin } from './consentUrl';
 
 const REQUEST = { authorizationUrl: 'https://bank.test/', redirectUri: 'https://api.test/done' };
 
@@ -40,4 +40,23 @@ it('omits the code of a refusal', () => {
 
 it('ignores a URL that only starts like the redirect', () => {
   expect(parseConsentRedirect('https://api.test/done-later?state=s1', REQUEST)).toBeNull();
+});
+
+it.each([
+  ['mabanque://auth?id=1', 'mabanque://auth?id=1'],
+  ['intent://auth?id=1#Intent;package=fr.bank;scheme=mabanque;end', 'mabanque://auth?id=1'],
+])('reads the app link %s as %s', (url, expected) => {
+  expect(parseAppLink(url)).toBe(expected);
+});
+
+it.each([
+  'JavaScript:alert(1)',
+  'file:///etc/hosts',
+  'about:blank',
+  'liasse://documents',
+  'intent://a#Intent;scheme=content;end',
+  'intent:#Intent;component=fr.bank/.Main;end',
+  'no scheme',
+])('does not hand %s to another app', (url) => {
+  expect(parseAppLink(url)).toBeNull();
 });

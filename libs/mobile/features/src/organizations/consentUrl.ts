@@ -29,3 +29,28 @@ export function parseConsentRedirect(
   if (address !== redirectUri) return null;
   return { state: getParameter(query, 'state') ?? '', code: getParameter(query, 'code') };
 }
+
+const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):/i;
+/** These reach the phone's files, the web view itself or this app, rather than another app. */
+const BLOCKED_SCHEMES = [
+  'about',
+  'blob',
+  'content',
+  'data',
+  'file',
+  'intent',
+  'javascript',
+  'liasse',
+];
+const INTENT_PATTERN = /^intent:([^#]*)#Intent;(?:[^;]*;)*?scheme=([^;]+);/;
+
+/**
+ * The link to hand to the system when a page calls another app, or null if it must be blocked.
+ * An Android `intent:` link loses its component and extras, which `Linking` cannot send.
+ */
+export function parseAppLink(url: string): string | null {
+  const intent = INTENT_PATTERN.exec(url);
+  const link = intent ? `${intent[2]}:${intent[1]}` : url;
+  const scheme = SCHEME_PATTERN.exec(link)?.[1]?.toLowerCase();
+  return scheme && !BLOCKED_SCHEMES.includes(scheme) ? link : null;
+}

@@ -65,6 +65,13 @@ export const organizations = {
     secure: 'Secure connection',
     insecure: 'Connection not secure',
     privacy: 'Liasse never sees your password.',
+    appTitle: 'Continue in another app?',
+    appMessage:
+      '{{host}} wants to open an app on this phone, usually to confirm that it’s you. Once you have confirmed, come back to Liasse.',
+    appMissing:
+      'This app isn’t on your phone. Install it, or choose another way to confirm on the page.',
+    openApp: 'Open the app',
+    stay: 'Stay on this page',
     pageFailedTitle: 'This page couldn’t be loaded',
     pageFailedMessage: 'Check your connection, or try again in a few minutes.',
     failedTitle: 'Your consent couldn’t be recorded',

@@ -68,6 +68,13 @@ export const organizations: typeof en = {
     secure: 'Connexion sécurisée',
     insecure: 'Connexion non sécurisée',
     privacy: 'Liasse ne voit jamais votre mot de passe.',
+    appTitle: 'Continuer dans une autre application ?',
+    appMessage:
+      '{{host}} veut ouvrir une application de ce téléphone, en général pour vérifier que c’est bien vous. Après avoir validé, revenez dans Liasse.',
+    appMissing:
+      'Cette application n’est pas sur votre téléphone. Installez-la, ou choisissez un autre mode de validation sur la page.',
+    openApp: 'Ouvrir l’application',
+    stay: 'Rester sur cette page',
     pageFailedTitle: 'Cette page n’a pas pu être chargée',
     pageFailedMessage: 'Vérifiez votre connexion, ou réessayez dans quelques minutes.',
     failedTitle: 'Votre accord n’a pas pu être enregistré',

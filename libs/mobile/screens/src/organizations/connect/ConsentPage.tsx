@@ -1,9 +1,10 @@
 import type { ConsentRequest, ConsentResponse } from '@liasse/api-client';
 import { usePlatform, useTranslation } from '@liasse/core';
-import { parseConsentRedirect, parsePageOrigin } from '@liasse/features';
+import { parseAppLink, parseConsentRedirect, parsePageOrigin } from '@liasse/features';
 import { createThemedStyles, Divider, EmptyState, Icon, Spinner, Text } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppLinkSheet } from './AppLinkSheet';
 
 interface ConsentPageProps {
   request: ConsentRequest;
@@ -17,13 +18,22 @@ export function ConsentPage({ request, onResponse }: ConsentPageProps): ReactEle
   const initialPage = { url: request.authorizationUrl, isLoading: true };
   const [page, setPage] = useState(initialPage);
   const [hasFailed, setHasFailed] = useState(false);
+  const [appLink, setAppLink] = useState<string | null>(null);
 
   function handleNavigationRequest(url: string): boolean {
     const response = parseConsentRedirect(url, request);
-    if (response) onResponse(response);
-    if (response || !parsePageOrigin(url)) return false;
-    setPage({ url, isLoading: true });
-    return true;
+    if (response) {
+      onResponse(response);
+      return false;
+    }
+    if (parsePageOrigin(url)) {
+      setPage({ url, isLoading: true });
+      return true;
+    }
+    // A blocked navigation, which can be the end of a redirect, reports no load.
+    setPage((currentPage) => ({ ...currentPage, isLoading: false }));
+    setAppLink((currentLink) => currentLink ?? parseAppLink(url));
+    return false;
   }
 
   function reloadPage(): void {
@@ -51,6 +61,11 @@ export function ConsentPage({ request, onResponse }: ConsentPageProps): ReactEle
         onNavigationRequest={handleNavigationRequest}
         onLoad={(url) => setPage({ url, isLoading: false })}
         onError={() => setHasFailed(true)}
+      />
+      <AppLinkSheet
+        url={appLink}
+        host={parsePageOrigin(page.url)?.host ?? ''}
+        onClose={() => setAppLink(null)}
       />
     </>
   );

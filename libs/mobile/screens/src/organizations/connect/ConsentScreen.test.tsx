@@ -31,7 +31,37 @@ it('shows the host name of the page that is displayed', async () => {
 it('blocks a URL that has no host name to show', async () => {
   const { getWebViewProps } = await renderConsent();
 
-  expect(getWebViewProps().onNavigationRequest('data:text/html,login')).toBe(false);
+  const isAllowed = await act(() => getWebViewProps().onNavigationRequest('data:text/html,login'));
+
+  expect(isAllowed).toBe(false);
+});
+
+it('asks before a page opens another app', async () => {
+  const { device, getWebViewProps } = await renderConsent();
+
+  await act(() => getWebViewProps().onNavigationRequest('bank://confirm'));
+
+  expect(await screen.findByText(/^bank.test wants to open an app/)).toBeOnTheScreen();
+  expect(device.services.links.openUrl).not.toHaveBeenCalled();
+});
+
+it('opens the other app on confirmation', async () => {
+  const { device, getWebViewProps } = await renderConsent();
+  await act(() => getWebViewProps().onNavigationRequest('bank://confirm'));
+
+  await pressButton('Open the app');
+
+  expect(device.services.links.openUrl).toHaveBeenCalledWith('bank://confirm');
+});
+
+it('says when the other app is not installed', async () => {
+  const { device, getWebViewProps } = await renderConsent();
+  jest.mocked(device.services.links.openUrl).mockRejectedValue(new Error('No activity found'));
+  await act(() => getWebViewProps().onNavigationRequest('bank://confirm'));
+
+  await pressButton('Open the app');
+
+  expect(await screen.findByText(/This app isn’t on your phone/)).toBeOnTheScreen();
 });
 
 it('sends the code of the redirect to the server', async () => {
