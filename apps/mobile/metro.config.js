@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-const { readReleaseSettings } = require('./scripts/releaseSettings');
+const { INLINED_VARIABLE_NAMES, readReleaseSettings } = require('./scripts/releaseSettings');
 
 const repositoryRoot = path.resolve(__dirname, '../..');
 const defaultConfig = getDefaultConfig(__dirname);
@@ -13,8 +13,8 @@ module.exports = mergeConfig(defaultConfig, {
     __dirname,
     ...['libs', 'node_modules'].map((name) => path.join(repositoryRoot, name)),
   ],
-  // The origin is inlined, so a cached transform is valid for one origin only.
-  cacheVersion: process.env.LIASSE_API_ORIGIN ?? '',
+  // A cached transform is valid for one set of inlined values only.
+  cacheVersion: INLINED_VARIABLE_NAMES.map((name) => process.env[name]).join(),
   transformer: {
     getTransformOptions(entryFiles, options, getDependencies) {
       if (!options.dev) readReleaseSettings(process.env);

@@ -7,6 +7,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const { findDevSources, findTestLogins, getPackageDirectories } = require('./bundleRules');
+const { INLINED_VARIABLE_NAMES } = require('./releaseSettings');
 
 const APP_DIRECTORY = path.resolve(__dirname, '..');
 const REPOSITORY_ROOT = path.resolve(APP_DIRECTORY, '../..');
@@ -24,6 +25,8 @@ const HERMESC_PATH = path.join(
 // Only inlined in the check's bundles; nothing connects to this origin.
 const CHECK_SETTINGS = {
   LIASSE_API_ORIGIN: 'https://release-check.liasse.fr',
+  LIASSE_TERMS_URL: 'https://release-check.liasse.fr/terms',
+  LIASSE_PRIVACY_URL: 'https://release-check.liasse.fr/privacy',
   LIASSE_API_PINS: [randomBytes(32), randomBytes(32)].map((pin) => pin.toString('base64')).join(),
 };
 
@@ -68,7 +71,7 @@ function checkSettingsAreRequired() {
     assert.notEqual(status, 0, `A release bundle was built without ${name}`);
     assert.match(stdout + stderr, new RegExp(`${name} must`));
   }
-  console.log('A release bundle without the origin or the pins fails');
+  console.log('A release bundle without one of its settings fails');
 }
 
 /**
@@ -121,7 +124,9 @@ function checkBundle(platform, dependencies) {
   assert.ok(sources.includes(path.join(APP_DIRECTORY, 'src/main.ts')), 'Expected absolute sources');
   assert.deepEqual(findDevSources(sources, REPOSITORY_ROOT), [], 'The bundle has files from dev/');
   assert.deepEqual(findTestLogins(bundleText, accountsJson), [], 'The bundle has test logins');
-  assert.ok(bundleText.includes(CHECK_SETTINGS.LIASSE_API_ORIGIN), 'The origin was not inlined');
+  for (const name of INLINED_VARIABLE_NAMES) {
+    assert.ok(bundleText.includes(`"${CHECK_SETTINGS[name]}"`), `${name} was not inlined`);
+  }
   checkPackages(platform, sources, dependencies);
 
   const hermescFlags = ['-O', '-w', '-emit-binary', '-output-source-map'];

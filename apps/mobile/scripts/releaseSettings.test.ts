@@ -1,7 +1,12 @@
 import { readReleaseSettings } from './releaseSettings';
 
 const PINS = ['current', 'backup'].map((text) => Buffer.alloc(32, text).toString('base64'));
-const ENVIRONMENT = { LIASSE_API_ORIGIN: 'https://api.liasse.fr', LIASSE_API_PINS: PINS.join() };
+const ENVIRONMENT = {
+  LIASSE_API_ORIGIN: 'https://api.liasse.fr',
+  LIASSE_API_PINS: PINS.join(),
+  LIASSE_TERMS_URL: 'https://liasse.fr/terms',
+  LIASSE_PRIVACY_URL: 'https://liasse.fr/privacy',
+};
 
 test('reads the host and the pins', () => {
   expect(readReleaseSettings(ENVIRONMENT)).toEqual({ host: 'api.liasse.fr', pins: PINS });
@@ -37,4 +42,13 @@ test.each([
   expect(() => readReleaseSettings({ ...ENVIRONMENT, LIASSE_API_PINS })).toThrow(
     'LIASSE_API_PINS must',
   );
+});
+
+test.each([
+  ['LIASSE_TERMS_URL', undefined],
+  ['LIASSE_TERMS_URL', 'liasse.fr/terms'],
+  ['LIASSE_PRIVACY_URL', 'http://liasse.fr/privacy'],
+  ['LIASSE_PRIVACY_URL', 'https://example.com/privacy'],
+])('rejects %s=%s', (name, value) => {
+  expect(() => readReleaseSettings({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} must`);
 });

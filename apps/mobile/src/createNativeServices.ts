@@ -24,7 +24,9 @@ import { PdfView } from './views/PdfView';
 import { WebView } from './views/WebView';
 
 /** Call once, when the bundle loads: Android delivers notification events before any render. */
-export function createNativeServices(apiOrigin: string): Omit<PlatformServices, 'billing'> {
+export function createNativeServices(
+  apiOrigin: string,
+): Omit<PlatformServices, 'billing' | 'legalUrls'> {
   const installationStore = keyValueStorage.openStore('installation');
   return {
     apiOrigin,

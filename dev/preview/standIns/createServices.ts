@@ -1,6 +1,7 @@
 import type { PlatformServices } from '@liasse/core';
 
 import { version } from '../../../apps/mobile/package.json';
+import { legalUrls } from '../../legalUrls';
 import { API_ORIGIN } from '../apiOrigin';
 import { archive } from './archive';
 import { createBilling } from './billing';
@@ -30,6 +31,7 @@ export async function createServices(): Promise<PlatformServices> {
   return {
     apiOrigin: API_ORIGIN,
     appVersion: version,
+    legalUrls,
     secureStorage,
     keyValueStorage,
     cryptography,

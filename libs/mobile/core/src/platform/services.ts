@@ -19,6 +19,8 @@ export interface PlatformServices {
   /** Scheme, host and port of the API, with no trailing slash. */
   apiOrigin: string;
   appVersion: string;
+  /** The operator's terms of use and privacy policy. */
+  legalUrls: { terms: string; privacy: string };
   secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   cryptography: Cryptography;

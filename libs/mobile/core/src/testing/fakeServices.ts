@@ -62,6 +62,7 @@ export function createFakeDevice(): FakeDevice {
   const services: PlatformServices = {
     apiOrigin: 'https://api.test',
     appVersion: '1.0.0',
+    legalUrls: { terms: 'https://liasse.test/terms', privacy: 'https://liasse.test/privacy' },
     clock: { getTime: () => time },
     network: { isOnline: isOnline.getValue, subscribe: isOnline.subscribe },
     lifecycle: { getStatus: appStatus.getValue, subscribe: appStatus.subscribe },

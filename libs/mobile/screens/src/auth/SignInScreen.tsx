@@ -3,9 +3,10 @@ import { signInSchema, useSignIn } from '@liasse/features';
 import { Button, Screen, Stack, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { ErrorNotice } from '../shared/ErrorNotice';
-import { FormEmailField, FormPasswordField, useZodForm } from '../shared/form';
+import { useZodForm } from '../shared/form';
 import { OnlineButton } from '../shared/onlineOnly';
 import { useBackAction } from '../shared/useBackAction';
+import { CredentialFields } from './CredentialFields';
 import type { AuthScreenProps } from './routes';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
@@ -25,22 +26,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     <Screen title={t('auth.signIn.title')} back={useBackAction()}>
       <Stack gap="lg">
         <Text color="textMuted">{t('auth.signIn.message')}</Text>
-        <FormEmailField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          autoComplete="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormPasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          returnKeyType="go"
-          onSubmitEditing={() => void submitForm()}
-        />
+        <CredentialFields form={form} onSubmit={submitForm} />
         <ErrorNotice error={signIn.error} />
         <OnlineButton label={t('auth.signIn.title')} busy={signIn.isPending} onPress={submitForm} />
       </Stack>

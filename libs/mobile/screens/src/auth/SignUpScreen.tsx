@@ -3,10 +3,12 @@ import { signUpSchema, useSignUp } from '@liasse/features';
 import { Screen, Stack, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { ErrorNotice } from '../shared/ErrorNotice';
-import { FormEmailField, FormPasswordField, FormTextField, useZodForm } from '../shared/form';
+import { FormTextField, useZodForm } from '../shared/form';
+import { LegalLinks } from '../shared/LegalLinks';
 import { OnlineButton } from '../shared/onlineOnly';
 import { useBackAction } from '../shared/useBackAction';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { CredentialFields } from './CredentialFields';
 import type { AuthScreenProps } from './routes';
 
 export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactElement {
@@ -33,27 +35,9 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
           hint={t('auth.signUp.fullNameHint')}
           autoComplete="name"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
+          onNext={() => form.setFocus('email')}
         />
-        <FormEmailField
-          control={form.control}
-          name="email"
-          label={t('auth.email')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormPasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.signUp.passwordHint')}
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={() => void submitForm()}
-        />
+        <CredentialFields isNewAccount form={form} onSubmit={submitForm} />
         <ErrorNotice error={signUp.error} />
         <OnlineButton
           label={t('auth.signUp.submit')}
@@ -61,6 +45,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
           onPress={submitForm}
         />
       </Stack>
+      <LegalLinks />
       {discardSheet}
     </Screen>
   );

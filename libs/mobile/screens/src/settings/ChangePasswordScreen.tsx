@@ -43,9 +43,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           name="currentPassword"
           label={t('settings.password.current')}
           error={isPasswordWrong ? t('errors.account_password_incorrect') : undefined}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('newPassword')}
+          onNext={() => form.setFocus('newPassword')}
         />
         <FormPasswordField
           control={form.control}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { getBiometryIcon } from '../lock/biometryIcon';
 import type { ScreenProps } from '../navigation/types';
 import { ConnectionStrip } from '../shared/ConnectionStrip';
+import { LegalLinks } from '../shared/LegalLinks';
 import { QueryState } from '../shared/QueryState';
 import { SignOutSheet } from '../shared/SignOutSheet';
 import { useBackAction } from '../shared/useBackAction';
@@ -84,6 +85,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </Card>
       </Section>
+      <LegalLinks />
       <Text variant="caption" color="textMuted" align="center">
         {t('settings.version', { version: appVersion })}
       </Text>

@@ -39,16 +39,21 @@ export function useFormField<Input extends FieldValues, Output>({
 }
 
 type FormTextFieldProps<Input extends FieldValues, Output> = Binding<Input, Output> &
-  Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'>;
+  Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'> & {
+    /** Makes the return key "Next", which keeps the keyboard open. */
+    onNext?: () => void;
+  };
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  onNext,
   ...props
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const { ref, value, onChange, onBlur, error } = useFormField({ control, name });
   return (
     <TextField
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...props}
       ref={ref}
       value={value}

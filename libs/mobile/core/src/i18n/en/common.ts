@@ -24,6 +24,7 @@ export const common = {
     notCachedTitle: 'Not available offline',
     notCached: 'This will appear as soon as you are back online.',
   },
+  legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
   loadFailed: 'This couldn’t be loaded',
   crash: {
     title: 'Something went wrong',

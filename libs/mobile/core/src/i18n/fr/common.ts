@@ -26,6 +26,7 @@ export const common: typeof en = {
     notCachedTitle: 'Indisponible hors ligne',
     notCached: 'Ce contenu s’affichera dès le retour de la connexion.',
   },
+  legal: { terms: 'Conditions d’utilisation', privacy: 'Politique de confidentialité' },
   loadFailed: 'Chargement impossible',
   crash: {
     title: 'Une erreur est survenue',

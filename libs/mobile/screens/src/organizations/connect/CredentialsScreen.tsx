@@ -75,9 +75,7 @@ export function CredentialsScreen({ route }: ScreenProps<'Credentials'>): ReactE
           autoComplete="off"
           autoCapitalize="none"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          onNext={() => form.setFocus('password')}
         />
         <FormPasswordField
           {...getField('password')}

@@ -58,9 +58,7 @@ export function InfoEditorScreen({ route, navigation }: ScreenProps<'InfoEditor'
           control={form.control}
           name="label"
           label={t('organizations.info.label')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('value')}
+          onNext={() => form.setFocus('value')}
         />
         {!entry && (
           <ChipRow wrap>

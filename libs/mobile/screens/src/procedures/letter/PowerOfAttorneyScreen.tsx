@@ -53,9 +53,7 @@ function PowerOfAttorneyForm({ procedure }: { procedure: Procedure }): ReactElem
           label={t('procedures.letter.principalName')}
           autoComplete="name"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('principalAddress')}
+          onNext={() => form.setFocus('principalAddress')}
         />
         <FormTextField
           control={form.control}
@@ -71,9 +69,7 @@ function PowerOfAttorneyForm({ procedure }: { procedure: Procedure }): ReactElem
           label={t('procedures.letter.proxyName')}
           autoComplete="off"
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('trackingNumber')}
+          onNext={() => form.setFocus('trackingNumber')}
         />
         <Field label={t('procedures.letter.itemKind')}>
           <SegmentedControl
@@ -93,9 +89,7 @@ function PowerOfAttorneyForm({ procedure }: { procedure: Procedure }): ReactElem
           hint={t('procedures.letter.trackingHint')}
           autoCapitalize="characters"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('town')}
+          onNext={() => form.setFocus('town')}
         />
         <FormTextField
           control={form.control}

@@ -18,6 +18,7 @@ import {
 } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { ErrorNotice } from '../../shared/ErrorNotice';
+import { LegalLinks } from '../../shared/LegalLinks';
 import { OnlineButton, useRequireOnline } from '../../shared/onlineOnly';
 import { getOfferLabels, getPurchaseState, type PurchaseState } from './upgradeViewModel';
 
@@ -124,6 +125,7 @@ export function PurchaseForm({ billing, onAttempt, onClose }: PurchaseFormProps)
           disabled={state.status === 'busy'}
           onPress={requireOnline(() => startAttempt(restore.mutate))}
         />
+        <LegalLinks />
       </Stack>
     </>
   );
