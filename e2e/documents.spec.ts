@@ -7,8 +7,6 @@ import { openDocumentsTab, pressViewerMenuItem } from './support/documents';
 
 const BILL_TITLE = 'Facture d’électricité';
 const NOTICE_TITLE = 'Avis d’impôt';
-/** The app stores a query 250 ms after its data has changed. */
-const CACHE_WRITE_WAIT_MS = 1000;
 
 let billId: string;
 
@@ -119,7 +117,7 @@ test('a collected PDF opens once its password is entered', async ({ page, t, api
 });
 
 test('the list is readable after a cold start offline', async ({ page, t, device }) => {
-  await page.waitForTimeout(CACHE_WRITE_WAIT_MS);
+  await device.waitForStoredText(BILL_TITLE);
   await device.setState({ isOnline: false });
 
   await device.restartApp();

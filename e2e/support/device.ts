@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/preview/device/types';
 import type { TestFile } from './devApi';
@@ -15,6 +15,13 @@ export class Device {
   async restartApp(): Promise<void> {
     await this.page.reload();
     await this.waitForApp();
+  }
+
+  /** Resolves once the app has stored a value that contains `text`, so that a restart keeps it. */
+  async waitForStoredText(text: string): Promise<void> {
+    await expect
+      .poll(() => this.page.evaluate((value) => window.liasseDevice.hasStoredText(value), text))
+      .toBe(true);
   }
 
   getState(): Promise<DeviceState> {

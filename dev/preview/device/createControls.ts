@@ -1,3 +1,4 @@
+import { readStoredEntries } from '../standIns/keyValueStorage';
 import { linkEmitter } from '../standIns/links';
 import { pressNotification } from '../standIns/notifications';
 import { getDeviceState, setDeviceState } from './deviceStore';
@@ -7,6 +8,8 @@ export function createControls(): DeviceControls {
   return {
     getState: getDeviceState,
     setState: setDeviceState,
+    hasStoredText: async (text) =>
+      (await readStoredEntries()).some(([, value]) => value.includes(text)),
     pressNotification(id) {
       setDeviceState({ appStatus: 'active' });
       pressNotification(id);

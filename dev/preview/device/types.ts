@@ -44,6 +44,8 @@ export interface DeviceState {
 export interface DeviceControls {
   getState(): DeviceState;
   setState(changes: Partial<DeviceState>): void;
+  /** Whether the key-value storage has a value that contains `text`. */
+  hasStoredText(text: string): Promise<boolean>;
   /** Taps a delivered notification, which also brings the app to the foreground. */
   pressNotification(id: string): void;
   /** Opens a `liasse://` URL, which also brings the app to the foreground. */

@@ -25,11 +25,15 @@ export async function eraseKeyValueStorage(): Promise<void> {
   await getResult(openObjectStore(await openDatabase()).clear());
 }
 
+/** The committed values, which are those that a reload would find. */
+export async function readStoredEntries(): Promise<[key: string, value: string][]> {
+  return getResult(openObjectStore(await openDatabase()).getAll());
+}
+
 /** Loads every value into memory, since the app reads them synchronously. */
 export async function loadKeyValueStorage(): Promise<KeyValueStorage> {
   const database = await openDatabase();
-  const entries = await getResult<[string, string][]>(openObjectStore(database).getAll());
-  const values = new Map(entries);
+  const values = new Map(await readStoredEntries());
   let pendingChanges = new Map<string, string | undefined>();
 
   function commitChanges(): void {
