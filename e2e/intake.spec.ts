@@ -103,6 +103,22 @@ test('a scan queued offline survives a restart', async ({ page, t, api, device }
   await expect.poll(() => listDocuments(api)).toMatchObject([{ source: 'scan', pageCount: 3 }]);
 });
 
+test('a scan killed during its review resumes with its edits', async ({ page, t, api, device }) => {
+  await scanThroughMenu(page, t);
+  await getExactButton(page, 'Remove').click();
+  await page.getByLabel('Name (optional)').fill('Bail signé');
+  await device.waitForStoredText('Bail signé');
+
+  await device.restartApp();
+  await enterPin(page);
+  await getExactButton(page, 'Resume the scan').click();
+  await getExactButton(page, 'Save to my safe').click();
+
+  await expect
+    .poll(() => listDocuments(api))
+    .toMatchObject([{ title: 'Bail signé', pageCount: 2 }]);
+});
+
 test('an upload killed mid-transfer is stored exactly once', async ({
   page,
   context,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { API_ORIGIN, expect, getButton, test, waitForHeading } from '../support';
+import { API_ORIGIN, enterPin, expect, getButton, test, waitForHeading } from '../support';
 import { createMixedFiles, openAddMenu, pickThroughMenu, scanThroughMenu } from '../support/upload';
 import { submitUploadForm, throttleUploads } from '../support/upload';
 
@@ -157,6 +157,19 @@ test('scan review', async ({ page, t, device, captureScreen }) => {
   await pressButton(page, t('intake.scan.addPages'));
   await expect(page.getByRole('alert')).toBeVisible({ timeout: 60_000 });
   await captureScreen('scan-too-many-pages');
+});
+
+test('unfinished scan', async ({ page, t, device, captureScreen }) => {
+  await scanThroughMenu(page, t);
+  await device.waitForStoredText('page-3.jpg');
+  await device.restartApp();
+  await enterPin(page);
+  await expect(page.getByText(t('intake.scan.unfinishedTitle'))).toBeVisible();
+  await captureScreen('scan-unfinished');
+
+  await pressButton(page, t('intake.scan.resume'));
+  await expect(page.getByRole('radio')).toHaveCount(3);
+  await captureScreen('scan-resumed');
 });
 
 test('scan without pages', async ({ page, t, device, captureScreen }) => {

@@ -1,11 +1,16 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useObservable } from '../observable';
 import { useAccountScope } from '../runtime/context';
+import type { Draft } from './draftStore';
 import type { QueuedWrite, WriteOperation } from './writeOperation';
 import type { WriteQueue } from './writeQueue';
 
 export function useWriteQueue(): WriteQueue {
   return useAccountScope().writeQueue;
+}
+
+export function useDrafts(): Draft[] {
+  return useObservable(useAccountScope().draftStore.drafts);
 }
 
 /** Every unconfirmed write, oldest first. Changes on each progress event. */

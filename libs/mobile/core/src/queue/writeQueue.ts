@@ -4,7 +4,7 @@ import { Observable } from '../observable';
 import type { KeyValueStore, LocalFile } from '../platform';
 import { invalidateTopics, type Topic } from '../query/topics';
 import { createUuid } from '../uuid';
-import { loadWrites, saveWrites } from './queueStorage';
+import { createOutboxFile, loadRecords, saveRecords } from './queueStorage';
 import type { OutboxFile, QueuedWrite, WriteContext, WriteOperation } from './writeOperation';
 
 type QueueDependencies = Pick<WriteContext, 'services' | 'transfers' | 'queryClient'>;
@@ -13,8 +13,8 @@ export interface WriteRequest<Payload> {
   /** The id of the record that the write changes. Omit it to generate one for a new record. */
   recordId?: string;
   payload: Payload;
-  /** Temporary files, which are moved to the outbox. */
-  files?: LocalFile[];
+  /** A temporary file is moved to the outbox. */
+  files?: (LocalFile | OutboxFile)[];
 }
 
 const WAITING = {
@@ -44,7 +44,7 @@ export class WriteQueue {
     private readonly dependencies: QueueDependencies,
   ) {
     this.writes = new Observable(
-      loadWrites(store, accountId).map((write) =>
+      loadRecords<QueuedWrite>(store, accountId).map((write) =>
         write.status === 'refused' ? write : { ...write, ...WAITING },
       ),
     );
@@ -68,8 +68,7 @@ export class WriteQueue {
     const { clock, cryptography, fileStore } = this.dependencies.services;
     const outboxFiles: OutboxFile[] = [];
     for (const file of files) {
-      const key = await fileStore.moveToOutbox(file);
-      outboxFiles.push({ key, name: file.name, sizeBytes: file.sizeBytes });
+      outboxFiles.push('key' in file ? file : await createOutboxFile(fileStore, file));
     }
     const id = createUuid(cryptography);
     const write = {
@@ -218,7 +217,7 @@ export class WriteQueue {
   }
 
   private commitWrites(writes: QueuedWrite[]): void {
-    saveWrites(this.store, this.accountId, writes);
+    saveRecords(this.store, this.accountId, writes);
     this.writes.setValue(writes);
     this.sendDueWrites();
   }

@@ -3,6 +3,7 @@ import type { Transfers } from '../http/transfers';
 import type { PlatformServices, Unsubscribe } from '../platform';
 import { persistQueries } from '../query/persistence';
 import { createQueryClient } from '../query/queryClient';
+import { DraftStore } from '../queue/draftStore';
 import { WriteQueue } from '../queue/writeQueue';
 import type { OpenStore } from '../storage/encryptedStores';
 import { TypedStore } from '../storage/typedStore';
@@ -16,11 +17,13 @@ export interface AccountScope {
   store: TypedStore;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  draftStore: DraftStore;
   /** Restores the cached queries, and stores their later changes. Only the first call counts. */
   startPersistence(): void;
   stop(): void;
-  /** Deletes the cached data and the account's preferences, but not its queued writes. */
+  /** Deletes the cached data and the account's preferences, but not its writes or drafts. */
   clearData(): void;
+  discardUnsentData(): void;
 }
 
 export function openAccountScope(
@@ -34,7 +37,9 @@ export function openAccountScope(
   const queryClient = createQueryClient();
   let stopPersistence: Unsubscribe | undefined;
   const dependencies = { services, transfers, queryClient };
-  const writeQueue = new WriteQueue(openStore(QUEUE_STORE_ID), accountId, dependencies);
+  const queueStore = openStore(QUEUE_STORE_ID);
+  const writeQueue = new WriteQueue(queueStore, accountId, dependencies);
+  const draftStore = new DraftStore(queueStore, accountId, services.fileStore);
 
   return {
     accountId,
@@ -42,6 +47,7 @@ export function openAccountScope(
     store: new TypedStore(valueStore),
     queryClient,
     writeQueue,
+    draftStore,
     startPersistence() {
       stopPersistence ??= persistQueries(queryClient, queryStore, services.appVersion);
     },
@@ -53,6 +59,10 @@ export function openAccountScope(
     clearData() {
       valueStore.clear();
       queryStore.clear();
+    },
+    discardUnsentData() {
+      writeQueue.writes.getValue().forEach((write) => void writeQueue.discard(write));
+      draftStore.drafts.getValue().forEach((draft) => void draftStore.discardDraft(draft));
     },
   };
 }

@@ -52,9 +52,7 @@ export async function startRuntime(
     account.setValue(null);
     scope.stop();
     scope.clearData();
-    if (state.reason === 'requested') {
-      scope.writeQueue.writes.getValue().forEach((write) => void scope.writeQueue.discard(write));
-    }
+    if (state.reason === 'requested') scope.discardUnsentData();
     void lock.reset();
     void fileStore.clearTemporaryFiles();
     void notifications.cancelAll();

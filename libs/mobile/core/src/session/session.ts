@@ -5,7 +5,7 @@ import type { SecureStorage } from '../platform';
 
 const KEYCHAIN_KEY = 'session';
 
-/** Only `requested` discards the account's queued writes. */
+/** Only `requested` discards the account's queued writes and drafts. */
 export type SignOutReason = 'requested' | 'expired' | 'pin_attempts' | 'pin_forgotten';
 
 export type SessionState =

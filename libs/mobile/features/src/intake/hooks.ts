@@ -1,4 +1,4 @@
-import { useQueuedWrites, useWriteQueue } from '@liasse/core';
+import { useAccountScope, useQueuedWrites, useWriteQueue } from '@liasse/core';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { CheckedFile } from './pickedFiles';
@@ -57,15 +57,16 @@ export function useQueueScan(
   Error,
   { pages: ScanPage[]; label: string; metadata: UploadMetadata }
 > {
-  const queue = useWriteQueue();
+  const { writeQueue, draftStore } = useAccountScope();
 
   return useMutation({
     async mutationFn({ pages, label, metadata }) {
       const rotations = pages.map(({ rotation }) => rotation).join(',');
-      const { recordId } = await queue.enqueue(uploadWrite, {
+      const { recordId } = await writeQueue.enqueue(uploadWrite, {
         payload: { ...metadata, batchId, label, source: 'scan', rotations },
         files: pages.map(({ file }) => file),
       });
+      draftStore.removeDraft(batchId);
       return { recordId };
     },
   });

@@ -5,3 +5,4 @@ export * from './scanPages';
 export * from './uploadBatch';
 export * from './uploadRemedy';
 export * from './uploadWrite';
+export * from './useScanReview';

@@ -2,7 +2,7 @@ import { getExceededScanLimit, reduceScanDraft } from './scanPages';
 import type { ScanAction, ScanDraft } from './scanPages';
 
 function createPage(name: string, sizeBytes = 1) {
-  return { file: { uri: `file:///${name}`, name, sizeBytes }, rotation: 0 };
+  return { file: { key: name, name, sizeBytes }, rotation: 0 };
 }
 
 function applyActions(selectedIndex: number, ...actions: ScanAction[]) {

@@ -1,8 +1,8 @@
-import type { LocalFile } from '@liasse/core';
+import type { OutboxFile } from '@liasse/core';
 import { MAX_SCAN_PAGE_COUNT, MAX_UPLOAD_SIZE_BYTES } from './limits';
 
 export interface ScanPage {
-  file: LocalFile;
+  file: OutboxFile;
   /** Clockwise, in degrees: 0, 90, 180 or 270. */
   rotation: number;
 }
@@ -13,14 +13,12 @@ export interface ScanDraft {
 }
 
 export type ScanAction =
-  | { type: 'append'; files: LocalFile[] }
+  | { type: 'append'; files: OutboxFile[] }
   | { type: 'select'; index: number }
   | { type: 'rotate' }
   | { type: 'move'; offset: -1 | 1 }
   | { type: 'remove' }
   | { type: 'restore'; page: ScanPage; index: number };
-
-export const EMPTY_SCAN_DRAFT: ScanDraft = { pages: [], selectedIndex: 0 };
 
 function insertPage(pages: ScanPage[], page: ScanPage, index: number): ScanDraft {
   const selectedIndex = Math.max(0, Math.min(index, pages.length));

@@ -13,6 +13,7 @@ import {
 } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
+import { UnfinishedScans } from '../intake/scan/UnfinishedScans';
 import type { TabScreenProps } from '../navigation/types';
 import { UrgentProcedureCard } from '../procedures/UrgentProcedureCard';
 import { NextReminders } from '../reminders/NextReminders';
@@ -56,6 +57,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       floatingAction={{ label: t('home.add'), onPress: () => setIsMenuOpen(true) }}
       {...refreshProps}
     >
+      <UnfinishedScans />
       <UrgentProcedureCard />
       <QueryState query={connectionsQuery} loading={{ skeleton: <HomeSkeleton /> }}>
         {(connections) => (

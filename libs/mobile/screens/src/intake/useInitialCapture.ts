@@ -1,4 +1,3 @@
-import { usePlatform, type LocalFile } from '@liasse/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useAppNavigation } from '../navigation/types';
@@ -7,34 +6,19 @@ interface CaptureOptions<Result> {
   /** Opens the system picker or the scanner. */
   capture: () => Promise<Result>;
   isCancelled: (result: Result) => boolean;
-  /** The files that the screen has not queued are deleted when it closes. */
-  getFiles: (result: Result) => LocalFile[];
-  onResult: (result: Result) => void;
+  /** True if the screen opens with content, and must not capture by itself. */
+  isResumed?: boolean;
 }
 
 /** Captures as the screen opens, and closes the screen if the user cancels that first capture. */
 export function useInitialCapture<Result>({
   capture,
   isCancelled,
-  getFiles,
-  onResult,
+  isResumed = false,
 }: CaptureOptions<Result>): UseMutationResult<Result, Error, void> {
   const navigation = useAppNavigation();
-  const { fileStore } = usePlatform();
-  const hasStarted = useRef(false);
-  const capturedFiles = useRef<LocalFile[]>([]);
-  const mutation = useMutation({
-    mutationFn: capture,
-    onSuccess: (result) => {
-      capturedFiles.current.push(...getFiles(result));
-      onResult(result);
-    },
-  });
-
-  useEffect(() => {
-    const files = capturedFiles.current;
-    return () => files.forEach((file) => void fileStore.deleteTemporaryFile(file));
-  }, [fileStore]);
+  const hasStarted = useRef(isResumed);
+  const mutation = useMutation({ mutationFn: capture });
 
   useEffect(() => {
     if (hasStarted.current) return;

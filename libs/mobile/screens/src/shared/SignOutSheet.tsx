@@ -1,11 +1,11 @@
-import { useAllQueuedWrites, useRuntime, useTranslation } from '@liasse/core';
+import { useAllQueuedWrites, useDrafts, useRuntime, useTranslation } from '@liasse/core';
 import { ConfirmSheet, Notice } from '@liasse/ui';
 import type { ReactElement } from 'react';
 
 export function SignOutSheet(props: { visible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const writeCount = useAllQueuedWrites().length;
+  const unsentCount = useAllQueuedWrites().length + useDrafts().length;
 
   return (
     <ConfirmSheet
@@ -14,14 +14,14 @@ export function SignOutSheet(props: { visible: boolean; onClose: () => void }): 
       kept={[t('auth.signOut.kept')]}
       removed={[t('auth.signOut.removed')]}
       confirm={{
-        label: t(writeCount > 0 ? 'auth.signOut.confirmAnyway' : 'auth.signOut.confirm'),
+        label: t(unsentCount > 0 ? 'auth.signOut.confirmAnyway' : 'auth.signOut.confirm'),
         onPress: () => void session.signOut('requested'),
       }}
       cancelLabel={t('common.cancel')}
       closeLabel={t('common.close')}
     >
-      {writeCount > 0 && (
-        <Notice tone="warning" message={t('auth.signOut.waiting', { count: writeCount })} />
+      {unsentCount > 0 && (
+        <Notice tone="warning" message={t('auth.signOut.waiting', { count: unsentCount })} />
       )}
     </ConfirmSheet>
   );

@@ -14,7 +14,7 @@ interface DiscardGuard {
 /** Asks before a screen with unsaved input is closed by a button, a swipe or Android's back. */
 export function useDiscardGuard(
   isDirty: boolean,
-  texts?: { title: string; message: string; cancelLabel?: string },
+  options?: { title: string; message: string; cancelLabel?: string; onDiscard?: () => void },
 ): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -28,7 +28,9 @@ export function useDiscardGuard(
 
   function discardChanges(): void {
     setBlockedAction(undefined);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (!blockedAction) return;
+    options?.onDiscard?.();
+    navigation.dispatch(blockedAction);
   }
 
   return {
@@ -39,10 +41,10 @@ export function useDiscardGuard(
       <ConfirmSheet
         visible={blockedAction !== undefined}
         onClose={() => setBlockedAction(undefined)}
-        title={texts?.title ?? t('common.form.discardTitle')}
-        message={texts?.message ?? t('common.form.discardMessage')}
+        title={options?.title ?? t('common.form.discardTitle')}
+        message={options?.message ?? t('common.form.discardMessage')}
         confirm={{ label: t('common.discard'), onPress: discardChanges }}
-        cancelLabel={texts?.cancelLabel ?? t('common.form.keepEditing')}
+        cancelLabel={options?.cancelLabel ?? t('common.form.keepEditing')}
         closeLabel={t('common.close')}
       />
     ),

@@ -3,8 +3,8 @@ import { EmptyState } from '@liasse/ui';
 import type { ReactElement } from 'react';
 
 interface NoPagesStateProps {
-  /** Of the last scan. */
-  status: ScanResult['status'];
+  /** Of the last scan, if any. */
+  status?: ScanResult['status'];
   onScan: () => void;
   onUpload: () => void;
 }

@@ -1,4 +1,4 @@
-import type { ScanPage } from '@liasse/features';
+import { usePageUri, type ScanPage } from '@liasse/features';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
@@ -10,20 +10,23 @@ interface PageImageProps {
 
 /** Fits the whole page, as rotated, in a box of `width` by `height`. */
 export function PageImage({ page, width, height }: PageImageProps): ReactElement {
+  const uri = usePageUri(page);
   const isSideways = page.rotation % 180 !== 0;
   return (
     <View aria-hidden style={[styles.box, { width, height }]}>
-      <Image
-        source={{ uri: page.file.uri }}
-        resizeMode="contain"
-        // Android would otherwise decode each page at the camera's resolution.
-        resizeMethod="resize"
-        style={{
-          width: isSideways ? height : width,
-          height: isSideways ? width : height,
-          transform: [{ rotate: `${page.rotation}deg` }],
-        }}
-      />
+      {uri && (
+        <Image
+          source={{ uri }}
+          resizeMode="contain"
+          // Android would otherwise decode each page at the camera's resolution.
+          resizeMethod="resize"
+          style={{
+            width: isSideways ? height : width,
+            height: isSideways ? width : height,
+            transform: [{ rotate: `${page.rotation}deg` }],
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function PageStrip({ pages, selectedIndex, onSelect }: PageStripProps): R
       showsHorizontalScrollIndicator={false}
       data={pages}
       extraData={selectedIndex}
-      keyExtractor={({ file }) => file.uri}
+      keyExtractor={({ file }) => file.key}
       getItemLayout={(_pages, index) => ({ index, length: ITEM_WIDTH, offset: ITEM_WIDTH * index })}
       renderItem={({ item: page, index }) => {
         const isSelected = index === selectedIndex;

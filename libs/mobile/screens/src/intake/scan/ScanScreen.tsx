@@ -1,8 +1,7 @@
 import { useFormatters, usePlatform, useToday, useTranslation } from '@liasse/core';
-import { EMPTY_SCAN_DRAFT, MAX_DOCUMENT_NAME_LENGTH, reduceScanDraft } from '@liasse/features';
-import { useQueueScan, type UploadMetadata } from '@liasse/features';
+import { MAX_DOCUMENT_NAME_LENGTH, useQueueScan, useScanReview } from '@liasse/features';
 import { hideFlashMessage, Notice, Screen, Spinner, Stack, Text, TextField } from '@liasse/ui';
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { ErrorNotice } from '../../shared/ErrorNotice';
@@ -16,25 +15,28 @@ import { ScanFooter } from './ScanFooter';
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
   const { batchId, preset = {} } = route.params;
   const { t } = useTranslation();
-  const { scanner, links } = usePlatform();
+  const { links } = usePlatform();
   const today = useFormatters().formatDate(useToday(), 'medium');
-  const [draft, dispatch] = useReducer(reduceScanDraft, EMPTY_SCAN_DRAFT);
-  const [metadata, setMetadata] = useState<UploadMetadata>(preset);
+  const { draft, dispatch, metadata, setMetadata, addPages, discardScan } = useScanReview(
+    batchId,
+    preset,
+  );
+  const { pages } = draft;
+  const [isResumed] = useState(pages.length > 0);
   const queueScan = useQueueScan(batchId);
   const scan = useInitialCapture({
-    capture: () => scanner.scanPages(),
+    capture: addPages,
     isCancelled: ({ status }) => status === 'cancelled',
-    getFiles: (result) => (result.status === 'scanned' ? result.pages : []),
-    onResult: (result) =>
-      result.status === 'scanned' && dispatch({ type: 'append', files: result.pages }),
+    isResumed,
   });
-  const { pages } = draft;
   const selectedPage = pages[draft.selectedIndex];
+  const isScannerOpen = scan.isPending || (scan.isIdle && !isResumed);
   const scanStatus = scan.isError ? 'unavailable' : scan.data?.status;
   const { discardSheet, allowLeaving } = useDiscardGuard(pages.length > 0, {
     title: t('intake.scan.discardTitle'),
     message: t('intake.scan.discardMessage', { count: pages.length }),
     cancelLabel: t('intake.scan.keepPages'),
+    onDiscard: discardScan,
   });
 
   // A removed page cannot be restored once this screen has closed.
@@ -100,14 +102,14 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
           <MetadataFields value={metadata} onChange={setMetadata} />
         </>
       )}
-      {!selectedPage && scanStatus && (
+      {!selectedPage && !isScannerOpen && (
         <NoPagesState
           status={scanStatus}
           onScan={() => scan.mutate()}
           onUpload={() => navigation.replace('Upload', route.params)}
         />
       )}
-      {!selectedPage && !scanStatus && (
+      {!selectedPage && isScannerOpen && (
         <Stack fill align="center" justify="center">
           <Spinner label={t('common.loading')} />
           <Text color="textMuted">{t('intake.scan.opening')}</Text>

@@ -1,9 +1,9 @@
-import { usePlatform, useTranslation } from '@liasse/core';
+import { usePlatform, useTranslation, type PickedFile } from '@liasse/core';
 import { checkPickedFile, useQueueFiles } from '@liasse/features';
 import type { CheckedFile, UploadMetadata } from '@liasse/features';
 import { ActionRow, Button, Card, EmptyState, ListRow, PaperStack, Screen } from '@liasse/ui';
 import { Spinner } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { ErrorNotice } from '../../shared/ErrorNotice';
@@ -15,17 +15,19 @@ import { FileRow } from './FileRow';
 export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): ReactElement {
   const { batchId, preset = {} } = route.params;
   const { t } = useTranslation();
-  const { filePicker } = usePlatform();
+  const { filePicker, fileStore } = usePlatform();
   const [files, setFiles] = useState<CheckedFile[]>([]);
   const [metadata, setMetadata] = useState<UploadMetadata>(preset);
   const queueFiles = useQueueFiles(batchId);
+  const allPickedFiles = useRef<PickedFile[]>([]);
   const picker = useInitialCapture({
-    capture: () => filePicker.pickFiles({ allowsMultiple: true }),
+    async capture() {
+      const pickedFiles = await filePicker.pickFiles({ allowsMultiple: true });
+      allPickedFiles.current.push(...pickedFiles);
+      setFiles((previousFiles) => [...previousFiles, ...pickedFiles.map(checkPickedFile)]);
+      return pickedFiles;
+    },
     isCancelled: (pickedFiles) => pickedFiles.length === 0,
-    getFiles: (pickedFiles) =>
-      pickedFiles.flatMap((picked) => (picked.status === 'copied' ? [picked.file] : [])),
-    onResult: (pickedFiles) =>
-      setFiles((previousFiles) => [...previousFiles, ...pickedFiles.map(checkPickedFile)]),
   });
   const acceptedCount = files.filter((file) => 'file' in file).length;
   const isPicking = picker.isIdle || picker.isPending;
@@ -34,6 +36,16 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
     message: t('intake.upload.discardMessage'),
     cancelLabel: t('intake.upload.keepFiles'),
   });
+
+  // The copies that were not queued are deleted when the screen closes.
+  useEffect(() => {
+    const pickedFiles = allPickedFiles.current;
+    return () => {
+      for (const picked of pickedFiles) {
+        if (picked.status === 'copied') void fileStore.deleteTemporaryFile(picked.file);
+      }
+    };
+  }, [fileStore]);
 
   function submitFiles(): void {
     queueFiles.mutate(
