@@ -1,6 +1,6 @@
 import type { Document } from '@liasse/api-client';
 
-import { expect, getButton, getExactButton, test, waitForHeading } from './support';
+import { enterPin, expect, getButton, getExactButton, test, waitForHeading } from './support';
 import {
   createProcedure,
   createUndatedPdf,
@@ -111,6 +111,27 @@ test.describe('a card photographed as two files', () => {
     await uploadThroughMenu(page, t, device, [await devApi.createSpecimen('id_card', BACK)]);
 
     await expect(page.getByRole('button', BOTH_SIDES)).toBeVisible();
+  });
+
+  test('is completed by a side that waited through a restart', async ({
+    page,
+    t,
+    api,
+    devApi,
+    device,
+  }) => {
+    await api.uploadSpecimen('id_card', FRONT, { subtype: 'id_card' });
+    await getExactButton(page, 'Add the other side').click();
+    await device.setState({ isOnline: false });
+    await pickThroughMenu(page, t, device, [await devApi.createSpecimen('id_card', BACK)]);
+    await submitUploadForm(page, t);
+    await waitForHeading(page, 'Waiting for the network');
+
+    await device.restartApp();
+    await enterPin(page);
+    await device.setState({ isOnline: true });
+
+    await expect.poll(async () => (await getOnlyProcedure(api)).matchedDocIds).toHaveLength(2);
   });
 
   test('is matched whole when added offline', async ({ page, t, devApi, device }) => {

@@ -1,7 +1,15 @@
-import type { DocType, Document, Subtype } from '@liasse/api-client';
+import type { DocType, Document, ProcedureRequirement, Subtype } from '@liasse/api-client';
 import { ApiError, type FileStore, type LocalFile, type WriteOperation } from '@liasse/core';
 import { queryOptions } from '@tanstack/react-query';
 import { patchLibrary } from '../documents';
+
+/** The checklist that an upload was started from. It is stored with the upload, which can wait. */
+export type ChecklistTarget = {
+  procedureId: string;
+  /** As it was when the upload was started. Omitted for an extra document. */
+  requirement?: ProcedureRequirement;
+  isOtherSide?: boolean;
+};
 
 /** Values that the caller already knows. The server detects an omitted type or period. */
 export type UploadPreset = {
@@ -10,6 +18,7 @@ export type UploadPreset = {
   periodMonth?: string;
   connectionId?: string;
   folder?: string;
+  target?: ChecklistTarget;
 };
 
 export type UploadMetadata = UploadPreset & { title?: string; issuedAt?: string };
@@ -32,6 +41,7 @@ export interface UploadResult {
   /** For a duplicate, the document that was already in the safe. */
   document: Document;
   isDuplicate: boolean;
+  target?: ChecklistTarget;
 }
 
 /** The server assembles a scan before it answers. */
@@ -65,7 +75,7 @@ export const uploadWrite: WriteOperation<UploadPayload> = {
   topics: ['documents'],
   batchTopics: ['account', 'procedures', 'connections'],
   getLabel: ({ label }) => label,
-  async sendWrite({ label, batchId, ...fields }, context) {
+  async sendWrite({ label, batchId, target, ...fields }, context) {
     const { recordId, files, signal, onProgress, services, transfers, queryClient } = context;
     const sha256 = await computeChecksums(services.fileStore, files);
     const { body: document } = await transfers.uploadFiles<Document>({
@@ -82,7 +92,8 @@ export const uploadWrite: WriteOperation<UploadPayload> = {
     }
     patchLibrary(queryClient, { items: [document] });
     // Status 200 also answers a retry whose first response was lost, so the id decides.
-    const result = { recordId, batchId, label, document, isDuplicate: document.id !== recordId };
+    const isDuplicate = document.id !== recordId;
+    const result = { recordId, batchId, label, document, isDuplicate, target };
     queryClient.setQueryData(uploadResultsQuery.queryKey, (results = []) => [...results, result]);
   },
 };

@@ -18,6 +18,10 @@ export function useIsRequirementQueued(
   return (
     procedureWrites.some(({ payload }) => payload.type === 'choose' && payload.code === code) ||
     documentWrites.some(({ recordId }) => recordId === nearestDocId || docIds.includes(recordId)) ||
+    uploads.some(
+      ({ payload: { target } }) =>
+        target?.procedureId === procedureId && target.requirement?.code === code,
+    ) ||
     (status === 'missing' &&
       uploads.some(
         ({ payload: { docType, subtype = null } }) =>

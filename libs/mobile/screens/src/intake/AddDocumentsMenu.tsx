@@ -1,9 +1,11 @@
-import { useTranslation } from '@liasse/core';
+import { createUuid, usePlatform, useTranslation } from '@liasse/core';
+import type { UploadPreset } from '@liasse/features';
 import { MenuSheet, type MenuSheetProps } from '@liasse/ui';
 import type { ReactElement } from 'react';
-import { useAddDocuments, type AddDocumentsOptions } from './useAddDocuments';
+import { useAppNavigation } from '../navigation/types';
 
-interface AddDocumentsMenuProps extends AddDocumentsOptions {
+interface AddDocumentsMenuProps {
+  preset?: UploadPreset;
   visible: boolean;
   onClose: () => void;
   title?: string;
@@ -12,11 +14,13 @@ interface AddDocumentsMenuProps extends AddDocumentsOptions {
   extraItems?: MenuSheetProps['items'];
 }
 
-/** Keep it mounted while closed: `onAdded` is called long after the menu has gone. */
 export function AddDocumentsMenu(props: AddDocumentsMenuProps): ReactElement {
-  const { preset, onAdded, title, extraItems = [], ...sheetProps } = props;
+  const { preset, title, extraItems = [], ...sheetProps } = props;
   const { t } = useTranslation();
-  const { startUpload, startScan } = useAddDocuments();
+  const { cryptography } = usePlatform();
+  const navigation = useAppNavigation();
+  const openForm = (name: 'Upload' | 'Scan'): void =>
+    navigation.navigate(name, { batchId: createUuid(cryptography), preset });
 
   return (
     <MenuSheet
@@ -28,13 +32,13 @@ export function AddDocumentsMenu(props: AddDocumentsMenuProps): ReactElement {
           icon: 'upload',
           label: t('intake.menu.upload'),
           description: t('intake.menu.uploadDescription'),
-          onPress: () => startUpload({ preset, onAdded }),
+          onPress: () => openForm('Upload'),
         },
         {
           icon: 'scan-line',
           label: t('intake.menu.scan'),
           description: t('intake.menu.scanDescription'),
-          onPress: () => startScan({ preset, onAdded }),
+          onPress: () => openForm('Scan'),
         },
         ...extraItems,
       ]}

@@ -4,6 +4,7 @@ import { BundleScreen } from './bundle/BundleScreen';
 import { ChecklistScreen } from './checklist/ChecklistScreen';
 import { PowerOfAttorneyScreen } from './letter/PowerOfAttorneyScreen';
 import { ClosedProceduresScreen } from './list/ClosedProceduresScreen';
+import { ProceduresBackground } from './ProceduresBackground';
 
 export type ProceduresTabParams = undefined;
 
@@ -23,4 +24,5 @@ export const proceduresArea: Area<ProceduresParams> = {
     ClosedProcedures: ClosedProceduresScreen,
   },
   writes: [procedureWrite],
+  Background: ProceduresBackground,
 };

@@ -1,6 +1,7 @@
 import type { Connection } from '@liasse/api-client';
 import type { FileTransfer, LocalFile } from '@liasse/core';
 import { createFakeDevice, type ApiStubs } from '@liasse/core/testing';
+import type { UploadPreset } from '@liasse/features';
 import { acceptUpload, createTestChanges, createTestFile } from '@liasse/features/testing';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@liasse/ui';
@@ -8,7 +9,6 @@ import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
 import { IntakeBackground } from '../intake/queue/IntakeBackground';
 import { QueuedUploads } from '../intake/QueuedUploads';
 import { intakeArea } from '../intake/routes';
-import type { AddDocumentsOptions } from '../intake/useAddDocuments';
 import { UpgradeSheet } from '../settings/upgrade/UpgradeSheet';
 import { renderScreen, type RenderedScreen } from './renderScreen';
 import { pressButton } from './userActions';
@@ -20,7 +20,8 @@ const EDF = {
   universe: 'energy',
 } satisfies Partial<Connection>;
 
-interface IntakeOptions extends AddDocumentsOptions {
+interface IntakeOptions {
+  preset?: UploadPreset;
   /** What the picker and the scanner return. */
   files?: LocalFile[];
   stubs?: ApiStubs;
@@ -32,7 +33,7 @@ interface RenderedIntake extends RenderedScreen {
 
 /** Renders a screen with the add menu open and the queued uploads, above the intake screens. */
 export async function renderIntake(options: IntakeOptions = {}): Promise<RenderedIntake> {
-  const { files = [createTestFile()], stubs, ...menuProps } = options;
+  const { files = [createTestFile()], stubs, preset } = options;
   const device = createFakeDevice();
   const { filePicker, scanner, fileTransfer } = device.services;
   const uploadFiles = jest.mocked(fileTransfer.uploadFiles).mockImplementation(acceptUpload());
@@ -47,7 +48,7 @@ export async function renderIntake(options: IntakeOptions = {}): Promise<Rendere
       <>
         <Button label="Add" onPress={() => setIsMenuOpen(true)} />
         <AddDocumentsMenu
-          {...menuProps}
+          preset={preset}
           visible={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -1,5 +1,5 @@
 import type { BundleOptionsOutput, Procedure } from '@liasse/api-client';
-import { useFormatters, useTranslation } from '@liasse/core';
+import { isPendingWrite, useFormatters, useTranslation } from '@liasse/core';
 import {
   BUNDLE_SIZE_LIMITS,
   describeBundleInputs,
@@ -7,6 +7,7 @@ import {
   MAX_WATERMARK_LENGTH,
   useBuildBundle,
   useQueuedProcedureWrites,
+  useQueuedUploads,
 } from '@liasse/features';
 import { Card, Notice, Section, SegmentedControl, Sheet, SwitchRow, TextField } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
@@ -32,6 +33,10 @@ export function BundleOptionsSheet(props: BundleOptionsSheetProps): ReactElement
   const { formatSize } = useFormatters();
   const build = useBuildBundle(procedure.id);
   const writes = useQueuedProcedureWrites(procedure.id);
+  const uploads = useQueuedUploads().filter(isPendingWrite);
+  const hasQueuedInput =
+    writes.length > 0 ||
+    uploads.some(({ payload }) => payload.target?.procedureId === procedure.id);
   const [changes, setChanges] = useState<Partial<OptionValues>>({});
   const { bundleOptions, suggestedWatermarkText } = procedure;
   const values: OptionValues = {
@@ -69,14 +74,14 @@ export function BundleOptionsSheet(props: BundleOptionsSheetProps): ReactElement
       footer={
         <>
           <ErrorNotice error={build.error} />
-          {/* The server would build from the inputs that precede a queued edit. */}
-          {writes.length > 0 && (
+          {/* The server would build from the inputs that precede a queued edit or upload. */}
+          {hasQueuedInput && (
             <Notice plain icon="cloud-upload" message={t('procedures.bundle.editsQueued')} />
           )}
           <OnlineButton
             label={t('procedures.bundle.build')}
             busy={build.isPending}
-            disabled={isWatermarkEmpty || writes.length > 0}
+            disabled={isWatermarkEmpty || hasQueuedInput}
             onPress={requestBundle}
           />
         </>

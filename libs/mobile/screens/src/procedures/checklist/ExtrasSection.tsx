@@ -76,11 +76,10 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
         )}
       </Card>
       <AddToChecklistMenu
-        procedure={procedure}
         visible={openSheet === 'add'}
         onClose={closeSheet}
         title={t('procedures.checklist.addExtra')}
-        onAdded={(documents) => addExtras(documents.map(({ id }) => id))}
+        preset={{ target: { procedureId: procedure.id } }}
         onChoose={() => setOpenSheet('choose')}
       />
       <DocumentChooserSheet

@@ -5,10 +5,10 @@ import {
   describeRequirement,
   getRequirementTitle,
   getUploadPreset,
-  planAddition,
+  isAllowedInProcedure,
   useDocuments,
   useEditProcedure,
-  useUpdateDocument,
+  useUploadResults,
   useWordingContext,
 } from '@liasse/features';
 import { Card, Sheet } from '@liasse/ui';
@@ -37,15 +37,22 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
   const context = useWordingContext();
   const { t } = context;
   const editProcedure = useEditProcedure();
-  const updateDocument = useUpdateDocument();
   const isFocused = useIsFocused();
   const library = useDocuments().data;
-  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const results = useUploadResults();
+  // The date question is asked once, and only for the uploads confirmed while this row is mounted.
+  const [ignoredResults, setIgnoredResults] = useState(results);
   const closeSheet = (): void => onChangeSheet(undefined);
   const isAddingOtherSide = openSheet === 'addOtherSide';
 
-  const undatedDocument = addedIds
-    .flatMap((addedId) => library?.find(({ id }) => id === addedId) ?? [])
+  const rowResults = results.filter(
+    ({ target }) =>
+      target?.procedureId === procedure.id && target.requirement?.code === requirement.code,
+  );
+  const undatedDocument = rowResults
+    .filter((result) => requirement.maxAgeMonths !== null && !ignoredResults.includes(result))
+    .flatMap(({ document }) => library?.find(({ id }) => id === document.id) ?? [])
+    .filter((document) => isAllowedInProcedure(procedure, document))
     .find(
       ({ issuedAt, isBundleable, processingState }) =>
         !issuedAt && isBundleable && processingState !== 'pending',
@@ -55,17 +62,9 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
     editProcedure(procedure, { type: 'choose', code: requirement.code, choice });
   }
 
-  function applyAddedDocuments(documents: Document[]): void {
-    const { documentEdits, choice } = planAddition(requirement, documents, isAddingOtherSide);
-    documentEdits.forEach(({ document, edit }) => updateDocument(document, edit));
-    if (choice) saveChoice(choice);
-    if (requirement.maxAgeMonths !== null) {
-      setAddedIds((ids) => [...ids, ...documents.map(({ id }) => id)]);
-    }
-  }
-
   function dismissDateQuestion(): void {
-    setAddedIds(addedIds.filter((id) => id !== undatedDocument?.id));
+    const askedResults = rowResults.filter(({ document }) => document.id === undatedDocument?.id);
+    setIgnoredResults([...ignoredResults, ...askedResults]);
   }
 
   return (
@@ -81,7 +80,6 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
         onPromptForDate={onPromptForDate}
       />
       <AddToChecklistMenu
-        procedure={procedure}
         visible={openSheet === 'add' || isAddingOtherSide}
         onClose={closeSheet}
         title={
@@ -90,8 +88,10 @@ export function RequirementSheets(props: RequirementSheetsProps): ReactElement {
             : describeAddition(requirement, context)
         }
         subtitle={describeRequirement(requirement, t)}
-        preset={getUploadPreset(requirement)}
-        onAdded={applyAddedDocuments}
+        preset={{
+          ...getUploadPreset(requirement),
+          target: { procedureId: procedure.id, requirement, isOtherSide: isAddingOtherSide },
+        }}
         onChoose={() => onChangeSheet('choose')}
       />
       <RequirementChooser
