@@ -27,14 +27,13 @@ def list_shared_documents(transaction: Transaction, share: Share) -> Sequence[Do
     ).all()
 
 
-def list_active_shares_of_document(transaction: Transaction, document_id: str) -> Sequence[Share]:
+def list_shares_of_document(transaction: Transaction, document_id: str) -> Sequence[Share]:
     return transaction.session.scalars(
-        select_active_shares(transaction)
-        .join(SharedDocument)
-        .where(SharedDocument.document_id == document_id)
+        select(Share).join(SharedDocument).where(SharedDocument.document_id == document_id)
     ).all()
 
 
 def is_document_shared(transaction: Transaction, document_id: str) -> bool:
     """Whether an active share holds the document."""
-    return bool(list_active_shares_of_document(transaction, document_id))
+    shares = list_shares_of_document(transaction, document_id)
+    return any(share.get_state(transaction.now) is ShareState.ACTIVE for share in shares)

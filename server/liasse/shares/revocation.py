@@ -34,7 +34,10 @@ def revoke_all_shares(transaction: Transaction, user: User) -> None:
 
 def revoke_shares_left_empty(transaction: Transaction, user: User, document_id: str) -> None:
     """Call before deleting the document, whose foreign key then removes it from every share."""
-    for share in queries.list_active_shares_of_document(transaction, document_id):
+    for share in queries.list_shares_of_document(transaction, document_id):
         transaction.publish_event(user.id, Topic.SHARES)
-        if len(queries.list_shared_documents(transaction, share)) == 1:
+        # An expiry is stored now, or a process whose clock is behind would serve an empty share.
+        share.state = share.get_state(transaction.now)
+        is_active = share.state is ShareState.ACTIVE
+        if is_active and len(queries.list_shared_documents(transaction, share)) == 1:
             revoke_share(transaction, user, share, RevocationReason.DOCUMENTS_DELETED)

@@ -127,3 +127,15 @@ def test_document_is_shared_until_expiry(
 
     with begin_transaction(services) as transaction:
         assert is_document_shared(transaction, document["id"]) is expected
+
+
+def test_share_emptied_after_its_expiry_stays_unavailable_on_an_earlier_clock(
+    client, user, document, create_share
+):
+    share = create_share()
+    user.advance_clock(timedelta(days=2))
+    user.delete(f"/documents/{document['id']}")
+
+    user.advance_clock(timedelta(days=-2))
+
+    assert client.get(share["url"]).status_code == 410
