@@ -18,7 +18,8 @@ class Cipher:
         return encryptor.update(plaintext) + encryptor.finalize()
 
     def decrypt_bytes(self, ciphertext: bytes, context: str) -> bytes:
-        return b"".join(self.decrypt_chunks([ciphertext], context))
+        decryptor = Cobblestone256Decryptor(self._key, context.encode())
+        return decryptor.update(ciphertext) + decryptor.finalize()
 
     def decrypt_chunks(self, chunks: Iterable[bytes], context: str) -> Iterator[bytes]:
         decryptor = Cobblestone256Decryptor(self._key, context.encode())

@@ -1,9 +1,13 @@
+from collections.abc import Callable, Sequence
 from datetime import datetime, time, timedelta
+from functools import cache, partial
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
 
 from liasse.clock import PARIS, get_paris_date
+from liasse.documents.models import Document
+from liasse.documents.schemas import Document as DocumentSchema
 from liasse.documents.serialization import serialize_document
 from liasse.encryption.cipher import Cipher
 from liasse.languages import Language
@@ -38,9 +42,23 @@ def serialize_template(
 
 
 def serialize_procedure(cipher: Cipher, evaluation: Evaluation) -> schemas.Procedure:
+    return serialize_procedures(cipher, [evaluation])[0]
+
+
+def serialize_procedures(
+    cipher: Cipher, evaluations: Sequence[Evaluation]
+) -> list[schemas.Procedure]:
+    # Procedures have most of their documents in common, and decrypting one is the main cost.
+    get_document = cache(partial(serialize_document, cipher))
+    return [_build_procedure(cipher, evaluation, get_document) for evaluation in evaluations]
+
+
+def _build_procedure(
+    cipher: Cipher, evaluation: Evaluation, get_document: Callable[[Document], DocumentSchema]
+) -> schemas.Procedure:
     procedure, template, checklist = evaluation.procedure, evaluation.template, evaluation.checklist
     documents = {
-        doc_id: serialize_document(cipher, evaluation.documents_by_id[doc_id])
+        doc_id: get_document(evaluation.documents_by_id[doc_id])
         for doc_id in checklist.referenced_doc_ids
         if doc_id in evaluation.documents_by_id
     }

@@ -27,7 +27,11 @@ from liasse.procedures.evaluation import (
 )
 from liasse.procedures.matching import is_forbidden, match_template
 from liasse.procedures.models import Procedure
-from liasse.procedures.serialization import serialize_procedure, serialize_template
+from liasse.procedures.serialization import (
+    serialize_procedure,
+    serialize_procedures,
+    serialize_template,
+)
 from liasse.procedures.shortlist import load_candidates
 from liasse.procedures.templates import TEMPLATES
 from liasse.tasks.models import TaskKind
@@ -64,9 +68,8 @@ def list_procedures(
     ).scalar_one()
     evaluations = evaluate_procedures(transaction, user, procedures)
     evaluations.sort(key=lambda evaluation: _get_urgency(evaluation, transaction.now))
-    cipher = transaction.get_cipher(user)
     return schemas.ProcedurePage(
-        items=[serialize_procedure(cipher, evaluation) for evaluation in evaluations],
+        items=serialize_procedures(transaction.get_cipher(user), evaluations),
         closed_count=closed_count,
     )
 

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from random import Random
 from uuid import uuid4
 
@@ -58,6 +58,7 @@ def insert_random_documents(services, user_id, document_count, seed, **columns):
 
 def load_shortlist(services, user, chosen_doc_ids=()):
     with begin_transaction(services) as transaction:
+        transaction.now = datetime.combine(TODAY, time(12), UTC)
         return load_candidates(transaction, user.id, TEMPLATES.keys(), chosen_doc_ids)
 
 
@@ -73,6 +74,16 @@ def test_the_shortlist_matches_as_the_whole_safe_does(services, user, seed, docu
 
     whole_safe = load_shortlist(services, user, chosen_doc_ids=all_ids)
     assert len(shortlist) < len(whole_safe)
+    assert match_all_templates(shortlist) == match_all_templates(whole_safe)
+
+
+@pytest.mark.parametrize("doc_type", [DocType.BANK_STATEMENT, DocType.TAX])
+def test_a_dense_series_matches_as_in_the_whole_safe(services, user, doc_type):
+    all_ids = insert_random_documents(services, user.id, 200, 1, doc_type=doc_type, subtype=None)
+
+    shortlist = load_shortlist(services, user)
+
+    whole_safe = load_shortlist(services, user, chosen_doc_ids=all_ids)
     assert match_all_templates(shortlist) == match_all_templates(whole_safe)
 
 
