@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from liasse.accounts import service
 from liasse.accounts.deletion import request_deletion
@@ -7,12 +7,20 @@ from liasse.accounts.export.schemas import ExportManifest
 from liasse.accounts.schemas import Account, AccountUpdate, PasswordChange, PasswordConfirmation
 from liasse.audit_log.models import AuditAction
 from liasse.audit_log.service import record_activity
-from liasse.auth.dependencies import AUTHENTICATION_ERRORS, AccessToken, CurrentUser, LockedUser
+from liasse.auth.dependencies import (
+    AUTHENTICATION_ERRORS,
+    AccessToken,
+    CurrentUser,
+    LockedUser,
+    get_current_user,
+    get_locked_user,
+)
 from liasse.auth.passwords import confirm_password
 from liasse.auth.service import replace_password
 from liasse.auth.sessions import read_session_id
+from liasse.database.transaction import Transaction
 from liasse.errors import ErrorCode
-from liasse.web.dependencies import CurrentTransaction
+from liasse.web.dependencies import CurrentTransaction, run_in_transaction
 from liasse.web.error_handling import describe_errors
 
 router = APIRouter(prefix="/account", tags=["account"], responses=AUTHENTICATION_ERRORS)
@@ -55,10 +63,20 @@ def change_password(
 
 
 @router.post("/export")
-def create_export_manifest(transaction: CurrentTransaction, user: LockedUser) -> ExportManifest:
+async def create_export_manifest(request: Request, access_token: AccessToken) -> ExportManifest:
     """Every record, and each original's path and checksum. The client builds the archive."""
-    record_activity(transaction, user, AuditAction.DATA_EXPORTED)
-    return build_manifest(transaction, user)
+
+    def record_export(transaction: Transaction) -> None:
+        user = get_locked_user(transaction, access_token)
+        record_activity(transaction, user, AuditAction.DATA_EXPORTED)
+
+    def read_manifest(transaction: Transaction) -> ExportManifest:
+        transaction.start_snapshot()
+        return build_manifest(transaction, get_current_user(transaction, access_token))
+
+    # Two transactions, so that the user's other writes do not wait for the long read.
+    await run_in_transaction(request, record_export)
+    return await run_in_transaction(request, read_manifest)
 
 
 @router.delete("", status_code=202, responses=_PASSWORD_ERRORS)

@@ -1,4 +1,4 @@
-from sqlalchemy import and_, select
+from sqlalchemy import and_, func, select
 
 from liasse.accounts.models import User
 from liasse.audit_log.models import AuditAction, AuditEntry
@@ -32,8 +32,15 @@ def list_entries(
 ) -> list[ActivityEntry]:
     """Newest first. A deposit precedes title detection, so it takes the current title."""
     is_deposit = and_(AuditEntry.action.in_(_DEPOSIT_ACTIONS), AuditEntry.target_id == Document.id)
+    name_column = func.coalesce(Document.encrypted_title, AuditEntry.encrypted_target_name)
     query = (
-        select(AuditEntry, Document.encrypted_title)
+        select(
+            AuditEntry.id,
+            AuditEntry.action,
+            AuditEntry.target_id,
+            name_column,
+            AuditEntry.created_at,
+        )
         .outerjoin(Document, is_deposit)
         .where(AuditEntry.user_id == user.id)
         .order_by(AuditEntry.id.desc())
@@ -41,13 +48,14 @@ def list_entries(
     if before_id is not None:
         query = query.where(AuditEntry.id < before_id)
     cipher = transaction.get_cipher(user)
+    rows = transaction.session.execute(query.limit(limit))
     return [
         ActivityEntry(
-            id=str(entry.id),
-            action=entry.action,
-            target_id=entry.target_id,
-            target_name=cipher.decrypt_optional_text(title or entry.encrypted_target_name),
-            created_at=entry.created_at,
+            id=str(entry_id),
+            action=action,
+            target_id=target_id,
+            target_name=cipher.decrypt_optional_text(encrypted_name),
+            created_at=created_at,
         )
-        for entry, title in transaction.session.execute(query.limit(limit))
+        for entry_id, action, target_id, encrypted_name, created_at in rows
     ]

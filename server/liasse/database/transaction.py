@@ -35,6 +35,10 @@ class Transaction:
     def today(self) -> date:
         return get_paris_date(self.now)
 
+    def start_snapshot(self) -> None:
+        """Make every read see the same committed state. Call it before the first statement."""
+        self.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
     def get_cipher(self, user: User) -> Cipher:
         return self.services.keyring.unwrap_data_key(user.id, user.master_key_id, user.wrapped_key)
 

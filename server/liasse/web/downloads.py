@@ -1,5 +1,7 @@
 import re
 import unicodedata
+from collections import defaultdict
+from collections.abc import Iterator
 from itertools import count
 from typing import Any
 from urllib.parse import quote
@@ -35,11 +37,12 @@ class FileNameAllocator:
 
     def __init__(self) -> None:
         self._used_keys: set[str] = set()
+        self._copy_numbers_by_name: dict[str, Iterator[int]] = defaultdict(lambda: count(2))
 
     def allocate_name(self, title: str, extension: str) -> str:
         name = build_file_name(title, extension)
         stem = name.removesuffix(extension)
-        copy_numbers = count(2)
+        copy_numbers = self._copy_numbers_by_name[name]
         while (key := unicodedata.normalize("NFD", name).casefold()) in self._used_keys:
             name = f"{stem} ({next(copy_numbers)}){extension}"
         self._used_keys.add(key)

@@ -2,9 +2,11 @@ from hashlib import sha256
 
 import pytest
 
-from liasse.accounts.export.manifest import FRENCH_UNIVERSE_NAMES
+from liasse.accounts import router
+from liasse.accounts.export.manifest import FRENCH_UNIVERSE_NAMES, build_manifest
 from liasse.accounts.export.paths import PathAllocator
 from liasse.connections.catalog import Universe
+from liasse.database.transaction import begin_transaction
 from tests.accounts.conftest import SHARE_CODE
 from tests.connections.helpers import Driver, get_query
 
@@ -45,6 +47,29 @@ def test_documents_of_another_user_are_not_listed(user, other_user):
     other_user.upload_file()
 
     assert list_paths(user) == []
+
+
+def test_upload_during_an_export_completes_outside_its_snapshot(user, monkeypatch):
+    status_codes = []
+
+    def upload_then_build(transaction, owner):
+        status_codes.append(user.upload_file().status_code)
+        return build_manifest(transaction, owner)
+
+    monkeypatch.setattr(router, "build_manifest", upload_then_build)
+
+    manifest = user.post("/account/export").json()
+
+    assert status_codes == [201]
+    assert (manifest["account"]["documentCount"], manifest["documents"]) == (0, [])
+
+
+def test_snapshot_isolation_ends_with_its_transaction(services):
+    with begin_transaction(services) as transaction:
+        transaction.start_snapshot()
+        driver_connection = transaction.session.connection().connection.dbapi_connection
+
+    assert services.engine.dialect.get_isolation_level(driver_connection) == "READ COMMITTED"
 
 
 def test_export_is_recorded_in_the_activity(user):

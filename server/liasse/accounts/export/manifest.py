@@ -87,7 +87,7 @@ def _list_documents(
             document.title,
             EXTENSION_BY_MEDIA_TYPE[document.mime],
         )
-        exported_documents.append(ExportedDocument(**dict(document), path=path))
+        exported_documents.append(ExportedDocument(**vars(document), path=path))
     return exported_documents
 
 
