@@ -6,8 +6,6 @@ import { getDocumentRow, getPreviewPages, openDocument } from '../support/docume
 import { openDocumentsTab, pressViewerMenuItem } from '../support/documents';
 
 const CHANGES_URL = `${API_ORIGIN}/document-changes*`;
-/** The server replaces it with a detected title. */
-const GENERIC_TITLE = { title: 'IMG_2041' };
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error' } };
 
 /** Shows states that the specimens never reach, by changing the documents of the given titles. */
@@ -102,7 +100,7 @@ test('loading library', async ({ page, t, signIn, device, captureScreen }) => {
 });
 
 test('partly loaded library', async ({ page, t, api, signIn, captureScreen }) => {
-  await api.uploadSpecimen('payslip', {}, GENERIC_TITLE);
+  await api.uploadUntitledSpecimen('payslip');
   const json = { ...(await api.getJson<DocumentChanges>('/document-changes')), hasMore: true };
   await page.route(CHANGES_URL, (route) => {
     if (route.request().url().includes('sinceRevision=0')) void route.fulfill({ json });
@@ -114,7 +112,7 @@ test('partly loaded library', async ({ page, t, api, signIn, captureScreen }) =>
 });
 
 test('several pages', async ({ page, t, api, signIn, captureScreen }) => {
-  const { title } = await api.uploadSpecimen('employment_contract', {}, GENERIC_TITLE);
+  const { title } = await api.uploadUntitledSpecimen('employment_contract');
   await signIn();
   await openDocumentsTab(page, t);
   await openDocument(page, title);
@@ -123,7 +121,7 @@ test('several pages', async ({ page, t, api, signIn, captureScreen }) => {
 });
 
 test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
-  const { id, title } = await api.uploadSpecimen('energy_bill', {}, GENERIC_TITLE);
+  const { id, title } = await api.uploadUntitledSpecimen('energy_bill');
   await api.sendJson('POST', '/procedures', { templateCode: 'rental_file' });
   await api.sendJson('POST', '/shares', {
     docIds: [id],
@@ -163,8 +161,8 @@ test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
 });
 
 test('dates', async ({ page, t, api, signIn, captureScreen }) => {
-  const payslip = await api.uploadSpecimen('payslip', {}, GENERIC_TITLE);
-  const card = await api.uploadSpecimen('id_card', {}, GENERIC_TITLE);
+  const payslip = await api.uploadUntitledSpecimen('payslip');
+  const card = await api.uploadUntitledSpecimen('id_card');
   await overrideDocuments(page, {
     [card.title]: { issuedAt: '2013-03-05', expiresAt: '2023-03-04' },
   });
@@ -176,7 +174,13 @@ test('dates', async ({ page, t, api, signIn, captureScreen }) => {
   await getTopButton(page, t('common.close')).click();
   await page.getByRole('button', { name: t('documents.fields.issuedAt') }).click();
   await captureScreen('issue-date');
-  await getTopButton(page, t('common.close')).click();
+  await page.route(`${API_ORIGIN}/documents/${payslip.id}`, (route) => {
+    const details = { fields: [{ name: 'issuedAt', reason: 'issue_after_expiry' }] };
+    return route.fulfill({ status: 422, json: { code: 'validation_failed', details } });
+  });
+  await getTopButton(page, t('common.done')).click();
+  await expect(page.getByText(t('errors.issue_after_expiry')).first()).toBeVisible();
+  await captureScreen('date-refused');
   await getTopButton(page, t('common.back')).click();
 
   await openDocument(page, card.title);
@@ -233,8 +237,8 @@ test('documents that need attention', async ({ page, t, api, signIn, captureScre
 });
 
 test('offline', async ({ page, t, api, signIn, device, captureScreen }) => {
-  const { title } = await api.uploadSpecimen('energy_bill', {}, GENERIC_TITLE);
-  await api.uploadSpecimen('tax_notice', {}, GENERIC_TITLE);
+  const { title } = await api.uploadUntitledSpecimen('energy_bill');
+  await api.uploadUntitledSpecimen('tax_notice');
   await signIn();
   await openDocumentsTab(page, t);
   await expect(getDocumentRow(page, title)).toBeVisible();

@@ -76,6 +76,12 @@ export class AccountApi {
     return this.uploadFile(await new DevApi(this.request).createSpecimen(kind, options), fields);
   }
 
+  /** Has a generic file name, which the server replaces with a detected title. */
+  async uploadUntitledSpecimen(kind: SpecimenKind): Promise<StoredDocument> {
+    const file = await new DevApi(this.request).createSpecimen(kind);
+    return this.uploadFile({ ...file, name: 'IMG_2041.pdf' });
+  }
+
   async waitUntilReady(documentId: string): Promise<StoredDocument> {
     const getDocument = (): Promise<StoredDocument> => this.getJson(`/documents/${documentId}`);
     await expect.poll(getDocument, { timeout: 60_000 }).toMatchObject({ processingState: 'ready' });

@@ -64,7 +64,7 @@ def store_document(
     The slow steps run before the lock is taken, so the duplicate and quota checks run twice.
     """
     check_file_size(len(file.content))
-    validate_update(transaction, user, file.metadata)
+    validate_update(transaction, user, Document(), file.metadata)
     sha256 = hashlib.sha256(file.content).hexdigest()
     if duplicate := _find_duplicate(transaction, user, file, sha256):
         return duplicate, False
@@ -173,5 +173,5 @@ def _write_metadata(
     title = file.metadata.title or name_stem or DEFAULT_TITLE
     document.user_fields, document.detected_fields = [], []
     apply_update(transaction, user, document, file.metadata.model_copy(update={"title": title}))
-    if is_generic_title(title):
+    if not file.metadata.title and is_generic_title(title):
         document.user_fields.remove(DetectableField.TITLE)

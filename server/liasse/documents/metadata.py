@@ -8,6 +8,7 @@ from liasse.database.ownership import get_owned_record
 from liasse.database.transaction import Transaction
 from liasse.detection.result import Detection, restrict_to_type
 from liasse.detection.titles import build_title
+from liasse.documents.date_rules import find_date_error
 from liasse.documents.models import DetectableField, Document
 from liasse.documents.schemas import DocumentUpdate
 from liasse.documents.taxonomy import DOC_TYPE_BY_SUBTYPE, DocType
@@ -18,21 +19,16 @@ from liasse.languages import Language
 DEFAULT_TITLE = "Document"
 
 
-def validate_update(transaction: Transaction, user: User, update: DocumentUpdate) -> None:
-    if update.issued_at and update.issued_at > transaction.today:
-        message = f"issuedAt {update.issued_at} is after today, {transaction.today}."
-        raise InvalidFieldError("issuedAt", "date_in_future", message)
+def validate_update(
+    transaction: Transaction, user: User, document: Document, update: DocumentUpdate
+) -> dict[str, Any]:
+    """Return the attribute values that `update` would write to `document`."""
     if update.subtype and update.doc_type not in (None, DOC_TYPE_BY_SUBTYPE[update.subtype]):
         message = f"subtype {update.subtype} does not belong to docType {update.doc_type}."
         raise InvalidFieldError("subtype", "subtype_mismatch", message)
     if update.connection_id:
         get_owned_record(transaction, user, Connection, update.connection_id)
 
-
-def apply_update(
-    transaction: Transaction, user: User, document: Document, update: DocumentUpdate
-) -> None:
-    validate_update(transaction, user, update)
     values = update.model_dump(include=set(DocumentUpdate.model_fields), exclude_unset=True)
     if update.title is None:
         values.pop("title", None)
@@ -42,6 +38,15 @@ def apply_update(
         values["doc_type"] = update.doc_type or DocType.OTHER
         if document.subtype and DOC_TYPE_BY_SUBTYPE[document.subtype] is not values["doc_type"]:
             values["subtype"] = None
+    if error := find_date_error(document, values, transaction.today):
+        raise error
+    return values
+
+
+def apply_update(
+    transaction: Transaction, user: User, document: Document, update: DocumentUpdate
+) -> None:
+    values = validate_update(transaction, user, document, update)
     if values.get("doc_type", document.doc_type) is not document.doc_type:
         document.encrypted_issuer = None
     _write_values(transaction.get_cipher(user), document, values)
@@ -57,7 +62,7 @@ def apply_update(
 def apply_detection(
     transaction: Transaction, user: User, document: Document, detection: Detection
 ) -> None:
-    """Fill the fields that the user has not set."""
+    """Fill the fields that the user has not set, with the values that the API would accept."""
     if DetectableField.DOC_TYPE in document.user_fields:
         detection = restrict_to_type(detection, document.doc_type)
     candidates = {
@@ -67,11 +72,12 @@ def apply_detection(
         DetectableField.PERIOD_MONTH: detection.period_month,
         DetectableField.EXPIRES_AT: detection.expires_at,
     }
-    values = {
-        field.name.lower(): value
-        for field, value in candidates.items()
-        if value is not None and field not in document.user_fields
-    }
+    values: dict[str, Any] = {}
+    for field, value in candidates.items():
+        if value is not None and field not in document.user_fields:
+            extended_values = values | {field.name.lower(): value}
+            if not find_date_error(document, extended_values, transaction.today):
+                values = extended_values
     cipher = transaction.get_cipher(user)
     _write_values(cipher, document, values)
     document.encrypted_issuer = cipher.encrypt_optional_text(detection.issuer)

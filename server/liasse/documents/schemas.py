@@ -14,6 +14,7 @@ FilePassword = Annotated[str, Field(min_length=1, max_length=256)]
 
 class Document(ApiModel):
     id: str
+    user_id: str
     connection_id: str | None
     folder: str = Field(description="Empty when the document is in no folder.")
     title: str
@@ -29,6 +30,9 @@ class Document(ApiModel):
     )
     size_bytes: int
     mime: MediaType
+    storage_path: str = Field(
+        description="The API path of the original. Its key in the object store is never returned."
+    )
     sha256: str
     source: DocumentSource
     page_count: int | None
@@ -60,9 +64,11 @@ class DocumentUpdate(ApiModel):
     connection_id: RecordId | None = None
     doc_type: DocType | None = None
     subtype: Subtype | None = None
-    issued_at: CalendarDate | None = None
-    expires_at: CalendarDate | None = None
-    period_month: PeriodMonth | None = None
+    issued_at: CalendarDate | None = Field(None, description="At most today, in Paris.")
+    expires_at: CalendarDate | None = Field(None, description="Not before issuedAt.")
+    period_month: PeriodMonth | None = Field(
+        None, description="At most next month; this month for a pay slip or a bank statement."
+    )
 
 
 class UploadFields(DocumentUpdate):

@@ -16,6 +16,7 @@ def serialize_document(cipher: Cipher, document: Document) -> schemas.Document:
     title = cipher.decrypt_text(document.encrypted_title)
     return schemas.Document(
         id=document.id,
+        user_id=document.user_id,
         connection_id=document.connection_id,
         folder=cipher.decrypt_optional_text(document.encrypted_folder) or "",
         title=title,
@@ -29,6 +30,7 @@ def serialize_document(cipher: Cipher, document: Document) -> schemas.Document:
         detected_fields=[DetectableField(name) for name in document.detected_fields],
         size_bytes=document.size_bytes,
         mime=document.mime,
+        storage_path=f"/documents/{document.id}/content",
         sha256=document.sha256,
         source=document.source,
         page_count=document.page_count,

@@ -9,6 +9,7 @@ from liasse.tasks.models import TaskKind
 
 class Task(ApiModel):
     id: str
+    user_id: str
     connection_id: str | None
     procedure_id: str | None
     document_id: str | None = Field(description="The identity document whose expiry this is.")

@@ -56,11 +56,9 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
         # The rejected input is left out: it may be a password.
-        fields = [
-            {"name": ".".join(map(str, failure["loc"][1:])), "reason": failure["type"]}
-            for failure in error.errors()
-        ]
-        message = "; ".join(f"{field['name'] or 'body'}: {field['reason']}" for field in fields)
+        failures = [(".".join(map(str, item["loc"][1:])), item) for item in error.errors()]
+        fields = [{"name": name, "reason": failure["type"]} for name, failure in failures]
+        message = "; ".join(f"{name or 'body'}: {failure['msg']}" for name, failure in failures)
         return create_error_response(
             ApiError(ErrorCode.VALIDATION_FAILED, message, {"fields": fields})
         )

@@ -92,6 +92,14 @@ def test_detection_keeps_a_meaningful_file_name(user):
     assert user.add_document(BILL, "Pour la mairie.pdf")["title"] == "Pour la mairie"
 
 
+def test_detection_keeps_a_generic_title_that_the_user_gave(user):
+    assert user.add_document(BILL, title="IMG_1")["title"] == "IMG_1"
+
+
+def test_detection_omits_an_issue_date_after_the_given_expiry(user):
+    assert user.add_document(BILL, expiresAt="2025-12-31")["issuedAt"] is None
+
+
 def test_corrected_value_is_no_longer_marked_as_detected(user):
     document = user.add_document(BILL)
 

@@ -13,6 +13,7 @@ from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import parse_options_header
 
 from liasse.documents.intake import check_file_size
+from liasse.documents.upload.decoding import decode_text, parse_file_name
 from liasse.encryption.cipher import Cipher
 from liasse.errors import InvalidFieldError
 
@@ -83,10 +84,8 @@ class _PartCollector:
         if len(self.parts) == MAX_PART_COUNT:
             message = f"The body has more than {MAX_PART_COUNT} parts."
             raise InvalidFieldError("file", "too_many_parts", message)
-        options = parse_options_header(self.disposition)[1]
-        name = options.get(b"name", b"").decode(errors="replace")
-        file_name = options.get(b"filename", b"").decode(errors="replace")
-        self.parts.append(Part(name, file_name, self.open_spool()))
+        name = decode_text(parse_options_header(self.disposition)[1].get(b"name", b""))
+        self.parts.append(Part(name, parse_file_name(self.disposition), self.open_spool()))
         self.disposition = b""
 
     def open_spool(self) -> IO[bytes]:

@@ -1,5 +1,4 @@
 import hashlib
-from urllib.parse import unquote
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
@@ -9,6 +8,7 @@ from liasse.documents.intake import IncomingFile, check_file_size
 from liasse.documents.models import DocumentSource
 from liasse.documents.parsing import REQUEST_PARSER_TIMEOUT_SECONDS, convert_parser_errors
 from liasse.documents.schemas import UploadFields
+from liasse.documents.upload.decoding import decode_text
 from liasse.documents.upload.multipart import Part
 from liasse.errors import ApiError, ErrorCode, InvalidFieldError
 from liasse.pdf.scan import assemble_scan
@@ -32,7 +32,7 @@ def build_incoming_file(transaction: Transaction, parts: list[Part]) -> Incoming
     is_scan = source is DocumentSource.SCAN
     return IncomingFile(
         content=_assemble_pages(transaction, contents, fields) if is_scan else contents[0],
-        file_name="Scan" if is_scan else _decode_file_name(file_parts[0].file_name),
+        file_name="Scan" if is_scan else file_parts[0].file_name,
         source=source,
         metadata=fields,
         password=fields.password,
@@ -40,16 +40,8 @@ def build_incoming_file(transaction: Transaction, parts: list[Part]) -> Incoming
     )
 
 
-def _decode_file_name(file_name: str) -> str:
-    """Browsers and React Native percent-encode a name. Other clients send "20%de" as it is."""
-    try:
-        return unquote(file_name, errors="strict")
-    except UnicodeDecodeError:
-        return file_name
-
-
 def _parse_fields(parts: list[Part]) -> UploadFields:
-    values = {part.name: part.read_content().decode(errors="replace") for part in parts}
+    values = {part.name: decode_text(part.read_content()) for part in parts}
     try:
         return UploadFields.model_validate({name: text for name, text in values.items() if text})
     except ValidationError as error:

@@ -3,7 +3,18 @@ import { z } from 'zod';
 
 type ClientErrorCode =
   'network' | 'timeout' | 'cancelled' | 'server_unavailable' | 'local_file_missing' | 'unexpected';
-export type AppErrorCode = ErrorCode | ClientErrorCode;
+
+/** Reasons of a `validation_failed` that have their own text, and so count as codes. */
+const dateErrorCodeSchema = z.enum([
+  'date_in_future',
+  'period_in_future',
+  'expiry_before_issue',
+  'issue_after_expiry',
+]);
+export type DateErrorCode = z.infer<typeof dateErrorCodeSchema>;
+export type AppErrorCode = ErrorCode | ClientErrorCode | DateErrorCode;
+
+const dateErrorFieldsSchema = z.tuple([z.object({ reason: dateErrorCodeSchema })]);
 
 const errorBodySchema = z.object({
   code: z.enum(ErrorCode),
@@ -33,8 +44,10 @@ function parseErrorBody(body: string): z.infer<typeof errorBodySchema> | null {
 
 export function createResponseError(status: number, body: string): ApiError {
   const parsedBody = parseErrorBody(body);
-  if (parsedBody) return new ApiError(parsedBody.code, status, parsedBody.details);
-  return new ApiError(status >= 500 ? 'server_unavailable' : 'unexpected', status);
+  if (!parsedBody) return new ApiError(status >= 500 ? 'server_unavailable' : 'unexpected', status);
+  const { code, details } = parsedBody;
+  const dateErrorCode = dateErrorFieldsSchema.safeParse(details.fields).data?.[0].reason;
+  return new ApiError(dateErrorCode ?? code, status, details);
 }
 
 export function getErrorCode(error: unknown): AppErrorCode {

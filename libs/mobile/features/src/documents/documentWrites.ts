@@ -1,5 +1,6 @@
 import { deleteDocument, unlockDocument, updateDocument, type Document } from '@liasse/api-client';
-import { ignoreNotFound, invalidateTopics, useWriteQueue, type WriteOperation } from '@liasse/core';
+import { ignoreNotFound, invalidateTopics, useQueuedWrites, useWriteQueue } from '@liasse/core';
+import type { AppErrorCode, DateErrorCode, QueuedWrite, WriteOperation } from '@liasse/core';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { deleteCachedFiles } from './documentFiles';
 import { patchLibrary } from './library';
@@ -9,6 +10,13 @@ type DocumentReference = Pick<Document, 'id' | 'title'>;
 
 /** The server's limit on a title and on a folder name. */
 export const MAX_DOCUMENT_NAME_LENGTH = 200;
+
+const FIELD_BY_ERROR_CODE: Partial<Record<AppErrorCode, keyof DocumentEdit>> = {
+  date_in_future: 'issuedAt',
+  issue_after_expiry: 'issuedAt',
+  expiry_before_issue: 'expiresAt',
+  period_in_future: 'periodMonth',
+} satisfies Record<DateErrorCode, keyof DocumentEdit>;
 
 export const editDocumentWrite: WriteOperation<EditPayload> = {
   kind: 'document.edit',
@@ -32,11 +40,33 @@ export const deleteDocumentWrite: WriteOperation<{ title: string }> = {
   },
 };
 
+function getRefusedField({ errorCode }: QueuedWrite): keyof DocumentEdit | undefined {
+  return errorCode ? FIELD_BY_ERROR_CODE[errorCode] : undefined;
+}
+
+/** The date, if any, that the server refused in a queued edit of the document. */
+export function useRefusedDate(
+  documentId: string,
+): { field: keyof DocumentEdit; errorCode: AppErrorCode } | undefined {
+  // A refused write holds back the later ones, so only the first can be refused.
+  const write = useQueuedWrites(editDocumentWrite).find(({ recordId }) => recordId === documentId);
+  const field = write && getRefusedField(write);
+  return field && write.errorCode ? { field, errorCode: write.errorCode } : undefined;
+}
+
 /** Queues the edit, which `useDocuments` shows at once. */
 export function useUpdateDocument(): (document: DocumentReference, edit: DocumentEdit) => void {
   const queue = useWriteQueue();
-  return ({ id, title }, edit) =>
+  return ({ id, title }, edit) => {
+    // An edit with a refused date would hold back its own correction.
+    if (Object.values(FIELD_BY_ERROR_CODE).some((field) => field in edit)) {
+      queue.writes
+        .getValue()
+        .filter((write) => write.recordId === id && getRefusedField(write))
+        .forEach((write) => void queue.discard(write));
+    }
     void queue.enqueue(editDocumentWrite, { recordId: id, payload: { title, edit } });
+  };
 }
 
 export function useDeleteDocument(): (document: DocumentReference) => void {

@@ -1,3 +1,4 @@
+export * from './dateLimits';
 export * from './deletionImpact';
 export * from './detectedFields';
 export * from './documentFiles';

@@ -5,19 +5,19 @@ import { createTestTask, createTestWrite, getJanuaryInstant } from '../testing';
 import { overlayTaskWrites } from './taskOverlay';
 import { taskWrite, type TaskEdit } from './taskWrites';
 
-const { t } = createI18n('en');
+const CONTEXT = { userId: 'user-1', t: createI18n('en').t };
 const DEADLINE = createTestTask({ kind: 'deadline', procedureId: 'procedure-1' });
 
 function applyTaskEdit(tasks: Task[], edit: TaskEdit, status: QueuedWrite['status'] = 'waiting') {
   const payload = { ...edit, title: '' };
   const write = createTestWrite({ kind: taskWrite.kind, recordId: 'task-1', payload, status });
-  return overlayTaskWrites(tasks, [write], t);
+  return overlayTaskWrites(tasks, [write], CONTEXT);
 }
 
 function applyProcedureEdit(tasks: Task[], edit: ProcedureEdit) {
   const payload = { ...edit, templateCode: 'rental_file' as const };
   const write = createTestWrite({ kind: procedureWrite.kind, recordId: 'procedure-1', payload });
-  return overlayTaskWrites(tasks, [write], t);
+  return overlayTaskWrites(tasks, [write], CONTEXT);
 }
 
 it('lists a creation once when the server already has it', () => {

@@ -13,7 +13,16 @@ export interface ListedTask extends Task {
 
 export type QueuedTaskWrite = QueuedWrite<TaskWritePayload>;
 
-function buildTask(id: string, fields: TaskFields, createdTime: number): ListedTask {
+interface OverlayContext {
+  userId: string;
+  t: TFunction;
+}
+
+function buildTask(
+  id: string,
+  fields: TaskFields & Pick<Task, 'userId'>,
+  createdTime: number,
+): ListedTask {
   return {
     ...fields,
     id,
@@ -38,13 +47,13 @@ function changeTasks(
   );
 }
 
-function applyTaskWrite(tasks: ListedTask[], write: QueuedTaskWrite): ListedTask[] {
+function applyTaskWrite(tasks: ListedTask[], write: QueuedTaskWrite, userId: string): ListedTask[] {
   const { recordId, payload, createdTime } = write;
   const isTarget = (task: Task): boolean => task.id === recordId;
   switch (payload.type) {
     case 'create':
       if (tasks.some(isTarget)) return tasks;
-      return [...tasks, buildTask(recordId, payload.fields, createdTime)];
+      return [...tasks, buildTask(recordId, { ...payload.fields, userId }, createdTime)];
     case 'update':
       return changeTasks(tasks, isTarget, payload.changes);
     case 'delete':
@@ -56,7 +65,7 @@ function applyProcedureDate(
   tasks: ListedTask[],
   { recordId: procedureId, payload, createdTime }: QueuedProcedureWrite,
   { kind, dueAt }: { kind: Task['kind']; dueAt: string | null | undefined },
-  t: TFunction,
+  { userId, t }: OverlayContext,
 ): ListedTask[] {
   const isTarget = (task: Task): boolean => task.procedureId === procedureId && task.kind === kind;
   if (dueAt === undefined) return tasks;
@@ -65,7 +74,7 @@ function applyProcedureDate(
   const dates = { dueAt, remindAt: getDefaultRemindAt(dueAt) };
   if (tasks.some(isTarget)) return changeTasks(tasks, isTarget, { ...dates, done: false });
   const title = getTemplateTitle(payload.templateCode, t);
-  const fields = { ...dates, title, kind, connectionId: null };
+  const fields = { ...dates, title, kind, userId, connectionId: null };
   const task = buildTask(`${procedureId}.${kind}`, fields, createdTime);
   return [...tasks, { ...task, procedureId, isProvisional: true }];
 }
@@ -74,15 +83,20 @@ function applyProcedureDate(
 function applyProcedureWrite(
   tasks: ListedTask[],
   write: QueuedProcedureWrite,
-  t: TFunction,
+  context: OverlayContext,
 ): ListedTask[] {
   const isTarget = (task: Task): boolean => task.procedureId === write.recordId;
   if (write.payload.type === 'delete') return tasks.filter((task) => !isTarget(task));
   if (write.payload.type !== 'update') return tasks;
 
   const { deadlineAt, appointmentAt, isClosed } = write.payload.changes;
-  let result = applyProcedureDate(tasks, write, { kind: 'deadline', dueAt: deadlineAt }, t);
-  result = applyProcedureDate(result, write, { kind: 'appointment', dueAt: appointmentAt }, t);
+  let result = applyProcedureDate(tasks, write, { kind: 'deadline', dueAt: deadlineAt }, context);
+  result = applyProcedureDate(
+    result,
+    write,
+    { kind: 'appointment', dueAt: appointmentAt },
+    context,
+  );
   return isClosed ? changeTasks(result, isTarget, { done: true }) : result;
 }
 
@@ -90,7 +104,7 @@ function applyProcedureWrite(
 export function overlayTaskWrites(
   tasks: Task[],
   writes: (QueuedTaskWrite | QueuedProcedureWrite)[],
-  t: TFunction,
+  context: OverlayContext,
 ): ListedTask[] {
   return writes
     .filter(isPendingWrite)
@@ -98,8 +112,8 @@ export function overlayTaskWrites(
     .reduce<ListedTask[]>(
       (current, write) =>
         isTaskWrite(write)
-          ? applyTaskWrite(current, write)
-          : applyProcedureWrite(current, write, t),
+          ? applyTaskWrite(current, write, context.userId)
+          : applyProcedureWrite(current, write, context),
       tasks,
     );
 }

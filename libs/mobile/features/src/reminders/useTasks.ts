@@ -1,5 +1,5 @@
 import type { Task } from '@liasse/api-client';
-import { useQueuedWrites, useTranslation, useWriteQueue } from '@liasse/core';
+import { useAccountScope, useQueuedWrites, useTranslation, useWriteQueue } from '@liasse/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { procedureWrite } from '../procedures';
@@ -10,11 +10,12 @@ import { taskWrite, type TaskEdit } from './taskWrites';
 /** Every task, with the queued edits of tasks and procedures applied. */
 export function useTasks(): UseQueryResult<ListedTask[]> {
   const { t } = useTranslation();
+  const userId = useAccountScope().accountId;
   const taskWrites = useQueuedWrites(taskWrite);
   const procedureWrites = useQueuedWrites(procedureWrite);
   const select = useCallback(
-    (tasks: Task[]) => overlayTaskWrites(tasks, [...taskWrites, ...procedureWrites], t),
-    [taskWrites, procedureWrites, t],
+    (tasks: Task[]) => overlayTaskWrites(tasks, [...taskWrites, ...procedureWrites], { userId, t }),
+    [taskWrites, procedureWrites, userId, t],
   );
   return useQuery({ ...tasksQuery, select });
 }

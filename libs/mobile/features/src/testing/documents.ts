@@ -3,6 +3,7 @@ import type { Document, DocumentChanges } from '@liasse/api-client';
 export function createTestDocument(values: Partial<Document> = {}): Document {
   return {
     id: 'document-1',
+    userId: 'user-1',
     connectionId: null,
     folder: '',
     title: 'Electricity bill',
@@ -16,6 +17,7 @@ export function createTestDocument(values: Partial<Document> = {}): Document {
     detectedFields: [],
     sizeBytes: 120_000,
     mime: 'application/pdf',
+    storagePath: '/documents/document-1/content',
     sha256: '0'.repeat(64),
     source: 'upload',
     pageCount: 2,

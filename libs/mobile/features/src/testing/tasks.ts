@@ -8,6 +8,7 @@ export function getJanuaryInstant(day: number, hour = 9, minute = 0): string {
 export function createTestTask(values: Partial<Task> = {}): Task {
   return {
     id: 'task-1',
+    userId: 'user-1',
     connectionId: null,
     procedureId: null,
     documentId: null,

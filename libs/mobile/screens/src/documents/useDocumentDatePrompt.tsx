@@ -1,12 +1,18 @@
 import type { Document } from '@liasse/api-client';
 import { parseCalendarDate, toCalendarDate, useFormatters, useToday } from '@liasse/core';
 import { useTranslation, type CalendarDate } from '@liasse/core';
-import { extendIdCardExpiry, needsIdCardQuestion, useUpdateDocument } from '@liasse/features';
+import { extendIdCardExpiry, getLatestIssueDate, needsIdCardQuestion } from '@liasse/features';
+import { useUpdateDocument } from '@liasse/features';
 import { Card, ListRow, Sheet, Text } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
-import { DateTimeSheet } from '../shared/DateTimeSheet';
+import { DateTimeSheet, type DateTimeSheetProps } from '../shared/DateTimeSheet';
 
 export type DocumentDateField = 'issuedAt' | 'expiresAt';
+
+interface DateRequest {
+  document: Document;
+  field: DocumentDateField;
+}
 
 interface DocumentDatePrompt {
   /** Opens the date picker and queues the edit, after the ID card question where it applies. */
@@ -21,7 +27,7 @@ export function useDocumentDatePrompt(): DocumentDatePrompt {
   const { t } = useTranslation();
   const today = useToday();
   const updateDocument = useUpdateDocument();
-  const [request, setRequest] = useState<{ document: Document; field: DocumentDateField }>();
+  const [request, setRequest] = useState<DateRequest>();
   const [question, setQuestion] = useState<{ document: Document; expiry: CalendarDate }>();
 
   function confirmDate(date: Date): void {
@@ -51,8 +57,7 @@ export function useDocumentDatePrompt(): DocumentDatePrompt {
           onClose={() => setRequest(undefined)}
           title={t(`documents.fields.${request?.field ?? 'issuedAt'}`)}
           mode="date"
-          value={parseCalendarDate(request?.document[request.field] ?? today)}
-          maximumDate={request?.field === 'issuedAt' ? parseCalendarDate(today) : undefined}
+          {...(request ? getPickerDates(request, today) : { value: parseCalendarDate(today) })}
           onConfirm={confirmDate}
         />
         <Sheet
@@ -66,6 +71,19 @@ export function useDocumentDatePrompt(): DocumentDatePrompt {
       </>
     ),
   };
+}
+
+function getPickerDates(
+  { document, field }: DateRequest,
+  today: CalendarDate,
+): Pick<DateTimeSheetProps, 'value' | 'minimumDate' | 'maximumDate'> {
+  const { issuedAt, expiresAt } = document;
+  if (field === 'expiresAt') {
+    const minimumDate = issuedAt ? parseCalendarDate(issuedAt) : undefined;
+    return { value: parseCalendarDate(expiresAt ?? today), minimumDate };
+  }
+  const maximumDate = parseCalendarDate(getLatestIssueDate(document, today));
+  return { value: issuedAt ? parseCalendarDate(issuedAt) : maximumDate, maximumDate };
 }
 
 interface IdCardAnswersProps {

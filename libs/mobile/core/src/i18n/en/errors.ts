@@ -35,6 +35,11 @@ export const errors = {
   password_required: 'This PDF is protected by a password.',
   password_incorrect: 'This password doesn’t open the PDF.',
 
+  date_in_future: 'The issue date can’t be after today.',
+  period_in_future: 'This period is too far ahead for this document.',
+  expiry_before_issue: 'The expiry date can’t be before the issue date.',
+  issue_after_expiry: 'The issue date can’t be after the expiry date.',
+
   procedure_not_ready: 'Some required documents are still missing.',
   document_forbidden: 'This document can’t be part of this file.',
 

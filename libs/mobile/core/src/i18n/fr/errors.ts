@@ -36,6 +36,11 @@ export const errors: typeof en = {
   password_required: 'Ce PDF est protégé par un mot de passe.',
   password_incorrect: 'Ce mot de passe n’ouvre pas le PDF.',
 
+  date_in_future: 'La date d’émission ne peut pas être dans le futur.',
+  period_in_future: 'Cette période est trop lointaine pour ce document.',
+  expiry_before_issue: 'La date d’expiration ne peut pas précéder la date d’émission.',
+  issue_after_expiry: 'La date d’émission ne peut pas suivre la date d’expiration.',
+
   procedure_not_ready: 'Il manque encore des pièces obligatoires.',
   document_forbidden: 'Ce document ne peut pas faire partie de ce dossier.',
 

@@ -1,5 +1,6 @@
 import type { Document } from '@liasse/api-client';
 import { useFormatters, useTranslation } from '@liasse/core';
+import { useRefusedDate } from '@liasse/features';
 import { Card, ListRow, RowIconButton, Section, Sheet } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useOrganizationNames } from '../useOrganizationNames';
@@ -18,6 +19,7 @@ export function DetailsSheet({ document, editor, ...sheetProps }: DetailsSheetPr
   const { t } = useTranslation();
   const formatters = useFormatters();
   const organizationNames = useOrganizationNames();
+  const refusedDate = useRefusedDate(document.id);
   const { title, folder, connectionId, issuer, source, createdAt, detectedFields } = document;
 
   const fields: FieldValue[] = [
@@ -34,7 +36,14 @@ export function DetailsSheet({ document, editor, ...sheetProps }: DetailsSheetPr
     <Sheet {...sheetProps} title={t('documents.actions.details')} closeLabel={t('common.close')}>
       <Card>
         {fields.map((value) => (
-          <FieldRow key={value.field} {...value} editor={editor} />
+          <FieldRow
+            key={value.field}
+            {...value}
+            editor={editor}
+            error={
+              value.field === refusedDate?.field ? t(`errors.${refusedDate.errorCode}`) : undefined
+            }
+          />
         ))}
       </Card>
       <Section title={t('documents.details.file')}>
@@ -55,10 +64,11 @@ export function DetailsSheet({ document, editor, ...sheetProps }: DetailsSheetPr
   );
 }
 
-function FieldRow(props: FieldValue & { editor: FieldEditor }): ReactElement {
-  const { field, text, isDetected, editor } = props;
+function FieldRow(props: FieldValue & { editor: FieldEditor; error?: string }): ReactElement {
+  const { field, text, isDetected, editor, error } = props;
   const { t } = useTranslation();
   const label = t(`documents.fields.${field}`);
+  const valueTone = isDetected ? 'primary' : undefined;
   const isDate = field === 'issuedAt' || field === 'expiresAt' || field === 'periodMonth';
   const isClearable = isDate && text !== null;
 
@@ -67,8 +77,8 @@ function FieldRow(props: FieldValue & { editor: FieldEditor }): ReactElement {
       icon={isDetected ? 'sparkles' : FIELD_ICONS[field]}
       title={text ?? t('documents.details.notSet')}
       titleColor={text === null ? 'textMuted' : 'text'}
-      subtitle={isDetected ? `${label} · ${t('documents.detected')}` : label}
-      subtitleTone={isDetected ? 'primary' : undefined}
+      subtitle={error ?? (isDetected ? `${label} · ${t('documents.detected')}` : label)}
+      subtitleTone={error ? 'error' : valueTone}
       chevron={!isClearable}
       trailingAction={
         isClearable && (

@@ -89,6 +89,56 @@ test('sets the period of a pay slip', async () => {
   await expectEdit({ periodMonth: '2026-11' });
 });
 
+test('a pay slip’s period cannot be next month', async () => {
+  await renderViewer({ docType: 'payslip' });
+
+  await pressButton('Period');
+
+  expect(screen.getByRole('button', { name: 'February 2027' })).toBeDisabled();
+});
+
+test('the expiry picker starts at the issue date', async () => {
+  const { device } = await renderViewer(ID_CARD);
+
+  await pressButton('Expiry date');
+
+  const { minimumDate } = (device.services.views.DatePicker as jest.Mock).mock.lastCall[0];
+  expect(minimumDate).toEqual(new Date(2027, 0, 4));
+});
+
+describe('a date that the server refuses', () => {
+  const MESSAGE = 'The expiry date can’t be before the issue date.';
+
+  async function renderRefusal() {
+    const fields = [{ name: 'expiresAt', reason: 'expiry_before_issue' }];
+    const refusal = new StubError(422, 'validation_failed', { fields });
+    const rendered = await renderViewer(ID_CARD, { 'PATCH /documents/bill': refusal });
+    await pressButton('Expiry date');
+    await rendered.pickDate(new Date(2030, 0, 1));
+    return rendered;
+  }
+
+  test('is explained under the fields', async () => {
+    await renderRefusal();
+
+    expect(await screen.findByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('does not hold back its correction', async () => {
+    const { api, pickDate } = await renderRefusal();
+    await screen.findByText(MESSAGE);
+
+    await pressButton('Expiry date');
+    await pickDate(new Date(2031, 0, 1));
+
+    await waitFor(() =>
+      expect(api.getRequests('PATCH /documents/bill')[1]?.body).toEqual({
+        expiresAt: '2031-01-01',
+      }),
+    );
+  });
+});
+
 test('clears a date from the details', async () => {
   const { expectEdit } = await renderViewer();
 

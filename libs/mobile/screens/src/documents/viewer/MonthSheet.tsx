@@ -9,6 +9,8 @@ interface MonthSheetProps {
   title: string;
   /** `YYYY-MM`. */
   value: string | null;
+  /** `YYYY-MM`. Later months are disabled. */
+  latestMonth: string;
   /** Called after `onClose`. */
   onSelect: (month: string) => void;
 }
@@ -25,7 +27,7 @@ export function MonthSheet(props: MonthSheetProps): ReactElement {
   );
 }
 
-function MonthGrid({ value, onSelect, onClose }: MonthSheetProps): ReactElement {
+function MonthGrid({ value, latestMonth, onSelect, onClose }: MonthSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
@@ -49,7 +51,7 @@ function MonthGrid({ value, onSelect, onClose }: MonthSheetProps): ReactElement 
         <IconButton
           icon="chevron-right"
           label={t('documents.period.nextYear')}
-          disabled={year > Number(today.slice(0, 4))}
+          disabled={year >= Number(latestMonth.slice(0, 4))}
           onPress={() => setYear(year + 1)}
         />
       </Stack>
@@ -60,6 +62,7 @@ function MonthGrid({ value, onSelect, onClose }: MonthSheetProps): ReactElement 
             variant={month === value ? 'primary' : 'secondary'}
             label={formatDate(month, 'month')}
             accessibilityLabel={formatDate(month, 'monthYear')}
+            disabled={month > latestMonth}
             onPress={() => selectMonth(month)}
             style={styles.month}
           />

@@ -1,6 +1,6 @@
 import { useFormatters, useTranslation } from '@liasse/core';
 import { createConfirmationEdit, getConfirmableFields } from '@liasse/features';
-import { hasOpenIdCardQuestion, type LibraryDocument } from '@liasse/features';
+import { hasOpenIdCardQuestion, useRefusedDate, type LibraryDocument } from '@liasse/features';
 import { Button, Chip, ChipRow, createThemedStyles, Heading, Icon, Notice } from '@liasse/ui';
 import { Stack, Text, useHaptics, useIsLargeText, type Action } from '@liasse/ui';
 import type { ReactElement } from 'react';
@@ -24,6 +24,7 @@ export function ViewerHeader({ document, editor }: ViewerHeaderProps): ReactElem
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const isLargeText = useIsLargeText();
   const isReading = document.processingState === 'pending' && !document.isPasswordRequired;
+  const refusedDate = useRefusedDate(document.id);
   const fields = isReading ? [] : getMatchingFields(document, t, formatters);
 
   return (
@@ -43,10 +44,16 @@ export function ViewerHeader({ document, editor }: ViewerHeaderProps): ReactElem
       {fields.length > 0 && (
         <ChipRow wrap={!isLargeText}>
           {fields.map((value) => (
-            <FieldChip key={value.field} {...value} onPress={() => editor.editField(value.field)} />
+            <FieldChip
+              key={value.field}
+              {...value}
+              isRefused={value.field === refusedDate?.field}
+              onPress={() => editor.editField(value.field)}
+            />
           ))}
         </ChipRow>
       )}
+      {refusedDate && <Notice tone="error" message={t(`errors.${refusedDate.errorCode}`)} />}
       {isReading ? (
         <Notice plain tone="primary" icon="sparkles" message={t('documents.viewer.reading')} />
       ) : (
@@ -56,18 +63,23 @@ export function ViewerHeader({ document, editor }: ViewerHeaderProps): ReactElem
   );
 }
 
-function FieldChip(props: FieldValue & Pick<Action, 'onPress'>): ReactElement {
-  const { field, text, isDetected, onPress } = props;
+interface FieldChipProps extends FieldValue, Pick<Action, 'onPress'> {
+  isRefused: boolean;
+}
+
+function FieldChip(props: FieldChipProps): ReactElement {
+  const { field, text, isDetected, isRefused, onPress } = props;
   const { t } = useTranslation();
   const fieldLabel = t(`documents.fields.${field}`);
   const valueLabel = field === 'expiresAt' ? t('documents.viewer.expiry', { date: text }) : text;
   const valueIcon = isDetected ? 'sparkles' : FIELD_ICONS[field];
+  const valueTone = isDetected ? 'primary' : 'neutral';
   const names = [fieldLabel, text, isDetected && t('documents.detected')];
 
   return (
     <Chip
       icon={text === null ? 'plus' : valueIcon}
-      tone={isDetected ? 'primary' : 'neutral'}
+      tone={isRefused ? 'error' : valueTone}
       label={(text && valueLabel) ?? fieldLabel}
       accessibilityLabel={names.filter(Boolean).join(', ')}
       onPress={onPress}

@@ -1,7 +1,7 @@
 import type { Document } from '@liasse/api-client';
-import { useTranslation } from '@liasse/core';
-import { MAX_DOCUMENT_NAME_LENGTH, useUpdateDocument } from '@liasse/features';
-import type { DocumentEdit } from '@liasse/features';
+import { useToday, useTranslation } from '@liasse/core';
+import { getLatestPeriodMonth, MAX_DOCUMENT_NAME_LENGTH } from '@liasse/features';
+import { useUpdateDocument, type DocumentEdit } from '@liasse/features';
 import { TextPromptSheet } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { DocumentTypeSheet } from '../DocumentTypeSheet';
@@ -20,6 +20,7 @@ export interface FieldEditor {
 
 export function useFieldEditor(document: Document): FieldEditor {
   const { t } = useTranslation();
+  const today = useToday();
   const updateDocument = useUpdateDocument();
   const { promptForDate, askIdCardQuestion, datePrompt } = useDocumentDatePrompt();
   const [openField, setOpenField] = useState<EditableField>();
@@ -68,6 +69,7 @@ export function useFieldEditor(document: Document): FieldEditor {
           onClose={closeSheet}
           title={t('documents.fields.periodMonth')}
           value={document.periodMonth}
+          latestMonth={getLatestPeriodMonth(document, today)}
           onSelect={(periodMonth) => saveEdit({ periodMonth })}
         />
         {(['folder', 'connectionId'] as const).map((field) => (

@@ -1,6 +1,6 @@
 import type { Document } from '@liasse/api-client';
 import { useToday, useTranslation } from '@liasse/core';
-import { useUpdateDocument } from '@liasse/features';
+import { getLatestIssueDate, useUpdateDocument } from '@liasse/features';
 import { Button, Stack } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,13 +19,15 @@ export function IssueDateButtons(props: IssueDateButtonsProps): ReactElement {
 
   return (
     <Stack direction="row" gap="sm" wrap>
-      <Button
-        compact={compact}
-        variant="secondary"
-        label={t('procedures.row.today')}
-        onPress={() => updateDocument(document, { issuedAt: today })}
-        style={styles.button}
-      />
+      {getLatestIssueDate(document, today) === today && (
+        <Button
+          compact={compact}
+          variant="secondary"
+          label={t('procedures.row.today')}
+          onPress={() => updateDocument(document, { issuedAt: today })}
+          style={styles.button}
+        />
+      )}
       <Button
         compact={compact}
         icon="calendar"
