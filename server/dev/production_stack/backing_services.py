@@ -1,6 +1,6 @@
 import subprocess
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from typing import Literal
 
 from pydantic_settings import BaseSettings
@@ -25,11 +25,19 @@ class BackingServices(BaseSettings):
     stack_port: int = 8280
     """The port of the first API process. The others follow it."""
 
-    @contextmanager
-    def stop_temporarily(self, name: ServiceName) -> Iterator[None]:
-        script_path = REPOSITORY_DIRECTORY / ".ci" / "services"
-        subprocess.run([script_path, "stop", name], check=True)
-        try:
-            yield
-        finally:
-            subprocess.run([script_path, "start", name], check=True)
+    def stop_temporarily(self, name: ServiceName) -> AbstractContextManager[None]:
+        return _run_actions_around(name, "stop", "start")
+
+    def pause_temporarily(self, name: ServiceName) -> AbstractContextManager[None]:
+        """The service accepts connections, and answers none of them."""
+        return _run_actions_around(name, "pause", "resume")
+
+
+@contextmanager
+def _run_actions_around(name: ServiceName, entry_action: str, exit_action: str) -> Iterator[None]:
+    script_path = REPOSITORY_DIRECTORY / ".ci" / "services"
+    subprocess.run([script_path, entry_action, name], check=True)
+    try:
+        yield
+    finally:
+        subprocess.run([script_path, exit_action, name], check=True)

@@ -1,6 +1,7 @@
 """Celery's worker and beat, started without Celery's command line."""
 
 import gc
+import sys
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -56,9 +57,9 @@ def create_worker(services: Services, broker: Broker) -> Celery:
     celery = broker.create_celery()
     celery.conf.update(
         worker_enable_remote_control=False,
-        # After reconnecting in the same process, a consumer can misread frames and stall.
-        broker_connection_retry=False,
-        broker_connection_retry_on_startup=True,
+        # After a reconnection, Celery would restore the count from a pool thread. That thread and
+        # the consumer would then both read the AMQP socket, which corrupts frames.
+        worker_enable_prefetch_count_reduction=False,
         # The thread pool acknowledges late, and a full prefetch window would stall a burst.
         worker_prefetch_multiplier=256,
     )
@@ -83,8 +84,7 @@ def _bind_handler(
     return run_job
 
 
-def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> bool:
-    """Return True after a requested shutdown, and False after losing the broker."""
+def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> None:
     limit_retained_memory()
     profile = WORKER_PROFILES[queue_name]
     if profile.parser_modules:
@@ -94,8 +94,6 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> boo
         hostname=f"{queue_name}@%h",
         queues=[queue_name.value],
         pool_cls="threads",
-        # The blocking loop, which development's transport uses too.
-        use_eventloop=False,
         concurrency=profile.thread_count,
         quiet=True,
         without_gossip=True,
@@ -105,7 +103,7 @@ def run_worker(services: Services, broker: Broker, queue_name: QueueName) -> boo
     # Keeps full collections short, as in the API.
     gc.freeze()
     worker.start()
-    return not worker.exitcode
+    sys.exit(worker.exitcode)
 
 
 def run_beat(broker: Broker, state_path: Path) -> None:

@@ -3,7 +3,6 @@
 import argparse
 import gc
 import json
-import os
 import sys
 from dataclasses import asdict
 from pathlib import Path
@@ -78,13 +77,6 @@ def _serve_api(settings: Settings, services: Services) -> None:
     )
 
 
-def _run_worker(settings: Settings, services: Services, queue_name: QueueName) -> None:
-    if not worker.run_worker(services, build_broker(settings), queue_name):
-        # The new process keeps this pid, and waits for the broker.
-        services.parser_pool.close()
-        os.execv(sys.executable, sys.orig_argv)
-
-
 def _report_integrity(services: Services) -> None:
     report = check_integrity(services)
     print(json.dumps(asdict(report), indent=2))
@@ -113,7 +105,7 @@ def main() -> None:
         case "api":
             _serve_api(settings, services)
         case "worker":
-            _run_worker(settings, services, arguments.queue)
+            worker.run_worker(services, build_broker(settings), arguments.queue)
         case "beat":
             worker.run_beat(build_broker(settings), arguments.state_path)
         case "rotate-keys":

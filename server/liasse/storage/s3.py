@@ -15,8 +15,8 @@ from liasse.storage.object_store import (
 
 _CONFIG = Config(
     connect_timeout=3,
-    read_timeout=30,
-    retries={"mode": "standard", "total_max_attempts": 3},
+    read_timeout=10,
+    retries={"mode": "standard", "total_max_attempts": 2},
     max_pool_connections=50,
     s3={"addressing_style": "path"},
     # Not every S3-compatible store has the newer checksums, and objects are authenticated anyway.

@@ -19,10 +19,19 @@ from tests.support.files import create_text_pdf
 _RECOVERY_JOB_NAMES = ("documents.requeue_lost", "procedures.requeue_lost", "messaging.requeue_due")
 
 
-def create_ready_procedure(user, page_count=1):
+def create_ready_procedure(user):
     user.add_document(create_text_pdf(), subtype="id_card", expiresAt=get_date(1000))
-    user.add_document(create_text_pdf(page_count), subtype="utility_bill", issuedAt=get_date(-5))
+    user.add_document(create_text_pdf(), subtype="utility_bill", issuedAt=get_date(-5))
     return ProcedureClient(user, "rental_file")
+
+
+@contextmanager
+def hold_bundle_running(stack, procedure):
+    """Start a bundle job, and block it on its first read from the object store."""
+    with stack.backing_services.pause_temporarily("minio"):
+        procedure.request_bundle()
+        wait_until(lambda: procedure.read_procedure()["bundleJob"]["state"] == "running")
+        yield
 
 
 def open_event_socket(user, api_url):

@@ -1,11 +1,11 @@
 import pytest
 
-from dev.production_stack.polling import wait_until
 from liasse.documents.integrity import check_integrity
 from liasse.jobs.job import QueueName
 from tests.guards.records import create_marked_pdf
 from tests.production.stack.helpers import (
     create_ready_procedure,
+    hold_bundle_running,
     recover_lost_jobs,
     start_partial_upload,
     wait_until_idle,
@@ -35,12 +35,9 @@ def test_upload_cut_by_a_crash_is_stored_once_after_a_retry(stack, user):
 
 
 def test_bundle_cut_by_a_crash_is_built_once(stack, user):
-    # Enough pages for the build to outlast the requests that detect it.
-    procedure = create_ready_procedure(user, page_count=1500)
-    procedure.request_bundle()
-    wait_until(lambda: procedure.read_procedure()["bundleJob"]["state"] != "queued")
-    restart_abruptly(stack, stack.workers[QueueName.BUNDLES])
-    assert procedure.read_procedure()["bundleJob"]["state"] == "running"
+    procedure = create_ready_procedure(user)
+    with hold_bundle_running(stack, procedure):
+        restart_abruptly(stack, stack.workers[QueueName.BUNDLES])
 
     recover_lost_jobs(stack)
     wait_until_idle(stack)
