@@ -139,6 +139,11 @@ test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
   await captureScreen('details');
   await getTopButton(page, t('common.close')).click();
 
+  await getTopButton(page, t('documents.actions.addToProcedure')).click();
+  await expect(getTopButton(page, t('procedures.templates.rental_file'))).toBeVisible();
+  await captureScreen('add-to-procedure');
+  await getTopButton(page, t('common.close')).click();
+
   await getTopButton(page, t('documents.actions.more')).click();
   await captureScreen('menu');
   await getTopButton(page, t('documents.actions.rename')).click();

@@ -30,6 +30,13 @@ test.describe('demo account', () => {
         .getByRole('button', { name: t('common.close') })
         .click();
     }
+
+    await page.getByRole('button', { name: t('settings.signOut') }).click();
+    await captureScreen('sign-out');
+    await page.getByRole('button', { name: t('common.cancel') }).click();
+    await page.getByRole('button', { name: t('lock.changePin') }).click();
+    await expect(page.getByText(t('lock.enterCurrentPin'))).toBeVisible();
+    await captureScreen('change-pin');
   });
 
   test('limits', async ({ page, t, device, signIn, captureScreen }) => {

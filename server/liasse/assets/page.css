@@ -34,10 +34,11 @@ body {
   overflow-wrap: anywhere;
 }
 
+/* The cap keeps long words whole when a narrow browser enlarges its text. */
 h1,
 .brand {
   font:
-    800 1.5rem/1.25 'Plus Jakarta Sans',
+    800 min(1.5rem, 9.5vw) / 1.25 'Plus Jakarta Sans',
     system-ui,
     sans-serif;
   letter-spacing: -0.02em;

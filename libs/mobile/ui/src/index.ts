@@ -68,6 +68,12 @@ export * from './sheets/TextPromptSheet';
 export * from './text/Heading';
 export * from './text/Text';
 export { useHaptics, type HapticKind, type PlayHaptic } from './theme/haptics';
-export { createThemedStyles, useIsLargeText, useTheme, type Theme } from './theme/theme';
+export {
+  createThemedStyles,
+  useIsLargeText,
+  useIsNarrowWindow,
+  useTheme,
+  type Theme,
+} from './theme/theme';
 export * from './theme/ThemeProvider';
 export { toneColors, type Tone } from './theme/tones';

@@ -1,5 +1,5 @@
 import { useTranslation } from '@liasse/core';
-import { createThemedStyles, SearchField, useIsLargeText, type SearchFieldProps } from '@liasse/ui';
+import { createThemedStyles, SearchField, type SearchFieldProps } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,13 +9,12 @@ export function DocumentSearchField(
 ): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <SearchField
         {...props}
         label={t('documents.search')}
-        placeholder={t(isLargeText ? 'documents.searchPlaceholder' : 'documents.search')}
+        shortLabel={t('common.search')}
         clearLabel={t('common.clear')}
       />
     </View>

@@ -1,6 +1,6 @@
 import { useTranslation } from '@liasse/core';
 import { useDocuments, useQueuedUploads } from '@liasse/features';
-import { Button, IconButton, Screen, type TextFieldRef } from '@liasse/ui';
+import { IconButton, Screen, type TextFieldRef } from '@liasse/ui';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
 import type { TabScreenProps } from '../navigation/types';
@@ -40,14 +40,10 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
   const selectionHeader = {
     cancel: { label: t('common.cancel'), onPress: selection.endSelection },
     barTitle: t('documents.selection.count', { count: selection.documents.length }),
-    barActions: (
-      <Button
-        compact
-        variant="text"
-        label={t(isAllSelected ? 'documents.selection.none' : 'documents.selection.all')}
-        onPress={() => selection.selectIds(isAllSelected ? [] : view.matches.map(getDocumentId))}
-      />
-    ),
+    textAction: {
+      label: t(isAllSelected ? 'documents.selection.none' : 'documents.selection.all'),
+      onPress: () => selection.selectIds(isAllSelected ? [] : view.matches.map(getDocumentId)),
+    },
   };
   const browsingHeader = {
     title: t('common.tabs.documents'),

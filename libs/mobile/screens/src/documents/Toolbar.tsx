@@ -1,4 +1,12 @@
-import { createThemedStyles, Icon, Spinner, Text, Touchable, type IconAction } from '@liasse/ui';
+import {
+  createThemedStyles,
+  Icon,
+  Spinner,
+  Text,
+  Touchable,
+  useIsNarrowWindow,
+  type IconAction,
+} from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -25,6 +33,8 @@ export function Toolbar({ actions }: { actions: (ToolbarAction | false)[] }): Re
 function ToolbarButton(action: ToolbarAction): ReactElement {
   const { icon, label, accessibilityLabel = label, destructive, disabled, busy } = action;
   const styles = useStyles();
+  // On a narrow phone, the longest label does not fit an equal share of the width.
+  const flexBasis = useIsNarrowWindow() ? 'auto' : 0;
   const color = destructive ? 'error' : 'primary';
   return (
     <Touchable
@@ -32,7 +42,7 @@ function ToolbarButton(action: ToolbarAction): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => action.onPress()}
-      style={[styles.button, destructive && styles.destructiveButton]}
+      style={[styles.button, { flexBasis }, destructive && styles.destructiveButton]}
     >
       <View style={styles.icon}>
         {busy ? <Spinner label={label} /> : <Icon name={icon} color={color} />}
@@ -53,7 +63,8 @@ function ToolbarButton(action: ToolbarAction): ReactElement {
 const useStyles = createThemedStyles(({ colors, heights, radius, spacing }) => ({
   toolbar: { flexDirection: 'row', gap: spacing.sm },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: heights.button,

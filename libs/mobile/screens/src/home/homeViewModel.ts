@@ -26,13 +26,13 @@ export function getStorageSummary(
   { formatSize }: Formatters,
 ): StorageSummary {
   const detail = t('home.storage.detail', { count: documentCount });
+  const used = storageUsedBytes === 0 ? '0' : formatSize(storageUsedBytes);
   if (storageLimitBytes === null) {
-    const title = t('home.storage.unlimited', { used: formatSize(storageUsedBytes) });
+    const title = t('home.storage.unlimited', { used });
     return { title, detail, gauge: null };
   }
 
   const progress = Math.min(1, storageUsedBytes / storageLimitBytes);
-  const used = storageUsedBytes === 0 ? '0' : formatSize(storageUsedBytes);
   return {
     title: t('home.storage.usage', { used, limit: formatSize(storageLimitBytes) }),
     detail,

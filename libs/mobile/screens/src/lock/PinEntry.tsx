@@ -1,6 +1,6 @@
 import { PIN_LENGTH, useErrorMessage, useTranslation } from '@liasse/core';
 import { Heading, Keypad, Logo, PinDots, Stack, Text, useAnnouncement } from '@liasse/ui';
-import type { IconAction } from '@liasse/ui';
+import { MAX_PINNED_FONT_SCALE, type IconAction } from '@liasse/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -53,7 +53,12 @@ export function PinEntry(props: PinEntryProps): ReactElement {
         <Heading level={1} align="center" style={!isShort && styles.title}>
           {props.title}
         </Heading>
-        <Text variant="caption" color="textMuted" align="center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {props.subtitle}
         </Text>
       </Stack>
@@ -63,7 +68,14 @@ export function PinEntry(props: PinEntryProps): ReactElement {
           error={Boolean(error)}
           label={t('lock.digitCount', { enteredCount: digits.length, length: PIN_LENGTH })}
         />
-        <Text variant="caption" weight="medium" color="error" align="center" style={styles.error}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="error"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.error}
+        >
           {error}
         </Text>
       </Stack>

@@ -96,7 +96,10 @@ function TotalBalance({ connections }: { connections: Connection[] }): ReactElem
           {t('organizations.bank.total')} ·{' '}
           {t('organizations.bank.accountCount', { count: accounts.length })}
         </Text>
-        <Text variant="headline">{total}</Text>
+        {/* The heading font's narrow space is too thin to separate thousands. */}
+        <Text variant="headline" weight="semibold">
+          {total}
+        </Text>
       </Stack>
     </Card>
   );

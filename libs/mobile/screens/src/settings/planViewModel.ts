@@ -30,13 +30,13 @@ export function getPlanMeters(
     limit: number | null,
     formatAmount: (amount: number) => string = String,
   ): MeterProps {
+    const used = usedAmount === 0 ? '0' : formatAmount(usedAmount);
     if (limit === null) {
       return {
         label,
-        valueLabel: t('settings.plan.unlimited', { used: formatAmount(usedAmount) }),
+        valueLabel: t('settings.plan.unlimited', { used }),
       };
     }
-    const used = usedAmount === 0 ? '0' : formatAmount(usedAmount);
     const valueLabel = t('settings.plan.usage', { used, limit: formatAmount(limit) });
     return { label, valueLabel, progress: usedAmount / limit };
   }

@@ -1,5 +1,13 @@
 import { useIsOnline, usePlatform, useTranslation } from '@liasse/core';
-import { Button, Icon, showFlashMessage, Stack, Text, type ButtonProps } from '@liasse/ui';
+import {
+  Button,
+  Icon,
+  MAX_PINNED_FONT_SCALE,
+  showFlashMessage,
+  Stack,
+  Text,
+  type ButtonProps,
+} from '@liasse/ui';
 import type { ReactElement } from 'react';
 
 /** A button for an action that cannot be queued: offline, it is disabled and says why. */
@@ -12,7 +20,12 @@ export function OnlineButton(props: ButtonProps): ReactElement {
       {!isOnline && (
         <Stack direction="row" justify="center" gap="sm">
           <Icon name="wifi-off" size={16} color="warning" />
-          <Text variant="caption" weight="semibold" color="warning">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="warning"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {t('common.offline.title')}
           </Text>
         </Stack>

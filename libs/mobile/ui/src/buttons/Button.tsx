@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } f
 
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { createThemedStyles, useIsLargeText, useTheme } from '../theme/theme';
 import type { ButtonAction } from './action';
 import { Touchable } from './Touchable';
 
@@ -39,6 +39,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = variantColors[variant];
   return (
     <Touchable
@@ -55,7 +56,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, busy && styles.transparent]}>
-        {icon && <Icon name={icon} size={compact ? 16 : 20} color={foreground} />}
+        {icon && !isLargeText && <Icon name={icon} size={compact ? 16 : 20} color={foreground} />}
         <Text
           variant={compact ? 'control' : 'body'}
           weight="semibold"
@@ -78,6 +79,7 @@ export function Button({
 const useStyles = createThemedStyles(({ heights, radius, spacing }) => ({
   button: {
     minHeight: heights.button,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -9,6 +9,7 @@ import { IconTile } from '../icons/IconTile';
 import { Card } from '../layout/Card';
 import { Heading } from '../text/Heading';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../theme/theme';
 import type { Tone } from '../theme/tones';
 
 export interface EmptyStateProps {
@@ -34,8 +35,15 @@ export function EmptyState({
   secondaryAction,
   card = false,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
-    <View style={[styles.content, card ? styles.inCard : styles.standalone]}>
+    <View
+      style={[
+        styles.content,
+        card ? styles.inCard : styles.standalone,
+        isLargeText && !card && styles.largeText,
+      ]}
+    >
       <View style={styles.picture}>
         {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={64} />)}
       </View>
@@ -63,7 +71,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 48,
   },
+  largeText: { paddingHorizontal: 0, paddingVertical: spacing.lg },
   picture: { alignItems: 'center' },
   text: { gap: spacing.xs, paddingVertical: 2 },
-  standaloneButton: { alignSelf: 'center', minWidth: 200, marginTop: spacing.xs },
+  standaloneButton: {
+    alignSelf: 'center',
+    minWidth: 200,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -6,7 +6,7 @@ import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { createThemedStyles, useTheme } from '../theme/theme';
+import { createThemedStyles, useIsLargeText, useTheme } from '../theme/theme';
 import { toneColors, type Tone } from '../theme/tones';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -39,17 +39,18 @@ export function Notice({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'error';
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View
       style={[styles.notice, !plain && [styles.filled, { backgroundColor: colors[background] }]]}
     >
-      <Icon name={icon ?? toneIcons[tone]} size={18} color={foreground} />
+      {!isLargeText && <Icon name={icon ?? toneIcons[tone]} size={18} color={foreground} />}
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           {title ? (
-            <Text variant="control" color={foreground}>
+            <Text variant="control" color={tone === 'neutral' ? 'text' : foreground}>
               {title}
             </Text>
           ) : null}

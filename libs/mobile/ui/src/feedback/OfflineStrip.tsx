@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
-import { Text } from '../text/Text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../text/Text';
 import { createThemedStyles } from '../theme/theme';
 
 export interface OfflineStripProps {
@@ -23,11 +23,16 @@ export function OfflineStrip({
     <View accessible role="status" aria-live="polite" style={styles.strip}>
       <Icon name={icon} size={18} color="warning" />
       <View style={styles.text}>
-        <Text variant="small" weight="semibold" color="warning">
+        <Text
+          variant="small"
+          weight="semibold"
+          color="warning"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {label}
         </Text>
         {detail ? (
-          <Text variant="small" color="warning">
+          <Text variant="small" color="warning" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {detail}
           </Text>
         ) : null}

@@ -73,10 +73,22 @@ function FlashCard({
   }
 
   return (
-    <Animated.View style={[styles.card, { marginTop: insets.top + spacing.xs }, slideStyle]}>
-      <Pressable role="alert" tabIndex={-1} onPress={hideFlashMessage} style={styles.message}>
+    <Animated.View
+      style={[
+        styles.card,
+        !isLargeText && styles.row,
+        { marginTop: insets.top + spacing.xs },
+        slideStyle,
+      ]}
+    >
+      <Pressable
+        role="alert"
+        tabIndex={-1}
+        onPress={hideFlashMessage}
+        style={[styles.message, !isLargeText && styles.fill]}
+      >
         {!isLargeText && <IconTile icon={icon ?? toneIcons[tone]} tone={tone} size={32} />}
-        <View style={styles.text}>
+        <View style={styles.fill}>
           <Text variant="small" weight="medium">
             {message}
           </Text>
@@ -87,15 +99,21 @@ function FlashCard({
           ) : null}
         </View>
       </Pressable>
-      {action && <Button compact variant="text" label={action.label} onPress={handleActionPress} />}
+      {action && (
+        <Button
+          compact
+          variant="text"
+          label={action.label}
+          onPress={handleActionPress}
+          style={isLargeText && styles.stackedAction}
+        />
+      )}
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     marginHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -103,12 +121,13 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   message: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
-  text: { flex: 1 },
+  fill: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-end' },
 }));

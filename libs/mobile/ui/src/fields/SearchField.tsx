@@ -1,26 +1,33 @@
 import type { ReactElement } from 'react';
 
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsLargeText } from '../theme/theme';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface SearchFieldProps extends Pick<
   TextFieldProps,
-  'ref' | 'label' | 'placeholder' | 'autoFocus' | 'onSubmitEditing'
+  'ref' | 'label' | 'autoFocus' | 'onSubmitEditing'
 > {
   value: string;
   onChangeText: (text: string) => void;
   clearLabel: string;
+  /** The placeholder at large text sizes, where `label` would be cut. */
+  shortLabel: string;
 }
 
-export function SearchField({ clearLabel, ...fieldProps }: SearchFieldProps): ReactElement {
+export function SearchField({
+  clearLabel,
+  shortLabel,
+  ...fieldProps
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { label, value, onChangeText } = fieldProps;
   return (
     <TextField
       hideLabel
       role="searchbox"
       icon="search"
-      placeholder={label}
+      placeholder={isLargeText ? shortLabel : label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -8,6 +8,7 @@ import { Touchable } from '../buttons/Touchable';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../theme/theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 export interface SelectFieldProps extends FieldProps {
@@ -30,6 +31,7 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
+  const isLargeText = useIsLargeText();
   const text = value || placeholder;
   const clearAction = value ? clear : undefined;
   return (
@@ -47,7 +49,7 @@ export function SelectField({
           onPress={() => onPress()}
           style={styles.button}
         >
-          {icon && <Icon name={icon} size={18} color="textMuted" />}
+          {icon && !isLargeText && <Icon name={icon} size={18} color="textMuted" />}
           <Text color={value ? 'text' : 'textMuted'} style={styles.value}>
             {text}
           </Text>

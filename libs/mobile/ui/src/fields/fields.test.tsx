@@ -32,7 +32,13 @@ test('a controlled field reverts text that its owner does not accept', async () 
 test('the clear button empties a search field', async () => {
   const onChangeText = jest.fn();
   await renderThemed(
-    <SearchField label="Search" clearLabel="Clear" value="edf" onChangeText={onChangeText} />,
+    <SearchField
+      label="Search"
+      shortLabel="Search"
+      clearLabel="Clear"
+      value="edf"
+      onChangeText={onChangeText}
+    />,
   );
 
   await userEvent.press(screen.getByRole('button', { name: 'Clear' }));

@@ -56,7 +56,7 @@ export function Screen(props: ScreenProps): ReactElement {
           : undefined
       }
     >
-      {title ? <ScreenTitle {...props} title={title} /> : null}
+      {title ? <ScreenTitle {...props} title={title} isPinned={!scroll} /> : null}
     </View>
   );
 

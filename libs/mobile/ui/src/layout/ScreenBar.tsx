@@ -6,7 +6,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Heading } from '../text/Heading';
-import { Text } from '../text/Text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../text/Text';
 import { createThemedStyles } from '../theme/theme';
 
 export interface ScreenBarProps {
@@ -15,21 +15,22 @@ export interface ScreenBarProps {
   cancel?: Action;
   barTitle?: string;
   barActions?: ReactNode;
+  /** A text action opposite `cancel`. */
+  textAction?: Action;
   menu?: Action;
 }
-
-const MAX_FONT_SCALE = 1.4;
 
 export function ScreenBar({
   back,
   cancel,
   barTitle,
   barActions,
+  textAction,
   menu,
 }: ScreenBarProps): ReactElement {
   const styles = useStyles();
   const leadingAction = back ?? cancel;
-  const hasTrailingAction = Boolean(barActions ?? menu);
+  const hasTrailingAction = Boolean(barActions ?? textAction ?? menu);
   return (
     <View style={styles.bar}>
       <View style={[styles.side, Boolean(barTitle) && styles.leadingSide]}>
@@ -40,7 +41,11 @@ export function ScreenBar({
             style={[styles.leadingAction, back && styles.back]}
           >
             {back && <Icon name="chevron-left" size={24} />}
-            <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.shrink}>
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.shrink}
+            >
               {leadingAction.label}
             </Text>
           </Touchable>
@@ -52,7 +57,7 @@ export function ScreenBar({
           variant="body"
           weight="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={styles.shrink}
         >
           {barTitle}
@@ -68,6 +73,17 @@ export function ScreenBar({
         ]}
       >
         {barActions}
+        {textAction && (
+          <Touchable
+            aria-label={textAction.label}
+            onPress={() => textAction.onPress()}
+            style={styles.textAction}
+          >
+            <Text weight="semibold" color="primary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+              {textAction.label}
+            </Text>
+          </Touchable>
+        )}
         {menu && <IconButton icon="ellipsis" {...menu} />}
       </View>
     </View>
@@ -91,6 +107,11 @@ const useStyles = createThemedStyles(({ heights, spacing }) => ({
     minWidth: heights.touchTarget,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
+  },
+  textAction: {
+    justifyContent: 'center',
+    minHeight: heights.touchTarget,
+    paddingHorizontal: spacing.gutter,
   },
   back: { paddingLeft: spacing.md },
   shrink: { flexShrink: 1 },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Heading } from '../text/Heading';
-import { Text } from '../text/Text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../text/Text';
 import { createThemedStyles, useIsLargeText } from '../theme/theme';
 
 export interface ScreenTitleProps {
@@ -24,12 +24,17 @@ export function ScreenTitle({
   subtitle,
   titleLeading,
   actions,
-}: ScreenTitleProps): ReactElement {
+  isPinned,
+}: ScreenTitleProps & { isPinned: boolean }): ReactElement {
   const styles = useStyles();
-  const isCompact = Boolean(titleLeading) || title.length > LONG_TITLE_LENGTH;
   const isLargeText = useIsLargeText();
+  const isCompact = isLargeText || Boolean(titleLeading) || title.length > LONG_TITLE_LENGTH;
   const subtitleText = subtitle ? (
-    <Text variant={titleLeading ? 'caption' : 'small'} color="textMuted">
+    <Text
+      variant={titleLeading ? 'caption' : 'small'}
+      color="textMuted"
+      maxFontSizeMultiplier={isPinned ? MAX_PINNED_FONT_SCALE : undefined}
+    >
       {subtitle}
     </Text>
   ) : null;

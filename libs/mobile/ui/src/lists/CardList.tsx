@@ -50,7 +50,7 @@ export function CardList<Item>({
     if (entry.type === 'header') {
       const { title, count, tone, action } = entry.section;
       return (
-        <View style={index === 0 ? styles.firstSection : styles.section}>
+        <View style={index > 0 && styles.section}>
           {title ? <SectionHeader title={title} count={count} tone={tone} action={action} /> : null}
         </View>
       );
@@ -71,9 +71,17 @@ export function CardList<Item>({
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        header ? (
+          <View style={styles.header}>
+            {header}
+            {/* Spaced by the gap, so a header whose parts all render nothing has no height. */}
+            <View />
+          </View>
+        ) : null
+      }
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={empty ? <View style={styles.firstSection}>{empty}</View> : null}
+      ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : null}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       // Anchoring would hide rows inserted at the top, such as a new upload.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -86,10 +94,10 @@ export function CardList<Item>({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  content: { paddingHorizontal: spacing.gutter },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  header: { gap: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
-  firstSection: { paddingTop: spacing.xs },
+  empty: { flexGrow: 1 },
   section: { paddingTop: spacing.md },
   cell: {
     overflow: 'hidden',

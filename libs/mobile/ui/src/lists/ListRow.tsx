@@ -117,6 +117,8 @@ function RowContent(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  // A long word then needs the row's full width.
+  const isTextFullWidth = useIsNarrowWindow() && isLargeText;
   const valueText = value ? (
     <Text
       variant="caption"
@@ -129,8 +131,9 @@ function RowContent(props: ListRowProps): ReactElement {
   ) : null;
   return (
     <>
-      {leading ?? (icon && !isLargeText && <IconTile icon={icon} />)}
+      {!isTextFullWidth && (leading ?? (icon && !isLargeText && <IconTile icon={icon} />))}
       <View style={styles.text}>
+        {isTextFullWidth && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         <Text
           weight="medium"
           color={props.titleColor}
@@ -153,7 +156,9 @@ function RowContent(props: ListRowProps): ReactElement {
       {props.statusIcon}
       {selected !== undefined && selectionRole === 'switch' && <SwitchTrack value={selected} />}
       {selected !== undefined && selectionRole !== 'switch' && <CheckMark checked={selected} />}
-      {props.chevron && <Icon name="chevron-right" size={18} color="textMuted" />}
+      {props.chevron && !isTextFullWidth && (
+        <Icon name="chevron-right" size={18} color="textMuted" />
+      )}
     </>
   );
 }
@@ -182,6 +187,7 @@ const useStyles = createThemedStyles(({ colors, heights, spacing }) => ({
   text: { flex: 1, gap: 1 },
   strikethrough: { textDecorationLine: 'line-through' },
   value: { maxWidth: '45%' },
+  stackedLeading: { alignItems: 'flex-start', paddingVertical: spacing.xs },
   stackedTrailing: { alignItems: 'flex-start', paddingTop: spacing.xs },
   trailingAction: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import type { IconAction } from '../buttons/action';
 import { IconTile } from '../icons/IconTile';
 import { Card } from '../layout/Card';
 import { ListRow } from '../lists/ListRow';
+import { useIsLargeText } from '../theme/theme';
 import { Sheet, type SheetBaseProps } from './Sheet';
 
 export interface MenuItem extends IconAction {
@@ -19,6 +20,7 @@ export interface MenuSheetProps extends SheetBaseProps {
 
 /** Calls `onClose` before an item's `onPress`, so that the item can open another sheet. */
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Sheet {...sheetProps}>
       <Card>
@@ -31,7 +33,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
                 titleColor={item.destructive ? 'error' : 'text'}
                 subtitle={item.description}
                 leading={
-                  <IconTile icon={item.icon} tone={item.destructive ? 'error' : undefined} />
+                  !isLargeText && (
+                    <IconTile icon={item.icon} tone={item.destructive ? 'error' : undefined} />
+                  )
                 }
                 disabled={item.disabled}
                 onPress={() => {

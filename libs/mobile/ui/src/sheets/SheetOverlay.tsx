@@ -60,8 +60,9 @@ export function SheetOverlay({
   const bottomInset = useBottomInset();
   const isOnTop = useSheetStack(visible);
   const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
   // At large text sizes, a fixed subtitle can leave no room for the content.
-  const isSubtitleScrolled = useIsLargeText() && scroll;
+  const isSubtitleScrolled = isLargeText && scroll;
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
@@ -166,7 +167,9 @@ export function SheetOverlay({
             ) : (
               <View style={styles.fill}>{children}</View>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, isLargeText && styles.dividedFooter]}>{footer}</View>
+            ) : null}
           </Freeze>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -210,4 +213,6 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+  // Large text usually overflows, and the line shows that it continues under the footer.
+  dividedFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

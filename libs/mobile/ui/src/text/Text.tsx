@@ -3,6 +3,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../theme/theme';
+import { WrappableEmail } from './WrappableEmail';
 
 export interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -10,6 +11,16 @@ export interface TextProps extends NativeTextProps {
   weight?: 'regular' | 'medium' | 'semibold';
   align?: 'left' | 'center' | 'right';
 }
+
+// Headings grow less than body text, as on both platforms, so that long words still fit a line.
+const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = {
+  display: 1.4,
+  headline: 1.4,
+  title: 1.6,
+};
+
+/** The limit for text that shares a fixed area with the content: bars, strips and footers. */
+export const MAX_PINNED_FONT_SCALE = 1.4;
 
 const IsNestedContext = createContext(false);
 
@@ -20,15 +31,16 @@ export function Text({
   weight,
   align,
   style,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant ?? 'body'] ?? 2,
   children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const isNested = useContext(IsNestedContext);
-  const isLargeVariant = variant === 'display' || variant === 'headline';
+  const hasEmail = typeof children === 'string' && children.includes('@');
   return (
     <NativeText
-      maxFontSizeMultiplier={isLargeVariant ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         !isNested && { color: colors.text },
@@ -40,7 +52,9 @@ export function Text({
         style,
       ]}
     >
-      <IsNestedContext value>{children}</IsNestedContext>
+      <IsNestedContext value>
+        {hasEmail ? <WrappableEmail text={children} /> : children}
+      </IsNestedContext>
     </NativeText>
   );
 }

@@ -11,6 +11,7 @@ export const common = {
   notNow: 'Not now',
   retry: 'Retry',
   save: 'Save',
+  search: 'Search',
   undo: 'Undo',
   tabs: {
     home: 'Home',

@@ -191,5 +191,4 @@ export const documents = {
       'It only opens in Adobe Reader on a computer, so it can’t be shown or bundled. Print it there, on paper or to PDF, and add that copy.',
     add: 'Add a printed copy',
   },
-  searchPlaceholder: 'Search',
 };

@@ -164,7 +164,7 @@ export const settings = {
     noSpace: 'The export needs {{required}}, and {{free}} is free. Free some space and try again.',
     fileFailed: '“{{name}}” couldn’t be exported. {{reason}}',
     corrupted: 'It was altered on the way. Try again.',
-    leaveTitle: 'Leave the export?',
+    leaveTitle: 'Discard the export?',
     leaveMessage: 'The ZIP has not been saved. You would have to create it again.',
   },
   deletion: {

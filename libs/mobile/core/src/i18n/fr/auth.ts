@@ -18,7 +18,7 @@ export const auth: typeof en = {
   },
   signUp: {
     title: 'Créer un compte',
-    message: 'Votre coffre de 5 Go est gratuit et hébergé en France.',
+    message: 'Un coffre gratuit de 5 Go, hébergé en France.',
     fullName: 'Prénom et nom (facultatif)',
     fullNameHint: 'Ils figureront sur vos dossiers.',
     passwordHint: '10 caractères minimum. Quelques mots suffisent.',

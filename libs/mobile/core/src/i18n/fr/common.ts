@@ -13,6 +13,7 @@ export const common: typeof en = {
   notNow: 'Plus tard',
   retry: 'Réessayer',
   save: 'Enregistrer',
+  search: 'Rechercher',
   undo: 'Annuler',
   tabs: {
     home: 'Accueil',
@@ -33,7 +34,7 @@ export const common: typeof en = {
     message: 'Vos documents sont en sécurité. Réessayez pour continuer.',
   },
   queue: {
-    title: 'Modifications en attente',
+    title: 'Envois en attente',
     waitingCount_one: '{{count}} envoi en attente',
     waitingCount_other: '{{count}} envois en attente',
     refusedCount_one: '{{count}} envoi refusé',

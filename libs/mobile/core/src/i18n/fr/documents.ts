@@ -80,7 +80,7 @@ export const documents: typeof en = {
   },
   addDocuments: 'Ajouter des documents',
   folders: 'Classeurs',
-  detected: 'Détecté',
+  detected: 'Valeur détectée',
   partial_one: '{{count}} document chargé pour l’instant. Les autres arrivent.',
   partial_other: '{{count}} documents chargés pour l’instant. Les autres arrivent.',
   empty: {
@@ -197,5 +197,4 @@ export const documents: typeof en = {
       'Il ne s’ouvre qu’avec Adobe Reader sur ordinateur et ne peut être ni affiché ni assemblé. Imprimez-le, sur papier ou en PDF, puis ajoutez cette copie.',
     add: 'Ajouter une copie imprimée',
   },
-  searchPlaceholder: 'Rechercher',
 };

@@ -25,7 +25,7 @@ export const errors: typeof en = {
   store_not_configured:
     'Les achats de cette boutique ne peuvent pas être confirmés pour le moment.',
 
-  file_too_large: 'Ce fichier dépasse 50 Mo.',
+  file_too_large: 'Ce fichier dépasse 50 Mo.',
   file_type_unsupported: 'Ce format n’est pas accepté. Utilisez un PDF, JPEG, PNG ou HEIC.',
   file_empty: 'Ce fichier est vide.',
   file_unreadable: 'Ce fichier est endommagé ou incomplet.',

@@ -48,8 +48,7 @@ export const organizations: typeof en = {
       manual: 'Sans collecte automatique',
     },
     noMatchTitle: 'Aucun organisme trouvé',
-    noMatchMessage:
-      'Vérifiez l’orthographe. Vous pouvez aussi importer ou scanner ses documents vous-même.',
+    noMatchMessage: 'Vérifiez l’orthographe. Vous pouvez aussi importer ou scanner ses documents.',
     showAll: 'Voir tous les organismes',
     manualTitle: 'Ajouter {{name}} ?',
     manualMessage:

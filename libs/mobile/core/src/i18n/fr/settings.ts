@@ -173,7 +173,7 @@ export const settings: typeof en = {
       'L’export nécessite {{required}} et il reste {{free}}. Libérez de l’espace, puis réessayez.',
     fileFailed: 'Impossible d’exporter « {{name}} ». {{reason}}',
     corrupted: 'Le fichier a été altéré pendant le transfert. Réessayez.',
-    leaveTitle: 'Quitter l’export ?',
+    leaveTitle: 'Abandonner l’export ?',
     leaveMessage: 'Le ZIP n’a pas été enregistré. Il faudra le créer à nouveau.',
   },
   deletion: {

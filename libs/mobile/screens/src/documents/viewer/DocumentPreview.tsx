@@ -70,7 +70,7 @@ function PdfPages({ uri, saveAction }: { uri: string; saveAction: ButtonAction }
       />
       {position && position.pageCount > 1 && (
         <View style={styles.pageIndicator}>
-          <Text variant="badge" color="background">
+          <Text variant="badge" color="onBrand">
             {t('documents.viewer.page', position)}
           </Text>
         </View>
@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     margin: spacing.md,
-    paddingHorizontal: '25%',
+    paddingHorizontal: '15%',
     borderRadius: 4,
     backgroundColor: colors.surface,
   },
@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: 999,
-    backgroundColor: colors.text,
+    backgroundColor: colors.brand,
     pointerEvents: 'none',
   },
 }));

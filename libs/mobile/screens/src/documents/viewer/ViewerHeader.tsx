@@ -1,5 +1,5 @@
 import { useFormatters, useTranslation } from '@liasse/core';
-import { createConfirmationEdit, getConfirmableFields } from '@liasse/features';
+import { capitalizeText, createConfirmationEdit, getConfirmableFields } from '@liasse/features';
 import { hasOpenIdCardQuestion, useRefusedDate, type LibraryDocument } from '@liasse/features';
 import { Button, Chip, ChipRow, createThemedStyles, Heading, Icon, Notice } from '@liasse/ui';
 import { Stack, Text, useHaptics, useIsLargeText, type Action } from '@liasse/ui';
@@ -80,7 +80,7 @@ function FieldChip(props: FieldChipProps): ReactElement {
     <Chip
       icon={text === null ? 'plus' : valueIcon}
       tone={isRefused ? 'error' : valueTone}
-      label={(text && valueLabel) ?? fieldLabel}
+      label={capitalizeText((text && valueLabel) ?? fieldLabel)}
       accessibilityLabel={names.filter(Boolean).join(', ')}
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import { useFormatters, useTranslation } from '@liasse/core';
 import { getExceededScanLimit, getScanSizeBytes, MAX_SCAN_PAGE_COUNT } from '@liasse/features';
 import type { ScanPage } from '@liasse/features';
-import { Button, Notice, Text } from '@liasse/ui';
+import { Button, MAX_PINNED_FONT_SCALE, Notice, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
 
 interface ScanFooterProps {
@@ -27,7 +27,12 @@ export function ScanFooter({ pages, busy, onSubmit }: ScanFooterProps): ReactEle
       {exceededLimit ? (
         <Notice tone="error" message={limitMessages[exceededLimit]} />
       ) : (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {t('intake.scan.summary', { count: pages.length, size })}
         </Text>
       )}

@@ -92,6 +92,7 @@ export function CatalogueScreen({ route, navigation }: ScreenProps<'Catalogue'>)
           <>
             <SearchField
               label={t('organizations.catalogue.search')}
+              shortLabel={t('common.search')}
               clearLabel={t('common.clear')}
               value={filter.searchText}
               onChangeText={(searchText) => setFilter({ searchText, universe: undefined })}

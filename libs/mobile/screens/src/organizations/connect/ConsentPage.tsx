@@ -45,7 +45,7 @@ export function ConsentPage({ request, onResponse }: ConsentPageProps): ReactEle
     return (
       <EmptyState
         icon="globe"
-        tone="error"
+        tone="warning"
         title={t('organizations.consent.pageFailedTitle')}
         message={t('organizations.consent.pageFailedMessage')}
         action={{ label: t('common.retry'), onPress: reloadPage }}

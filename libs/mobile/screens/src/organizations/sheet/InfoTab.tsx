@@ -50,7 +50,7 @@ export function InfoTab({ connectionId }: { connectionId: string }): ReactElemen
         subtitle={label}
         accessibilityLabel={t('organizations.info.copyEntry', { label, value })}
         onPress={() => copyEntry(entry)}
-        trailing={entry.isQueued && <QueuedIcon />}
+        statusIcon={entry.isQueued && <QueuedIcon />}
         trailingAction={
           <RowIconButton
             icon="pencil"

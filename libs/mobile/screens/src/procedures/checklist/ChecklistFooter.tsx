@@ -1,7 +1,7 @@
 import type { Procedure } from '@liasse/api-client';
 import { useIsOnline, useTranslation } from '@liasse/core';
 import { describeBuildBlocker, isBuildingBundle, useEditProcedure } from '@liasse/features';
-import { Button, Text } from '@liasse/ui';
+import { Button, MAX_PINNED_FONT_SCALE, Text } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/types';
 import { OnlineButton } from '../../shared/onlineOnly';
@@ -70,7 +70,12 @@ function FooterActions({ procedure, onBuild, onOpenBundle }: FooterActionsProps)
   return (
     <>
       {blocker && isOnline && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {blocker}
         </Text>
       )}

@@ -5,7 +5,7 @@ import {
   getTemplateTitle,
   useWordingContext,
 } from '@liasse/features';
-import { Card, Notice, Screen, Section } from '@liasse/ui';
+import { Card, Notice, Screen, Section, useIsLargeText } from '@liasse/ui';
 import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
@@ -38,6 +38,7 @@ function Checklist({ procedure }: { procedure: Procedure }): ReactElement {
     return routes[1]?.name === 'Checklist' && tabs?.routes[tabs.index ?? 0]?.name === 'Procedures';
   });
   const back = useBackAction(isAboveProceduresTab ? t('common.tabs.procedures') : undefined);
+  const isLargeText = useIsLargeText();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   useCompletionHaptic(getProcedureProgress(procedure).missingCount === 0);
 
@@ -54,7 +55,7 @@ function Checklist({ procedure }: { procedure: Procedure }): ReactElement {
       menu={{ label: t('procedures.checklist.more'), onPress: () => setIsMenuVisible(true) }}
       title={getTemplateTitle(procedure.templateCode, t)}
       subtitle={procedure.label ?? undefined}
-      actions={<ProcedureRing procedure={procedure} size={54} />}
+      actions={!isLargeText && <ProcedureRing procedure={procedure} size={54} />}
       banner={<ConnectionStrip />}
       footer={<ChecklistFooter procedure={procedure} />}
     >

@@ -46,7 +46,12 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
   const [openSheet, setOpenSheet] = useState<RequirementSheetName>();
   const row = buildRequirementRow(procedure, requirement, context);
   const fix: RequirementFix | null = isQueued ? null : row.fix;
-  const { code, isRequired, reason, syncConnectionId } = requirement;
+  const { code, reason, syncConnectionId } = requirement;
+
+  // One dominant button: only the first missing required document has it.
+  const isNextStep =
+    requirement ===
+    procedure.requirements.find((item) => item.isRequired && item.status === 'missing');
 
   function renderAction(): ReactElement | null {
     switch (fix?.type) {
@@ -54,7 +59,7 @@ export function RequirementRow({ procedure, requirement }: RequirementRowProps):
         return (
           <Button
             compact
-            variant={isRequired ? 'primary' : 'secondary'}
+            variant={isNextStep ? 'primary' : 'secondary'}
             label={t('procedures.row.add')}
             accessibilityLabel={fix.accessibilityLabel}
             onPress={() => setOpenSheet('add')}

@@ -77,8 +77,8 @@ function TaskView({ task }: { task: ListedTask }): ReactElement {
       <Card>
         <ListRow
           icon="calendar"
-          title={t('reminders.task.date')}
-          subtitle={
+          subtitle={t('reminders.task.date')}
+          title={
             dueAt
               ? joinDetails([formatDate(dueAt, 'long'), hasDueTime(task) && formatTime(dueAt)])
               : t('reminders.sections.noDate')
@@ -86,8 +86,8 @@ function TaskView({ task }: { task: ListedTask }): ReactElement {
         />
         <ListRow
           icon={reminderTimes ? 'bell' : 'bell-off'}
-          title={t('reminders.task.reminder')}
-          subtitle={capitalizeText(reminderTimes ?? t('reminders.task.noReminder'))}
+          subtitle={t('reminders.task.reminder')}
+          title={capitalizeText(reminderTimes ?? t('reminders.task.noReminder'))}
         />
       </Card>
       {!isProvisional && (

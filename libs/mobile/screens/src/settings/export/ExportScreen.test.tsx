@@ -41,7 +41,7 @@ test('asks before leaving a ZIP that was not saved', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('heading', { name: 'Leave the export?' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Discard the export?' })).toBeOnTheScreen();
 });
 
 test('says how much space is missing', async () => {
