@@ -98,7 +98,7 @@ test('disconnecting can delete the documents', async ({ page, t, api, signIn }) 
   await page.getByRole('radio', { name: 'Delete its 2 documents' }).click();
   await page.getByRole('button', { name: 'Disconnect', exact: true }).click();
 
-  await expect(page.getByRole('heading', { name: 'No document yet' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No documents yet' })).toBeVisible();
   expect(await api.getJson('/account')).toMatchObject({ documentCount: 0 });
 });
 
@@ -110,7 +110,7 @@ test('removing an organization returns to its empty universe', async ({ page, t,
   await selectMenuItem(page, t, 'Remove');
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
 
-  await expect(page.getByRole('heading', { name: 'No organization here yet' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No organizations here yet' })).toBeVisible();
 });
 
 test('info added offline reaches the server later', async ({ page, api, signIn, device }) => {

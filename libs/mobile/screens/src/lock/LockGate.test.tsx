@@ -67,7 +67,7 @@ it('starts again when the confirmation differs', async () => {
   await enterPin('135790');
   await enterPin('135791');
 
-  expect(await screen.findByText('The two PINs differ. Start again.')).toBeVisible();
+  expect(await screen.findByText('The PINs don’t match. Start again.')).toBeVisible();
 });
 
 it.each([

@@ -39,7 +39,7 @@ it('shows a bank account’s balance, masked IBAN and time of reading', async ()
 
   expect(await screen.findByText('€1,250.40')).toBeOnTheScreen();
   expect(screen.getByText('FR76 •••• 4821')).toBeOnTheScreen();
-  expect(screen.getByText('Read 3 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Updated 3 hours ago')).toBeOnTheScreen();
 });
 
 it('totals the accounts of one currency', async () => {

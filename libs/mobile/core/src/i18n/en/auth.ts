@@ -16,7 +16,7 @@ export const auth = {
   },
   signUp: {
     title: 'Create an account',
-    message: 'Your safe comes with 5 GB, free and hosted in France.',
+    message: 'A free 5 GB safe, hosted in France.',
     fullName: 'Full name (optional)',
     fullNameHint: 'Shown on the files you build.',
     passwordHint: 'At least 10 characters. A few words work well.',
@@ -32,7 +32,7 @@ export const auth = {
   },
   signIn: {
     title: 'Sign in',
-    message: 'Welcome back. Your papers are where you left them.',
+    message: 'Your papers are where you left them.',
     forgotPassword: 'Forgot your password?',
   },
   forgotPassword: {

@@ -32,7 +32,7 @@ export const common = {
     message: 'Your documents are safe. Try again to carry on.',
   },
   queue: {
-    title: 'Waiting changes',
+    title: 'Pending changes',
     waitingCount_one: '{{count}} change waiting',
     waitingCount_other: '{{count}} changes waiting',
     refusedCount_one: '{{count}} change refused',

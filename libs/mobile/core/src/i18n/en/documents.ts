@@ -58,10 +58,10 @@ export const documents = {
     confirm_one: 'Choose {{count}} document',
     confirm_other: 'Choose {{count}} documents',
     confirmNone: 'Choose documents',
-    empty: 'No document to choose from',
+    empty: 'No documents to choose from',
   },
   noResults: {
-    title: 'No document found',
+    title: 'No documents found',
     message: 'Try a name, an organization, a type, a folder or a year.',
     clear: 'Show all documents',
   },

@@ -12,7 +12,7 @@ export const home = {
     message: 'Bills and pay slips arrive on their own.',
     action: 'Connect your first organization',
   },
-  attention: '{{name}} needs you',
+  attention: '{{name}} needs attention',
   storage: {
     label: 'Storage',
     usage: '{{used}} of {{limit}}',

@@ -6,7 +6,7 @@ export const lock = {
   choosePinHint: '6 digits to open Liasse on this phone.',
   confirmPin: 'Confirm your PIN',
   confirmPinHint: 'Enter the same 6 digits again.',
-  mismatch: 'The two PINs differ. Start again.',
+  mismatch: 'The PINs don’t match. Start again.',
   startOver: 'Start again',
   changePin: 'Change PIN',
   pinChanged: 'Your PIN has been changed.',
@@ -16,7 +16,7 @@ export const lock = {
   wrongPin_other: 'Wrong PIN. {{count}} attempts left.',
   delayed: 'Too many wrong PINs. Try again in {{duration}}.',
   forgotPin: 'Forgot your PIN?',
-  forgotPinMessage: 'Enter the password of {{email}} to choose a new PIN.',
+  forgotPinMessage: 'Enter the password for {{email}} to choose a new PIN.',
   biometrics: {
     face_id: 'Face ID',
     touch_id: 'Touch ID',

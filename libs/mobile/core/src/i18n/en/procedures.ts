@@ -74,7 +74,7 @@ export const procedures = {
     tooMany: 'A bundle holds {{count}} documents at most',
     added: 'Added to {{title}}',
     open: 'Open',
-    emptyTitle: 'No procedure in progress',
+    emptyTitle: 'No procedures in progress',
     empty: 'Start one, and Liasse gathers the documents it needs.',
   },
   writes: {
@@ -125,7 +125,7 @@ export const procedures = {
     chooseHint: 'A document that you already have',
     addNew: 'Upload or scan',
     suitableOnly: 'Suitable types only',
-    noSuitable: 'No document of this type',
+    noSuitable: 'No documents of this type',
     noSuitableHint: 'It may be filed under another type.',
     showAll: 'Show all documents',
     restore: 'Use the newest automatically',
@@ -175,7 +175,7 @@ export const procedures = {
     proof_of_address:
       'A utility bill, a rent receipt or a home insurance certificate in your name.',
     fiscal_stamp: 'The PDF that you receive when you buy it online.',
-    rent_receipts: 'From your present landlord, for consecutive months.',
+    rent_receipts: 'From your current landlord, for consecutive months.',
     payslips: 'Consecutive months, from each of your employers.',
     tax_notice: 'Every page of the notice, not the tax return.',
     employment: 'A work contract or a certificate from your employer.',

@@ -20,7 +20,7 @@ export const settings = {
     organizations: 'Organizations',
     banks: 'Monitored banks',
     usage: '{{used}} of {{limit}}',
-    unlimited: '{{used}} · Unlimited',
+    unlimited: '{{used}} · no limit',
     tryPremium: 'Try Premium free for 1 month',
     upgrade: 'Upgrade to Premium',
     manage: 'Manage subscription',
@@ -180,7 +180,7 @@ export const settings = {
     subscription:
       'Deleting your account does not cancel a Premium subscription. Cancel it in the App Store or Google Play.',
     confirmTitle: 'Delete your account for good?',
-    confirmMessage: 'Enter the password of {{email}}. This cannot be undone.',
+    confirmMessage: 'Enter the password for {{email}}. This cannot be undone.',
     confirm: 'Delete for good',
     done: 'Your account is deleted',
   },

@@ -113,5 +113,5 @@ it('asks before discarding the chosen files', async () => {
 
   await pressButton('Cancel');
 
-  expect(await screen.findByRole('heading', { name: 'Cancel this upload?' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Discard this upload?' })).toBeOnTheScreen();
 });
