@@ -34,7 +34,7 @@ def detect_from_pages(
         detection = _apply_rule(rule, dated_pages)
     if detection.doc_type is DocType.ID_DOCUMENT:
         detection = reconcile_identity_dates(detection, dated_pages, mrz)
-    if detection.issued_at and detection.issued_at > today:
+    if detection.issued_at and detection.issued_at > min(today, detection.expires_at or today):
         return replace(detection, issued_at=None)
     return detection
 
@@ -47,7 +47,7 @@ def _apply_rule(rule: Rule, dated_pages: list[DatedPage]) -> Detection:
     # A document that was reissued long after its period must not pass for the latest one.
     if issued_at and income_years and issued_at.year - 1 not in income_years:
         issued_at = None
-    if issued_at and period_month and fields.is_issued_late(issued_at, period_month):
+    if issued_at and period_month and fields.is_far_from_period(issued_at, period_month):
         issued_at = None
     return Detection(
         doc_type=rule.doc_type,

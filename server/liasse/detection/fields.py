@@ -11,7 +11,7 @@ from liasse.detection.labels import exclude_labelled_values, find_labelled_value
 from liasse.detection.layout import Page
 from liasse.detection.patterns import compile_pattern
 from liasse.detection.rules.issuers import TRANSACTION_PREFIX
-from liasse.detection.rules.labels import NON_ISSUE_DATE, PRINT_DATE
+from liasse.detection.rules.labels import NON_ISSUE_DATE, PRINT_DATE, UNNAMED_DATE
 from liasse.detection.rules.schema import Patterns, Rule
 
 MAX_MONTHLY_PERIOD_DAYS = 45
@@ -20,18 +20,15 @@ MAX_ISSUE_DELAY_DAYS = 92
 
 
 def exclude_reprint_dates(pages: list[DatedPage]) -> list[DatedPage]:
-    """Drop each "édité le" date that comes long after every other date of the document."""
+    """Drop each date of printing that comes long after every other date of the document."""
+    has_period = any(dated.ranges for dated in pages)
+    labels = (*PRINT_DATE, *UNNAMED_DATE) if has_period else PRINT_DATE
     print_dates = {
-        value
-        for dated in pages
-        for value in find_labelled_values(dated.page, PRINT_DATE, dated.dates)
+        value for dated in pages for value in find_labelled_values(dated.page, labels, dated.dates)
     }
-    other_days = [
-        value.last_day
-        for dated in pages
-        for value in (*dated.dates, *dated.ranges, *dated.months)
-        if value not in print_dates
-    ]
+    other_days = {value.last_day for dated in pages for value in dated.dates}
+    other_days -= {value.last_day for value in print_dates}
+    other_days |= {value.last_day for dated in pages for value in (*dated.ranges, *dated.months)}
     reprint_dates = {
         value
         for value in print_dates
@@ -43,9 +40,11 @@ def exclude_reprint_dates(pages: list[DatedPage]) -> list[DatedPage]:
     ]
 
 
-def is_issued_late(issued_at: date, period_month: str) -> bool:
-    last_day: date = date.fromisoformat(f"{period_month}-01") + relativedelta(day=31)
-    return (issued_at - last_day).days > MAX_ISSUE_DELAY_DAYS
+def is_far_from_period(issued_at: date, period_month: str) -> bool:
+    first_day = date.fromisoformat(f"{period_month}-01")
+    last_day: date = first_day + relativedelta(day=31)
+    is_early = (first_day - issued_at).days > MAX_MONTHLY_PERIOD_DAYS
+    return is_early or (issued_at - last_day).days > MAX_ISSUE_DELAY_DAYS
 
 
 def find_issue_date(rule: Rule, pages: list[DatedPage]) -> date | None:

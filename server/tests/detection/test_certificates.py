@@ -53,6 +53,44 @@ def test_letter_date_gives_the_issue_date(line):
     assert detect_rows(*STUDENT_CERTIFICATE, line).issued_at == date(2026, 9, 14)
 
 
+@pytest.mark.parametrize(
+    "rows",
+    [
+        ("# Certificat de travail", "Nous certifions l’emploi de Léa Petit au poste de comptable."),
+        (
+            "# Attestation de travail",
+            "Le gérant atteste que Léa Petit a été employée dans notre société",
+            "du 3 janvier 2019 au 31 août 2024 en qualité de comptable.",
+        ),
+        ("# Attestation employeur", "Motif de la rupture : fin de CDD", "Le DRH le certifie."),
+    ],
+    ids=lambda rows: rows[0],
+)
+def test_certificate_of_a_past_job_has_no_subtype(rows):
+    detection = detect_rows(*rows)
+    assert (detection.doc_type, detection.subtype) == (DocType.CERTIFICATE, None)
+
+
+@pytest.mark.parametrize(
+    "heading",
+    ["# Reçu pour solde de tout compte", "# Rupture conventionnelle", "Objet : démission"],
+)
+def test_document_that_ends_a_job_is_not_a_contract(heading):
+    rows = (heading, "Contrat de travail en CDI", "Rémunération du salarié, convention collective")
+    assert detect_rows(*rows).subtype is None
+
+
+def test_contract_may_name_the_documents_that_will_end_it():
+    clause = "Il recevra un certificat de travail et un reçu pour solde de tout compte."
+    assert detect_rows(*CONTRACT, clause).subtype is Subtype.EMPLOYMENT_CONTRACT
+
+
+@pytest.mark.parametrize("register", ["la liste des demandeurs d’emploi", "la liste électorale"])
+def test_registration_outside_a_school_is_not_a_student_certificate(register):
+    rows = ("# Attestation d’inscription", f"Léa est inscrite sur {register}", "École, formation")
+    assert detect_rows(*rows).subtype is None
+
+
 def test_contract_is_dated_on_its_last_page():
     detection = detect_rows(*CONTRACT, *[PAGE_BREAK, "Article"] * 4, "Fait à Lyon, le 14/09/2026")
     assert detection.issued_at == date(2026, 9, 14)

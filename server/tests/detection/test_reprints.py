@@ -27,3 +27,17 @@ def test_reprinted_statement_is_dated_by_its_closing():
 
 def test_rent_receipt_signed_long_after_its_period_has_no_date():
     assert detect_rows(*RENT_RECEIPT, OLD_PERIOD, "Fait à Paris, le 08/01/2027").issued_at is None
+
+
+def test_quarterly_rent_receipt_signed_long_after_its_period_has_no_date():
+    rows = ("Période du 01/01/2024 au 31/03/2024", "Fait à Paris, le 08/01/2027")
+    assert detect_rows(*RENT_RECEIPT, *rows).issued_at is None
+
+
+def test_reprinted_bill_is_not_dated_by_its_cover_letter():
+    assert detect_rows("Paris, le 08/01/2027", *BILL, OLD_PERIOD).issued_at is None
+
+
+def test_insurance_certificate_printed_after_its_expiry_has_no_issue_date():
+    rows = ("# Attestation d’assurance habitation", "MAIF : dégâts des eaux", PRINT_DATE)
+    assert detect_rows(*rows, "Valable du 01/09/2023 au 31/08/2024").issued_at is None

@@ -29,7 +29,7 @@ _BILL_REFERENCE = (
 _ISSUE_LABELS = (_BILL_DATE, _BILL_REFERENCE, ISSUE_DATE, DATELINE, BARE_DATE)
 
 _NOT_A_BILL = (r"(?:n est|ne constitue|ne vaut|ne tient) pas (?:une |lieu de )?facture",)
-_BILL_VETOES = (*_NOT_A_BILL, *CORRESPONDENCE, r"^(?:facture d )?avoir n°")
+_BILL_VETOES = (*_NOT_A_BILL, *CORRESPONDENCE, r"^avoir n°|^facture d avoir")
 
 _SALE_CUES = (
     r"(?:bon|n°|numero|date) de (?:la )?commande|commande (?:n°|du)|votre commande",
@@ -41,12 +41,14 @@ _SALE_CUES = (
     r"main d oeuvre|deplacement|devis|chantier",
 )
 
-# A heating engineer or a charging station bills energy, but supplies no home.
+# A heating engineer, a charging station or a campsite bills energy, but supplies no home.
 _ENERGY_SERVICE_CUES = (
     r"plomberie|plombier|chauffagiste|ramonage",
     r"(?:entretien|remplacement|reparation) (?:annuel )?(?:de (?:la |votre )?)?chaudiere",
     r"bornes?|sessions? de (?:re)?charge",
     r"recharges? (?:de )?vehicule|carburant",
+    r"taxe de sejour",
+    r"camping|nuitees?|sejour du",
 )
 _UTILITY_CUES = (
     "|".join(issuers.UTILITIES.values()),
@@ -112,7 +114,7 @@ BILL_RULES = (
         heading=(
             r"echeancier|calendrier (?:de|des) (?:paiements?|prelevements?|mensualites)"
             r"|plan de mensualisation|devis|bon de (?:commande|livraison)|lettre de relance"
-            r"|mise en demeure"
+            r"|mise en demeure|(?:decompte|regularisation) (?:annuel(?:le)? )?des? charges"
         ),
         cues=(*_UTILITY_CUES, *_NOT_A_BILL, r"mensualites?|mensualisation", r"prelevements?|ttc"),
         vetoes=(r"^(?:votre )?facture (?:du|n°) \d|^date de (?:la )?facture",),
@@ -124,6 +126,8 @@ BILL_RULES = (
         heading=r"attestation (?:de )?(?:titulaire|contrat|d abonnement)|justificatif de domicile$",
         cues=(*_UTILITY_CUES, r"titulaire (?:d un|du) contrat"),
         min_cue_count=3,
+        # Every letter from a supplier has these cues, so they cannot reach a type alone.
+        max_cue_score=3,
         issue_labels=LETTER_DATE,
         issuers=issuers.UTILITIES,
     ),

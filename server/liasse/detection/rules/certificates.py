@@ -9,7 +9,16 @@ _ATTESTS = r"attest(?:e|ons)|certifi(?:e|ons)|soussigne(?:e|s|\(e\))?"
 _CONTRACT_KIND = r"duree (?:in)?determinee|cdi|cdd"
 _EMPLOYER_HEADING = (
     r"attestation (?:(?:de l |d )?employeur|d emploi|de travail|de salaire|d embauche)"
-    r"|certificat de travail"
+)
+# The documents that end a job. A contract names them too, but not as its heading.
+_TERMINATION_HEADINGS = (
+    r"^certificat de travail$|^recu pour solde de tout compte$",
+    r"^(?:convention de )?rupture conventionnelle",
+    r"^objet :? .{0,30}(?:licenciement|demission|rupture)",
+)
+_PAST_EMPLOYMENT = (
+    r"a (?:ete (?:employe|salarie)\S*|travaille|fait partie)[\s\S]{1,120}?\sdu\s[\s\S]{6,30}?\sau",
+    r"libre de tout engagement|date de sortie|dernier jour travaille|motif de la rupture",
 )
 
 CERTIFICATE_RULES = (
@@ -31,6 +40,7 @@ CERTIFICATE_RULES = (
         ),
         counter_cues=(r"atteste|attestons|certifie|certifions", r"valoir ce que de droit"),
         min_cue_count=2,
+        vetoes=_TERMINATION_HEADINGS,
         issue_labels=(SIGNATURE_DATE, (r"date de (?:la )?signature|^signe le",), DATELINE),
         is_dated_at_end=True,
     ),
@@ -48,6 +58,15 @@ CERTIFICATE_RULES = (
             _CONTRACT_KIND,
         ),
         min_cue_count=3,
+        vetoes=(*_TERMINATION_HEADINGS, *_PAST_EMPLOYMENT, r"^attestation de (?:fin de )?stage"),
+        issue_labels=LETTER_DATE,
+    ),
+    # A job that has ended is no proof of employment, so it has no subtype.
+    Rule(
+        kind=DocType.CERTIFICATE,
+        heading=rf"certificat de travail|{_EMPLOYER_HEADING}",
+        cues=(r"^certificat de travail", *_PAST_EMPLOYMENT),
+        max_cue_score=1,
         issue_labels=LETTER_DATE,
     ),
     Rule(
@@ -61,6 +80,7 @@ CERTIFICATE_RULES = (
             r"licence|master|bts|classe|diplome|formation",
         ),
         min_cue_count=2,
+        vetoes=(r"demandeurs? d emploi|listes? electorales?",),
         issue_labels=LETTER_DATE,
     ),
     Rule(
@@ -91,7 +111,7 @@ CERTIFICATE_RULES = (
         heading=r"attestation|certificat",
         cues=(
             *issuers.PUBLIC_BODIES.values(),
-            r"allocataire|quotient familial|prestations",
+            r"allocataire|quotient familial|prestations|tiers payant",
             r"attestation de (?:paiement|droits)",
         ),
         max_cue_score=3,

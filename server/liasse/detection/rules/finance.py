@@ -15,9 +15,12 @@ _TAX_OFFICE_CUES = (
     r"reference de l avis|mise en recouvrement",
 )
 
+_OTHER_TAXES = (
+    r"taxe d habitation|taxe sur les logements vacants|cotisation fonciere des entreprises"
+)
 _STATEMENT_HEADING = (
     r"(?:releve|extrait) (?:de |des |d )?(?:vos |votre )?(?:comptes?|operations|ccp)"
-    r"|releve (?:bancaire|mensuel)"
+    r"|releve (?:bancaire|mensuel(?! des? (?:remboursements|prestations)))"
 )
 
 FINANCE_RULES = (
@@ -37,9 +40,11 @@ FINANCE_RULES = (
             r"net a payer",
         ),
         min_cue_count=2,
+        vetoes=(r"^recu pour solde de tout compte$",),
         issue_labels=(
             (
-                r"date (?:de |du )?(?:paiement|reglement|versement|virement)|mise? en paiement",
+                r"date (?:de |du )?(?:paiement|reglement|versement|virement)(?: du salaire)?",
+                r"mise? en paiement",
                 rf"(?:payee?|paiement|versee?|versement|reglee?|reglement|vire)(?: effectue)? :?"
                 rf"(?: {_PAYMENT_METHOD},?)? le",
                 rf"{_PAYMENT_METHOD}(?: effectue| emis)?,? (?:le|du|en date du)",
@@ -66,7 +71,7 @@ FINANCE_RULES = (
         ),
         counter_cues=(r"taxes? foncieres?", r"taxe d habitation", r"net social", r"net a payer"),
         min_cue_count=2,
-        vetoes=(r"^(?:avis de |votre )?taxe d habitation", r"^declaration (?:des|de) revenus"),
+        vetoes=(rf"^(?:avis de |votre )?(?:{_OTHER_TAXES})", r"^declaration (?:des|de) revenus"),
         issue_labels=_TAX_NOTICE_DATE,
         income_year=r"revenus (?:de )?(?:l annee )?(?P<year>20\d\d)",
         issuers=issuers.TAX_OFFICE,
@@ -97,6 +102,7 @@ FINANCE_RULES = (
             r"remboursement|remboursable",
         ),
         min_cue_count=2,
+        vetoes=(r"^avis de contravention",),
         issue_labels=(
             (r"date (?:d|de l) achat|achete le|achat (?:effectue le|du)",),
             (r"date (?:de (?:la )?transaction|d[eu] paiement)|paye le",),
@@ -109,7 +115,7 @@ FINANCE_RULES = (
     Rule(
         kind=DocType.TAX,
         heading=(
-            r"attestation (?:de regularite )?fiscale|taxe d habitation|bordereau de situation"
+            rf"attestation (?:de regularite )?fiscale|{_OTHER_TAXES}|bordereau de situation"
             r"|declaration (?:des|de) revenus|avis de degrevement"
         ),
         cues=(*_TAX_OFFICE_CUES, r"impots?"),
@@ -150,6 +156,18 @@ FINANCE_RULES = (
         period_labels=((rf"periode|{_STATEMENT_HEADING}|^du",), (r"du|mois",)),
         is_periodic=True,
         issuers=issuers.BANKS,
+    ),
+    # A summary of fees or refunds lists transactions, as a statement does.
+    Rule(
+        kind=DocType.OTHER,
+        heading=(
+            r"(?:recapitulatif|releve) annuel des? frais"
+            r"|releve (?:mensuel )?des? (?:remboursements|prestations)"
+        ),
+        cues=(r"frais|remboursements?", r"cotisations?|assurance maladie|mutuelle", r"compte"),
+        min_cue_count=2,
+        vetoes=(r"(?:ancien|nouveau) solde|solde (?:precedent|crediteur|debiteur)",),
+        issue_labels=LETTER_DATE,
     ),
     # Bank details. A statement prints its IBAN too, but with balances.
     Rule(

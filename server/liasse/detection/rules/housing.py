@@ -50,6 +50,7 @@ HOUSING_RULES = (
             r"ne?\s(?:vaut|constitue|tient|est|peut|saurait)\s(?:\w+\s){0,6}quittance"
             r"(?!\s(?:pour|des)\s)",
             r"assureur|code des assurances",
+            r"^location d une? (?:(?:emplacement|place) de (?:parking|stationnement)|garage|box)",
             *CORRESPONDENCE,
         ),
         is_periodic=True,
@@ -86,6 +87,7 @@ HOUSING_RULES = (
         counter_cues=(*_VEHICLE_CUES, *_SCHOOL_CUES, r"loyers?", r"caf|allocations?"),
         vetoes=(
             r"^attestation (?:d assurance )?(?:scolaire|auto|automobile)",
+            r"^attestation .{0,25}villegiature",
             r"^(?:votre )?devis|date du sinistre|survenue? le",
             *CORRESPONDENCE,
         ),

@@ -61,6 +61,8 @@ BARE_DATE = (
     rf"^date$(?=\n(?:\d|{_REFERENCE_HEADER}))|^{_REFERENCE_HEADER}.*\ndate$",
 )
 
+# These may also be the day of a download, on a document whose period ended long before.
+UNNAMED_DATE = (*SIGNATURE_DATE, *DATELINE, *BARE_DATE)
 # What is safe to read from a document of unknown type.
 EXPLICIT_DATE = (SIGNATURE_DATE, ISSUE_DATE, DATELINE)
 LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, (*BARE_DATE, rf"^le{_DATE_ENDS_CELL}"))
@@ -68,7 +70,9 @@ LETTER_DATE = (*EXPLICIT_DATE, DELIVERY_DATE, (*BARE_DATE, rf"^le{_DATE_ENDS_CEL
 # A letter or a list that names a document has its vocabulary.
 CORRESPONDENCE = (
     r"^objet :? (?:demande|resiliation|relance|rappel|reclamation|contestation|mise en demeure"
-    r"|facture impayee)",
+    r"|facture impayee|conge|preavis)",
+    r"^(?:dernier )?(?:rappel|avis) avant (?:coupure|suspension|poursuites)",
+    r"^(?:acte|engagement) de caution(?:nement)?",
     r"^(?:liste des )?(?:pieces|documents) a fournir",
 )
 
