@@ -37,6 +37,18 @@ test('words match in any order and across fields', () => {
   expect(findIds({ searchText: ' engie  élec ' })).toEqual(['bill']);
 });
 
+test('a plural finds its singular', () => {
+  expect(findIds({ searchText: 'taxes foncières' })).toEqual(['notice']);
+});
+
+test('a pay slip is found under its everyday name', () => {
+  const payslips = [createTestDocument({ docType: 'payslip', subtype: null })];
+
+  expect(filterDocuments(payslips, { searchText: 'fiches de paye' }, getSearchText)).toEqual(
+    payslips,
+  );
+});
+
 test('every word must match the same document', () => {
   expect(findIds({ searchText: 'engie avis' })).toEqual([]);
 });

@@ -31,7 +31,12 @@ export function createSearchTextGetter(
     const { docType, subtype } = document;
     const text =
       typeTexts.get(subtype ?? docType) ??
-      `${getDocumentTypeLabel({ docType }, t)} ${getDocumentTypeLabel(document, t)}`;
+      [
+        getDocumentTypeLabel({ docType }, t),
+        getDocumentTypeLabel(document, t),
+        docType === 'payslip' ? t('documents.synonyms.payslip') : '',
+        subtype === 'id_card' ? t('documents.synonyms.id_card') : '',
+      ].join(' ');
     typeTexts.set(subtype ?? docType, text);
     return text;
   }
@@ -58,7 +63,11 @@ export function filterDocuments<Item extends Document>(
   getSearchText: SearchTextGetter,
 ): Item[] {
   const { docType, folder, connectionId } = filters;
-  const terms = normalizeSearchText(filters.searchText).split(' ').filter(Boolean);
+  // A term matches inside a word, so its singular finds both numbers.
+  const terms = normalizeSearchText(filters.searchText)
+    .split(' ')
+    .filter(Boolean)
+    .map((term) => term.replace(/(\w{3})s$/, '$1'));
   return documents.filter(
     (document) =>
       (docType === undefined || document.docType === docType) &&

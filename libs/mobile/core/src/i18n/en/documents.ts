@@ -1,4 +1,6 @@
 export const documents = {
+  /** Searched, and never shown. */
+  synonyms: { payslip: 'payslip salary', id_card: 'identity card' },
   types: {
     id_document: 'Identity document',
     proof_of_address: 'Proof of address',

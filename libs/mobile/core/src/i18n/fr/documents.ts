@@ -1,6 +1,7 @@
 import type { documents as en } from '../en/documents';
 
 export const documents: typeof en = {
+  synonyms: { payslip: 'fiche de paye salaire', id_card: 'CNI nationale' },
   types: {
     id_document: 'Pièce d’identité',
     proof_of_address: 'Justificatif de domicile',
