@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTextSchema } from '../textSchema';
 
 // Each message is a translation key, which the form fields resolve.
 export const emailSchema = z
@@ -19,7 +20,7 @@ export const newPasswordSchema = z
   .min(10, 'auth.passwordTooShort')
   .max(128, 'auth.passwordTooLong');
 
-export const fullNameSchema = z.string().trim().max(200, 'common.form.tooLong');
+export const fullNameSchema = createTextSchema(200);
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 

@@ -3,6 +3,7 @@ import { toCalendarDate, type CalendarDate } from '@liasse/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { createRequiredTextSchema } from '../textSchema';
 import { getLeadTime, getMorningTime, isDefaultTime, REMINDER_LEADS } from './reminderTimes';
 import type { TaskChanges, TaskFields } from './taskWrites';
 
@@ -11,7 +12,7 @@ export type ReminderChoice = (typeof REMINDER_CHOICES)[number];
 
 // Each message is a translation key, which the form fields resolve.
 const valuesSchema = z.object({
-  title: z.string().trim().min(1, 'common.form.required').max(200, 'common.form.tooLong'),
+  title: createRequiredTextSchema(200),
   kind: z.enum(TaskKind),
   date: z.string().nullable(),
   time: z.string().nullable(),
