@@ -74,6 +74,18 @@ test('a scan started from a row is matched to it', async ({ page, t, api }) => {
   expect((await getOnlyProcedure(api)).documents).toMatchObject([{ source: 'scan' }]);
 });
 
+test('an extra scanned offline is listed while it waits', async ({ page, t, device }) => {
+  await device.setState({ isOnline: false });
+  await getExactButton(page, 'Add another document').click();
+  await scanThroughMenu(page, t);
+  await getExactButton(page, 'Save to my safe').click();
+
+  await getExactButton(page, 'Done').click();
+
+  await waitForHeading(page, 'Other documents');
+  await expect(getButton(page, 'Discard Scan of')).toBeVisible();
+});
+
 test('a collected PDF is unlocked from its row', async ({ page, api }) => {
   const credentials = { identifier: 'camille', password: 'protected-document' };
   await api.sendJson('POST', '/connections', { orgId: 'maif', credentials });

@@ -196,6 +196,16 @@ test('the letter of a power of attorney is saved separately too', async ({
   expect((await downloadPromise).suggestedFilename()).toBe('01 Power of attorney letter.pdf');
 });
 
+test('templates are listed offline on the first visit', async ({ page, t, device, signIn }) => {
+  await signIn();
+  await device.waitForStoredText('loan_file');
+  await device.setState({ isOnline: false });
+
+  await openProceduresTab(page, t);
+
+  await expect(getButton(page, 'Loan file')).toBeVisible();
+});
+
 test('a step ticked offline is sent on reconnection', async ({ page, t, api, device, signIn }) => {
   const procedureId = await createProcedure(api, 'id_card_renewal');
   await signIn();

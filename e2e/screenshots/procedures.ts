@@ -13,7 +13,7 @@ import {
   startProcedure,
   submitBundleOptions,
 } from '../support/procedures';
-import { uploadThroughMenu } from '../support/upload';
+import { scanThroughMenu, uploadThroughMenu } from '../support/upload';
 
 const PROCEDURES_URL = `${API_ORIGIN}/procedure*`;
 
@@ -162,6 +162,19 @@ test('row fixes', async ({ page, t, api, signIn, captureScreen }) => {
   await openChecklist(page, t, t('procedures.templates.rental_file'));
   await expect(getExactButton(page, t('documents.locked.unlock'))).toBeVisible();
   await captureScreen('other-side-and-locked');
+});
+
+test('queued extra', async ({ page, t, api, device, signIn, captureScreen }) => {
+  await createReadyRentalFile(api);
+  await signIn();
+  await openChecklist(page, t, t('procedures.templates.rental_file'));
+  await getExactButton(page, t('procedures.checklist.addExtra')).click();
+  await device.setState({ isOnline: false });
+  await scanThroughMenu(page, t);
+  await getExactButton(page, t('intake.scan.submit')).click();
+  await getExactButton(page, t('common.done')).click();
+  await getExactButton(page, t('procedures.checklist.addExtra')).scrollIntoViewIfNeeded();
+  await captureScreen('extra-queued');
 });
 
 test('power of attorney', async ({ page, t, api, signIn, captureScreen }) => {

@@ -1,6 +1,6 @@
 import { listProcedures, listProcedureTemplates } from '@liasse/api-client';
 import type { Procedure, ProcedureTemplate } from '@liasse/api-client';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 
 const POLL_INTERVAL_MS = 1000;
@@ -26,11 +26,18 @@ export const proceduresQuery = queryOptions({
   refetchInterval: ({ state }) => (state.data?.some(isAwaitingWorker) ? POLL_INTERVAL_MS : false),
 });
 
+const templatesQuery = queryOptions({
+  queryKey: ['procedures', 'templates'],
+  queryFn: async ({ signal }) => (await listProcedureTemplates({ signal })).items,
+});
+
 export function useProcedureTemplates(): UseQueryResult<ProcedureTemplate[]> {
-  return useQuery({
-    queryKey: ['procedures', 'templates'],
-    queryFn: async ({ signal }) => (await listProcedureTemplates({ signal })).items,
-  });
+  return useQuery(templatesQuery);
+}
+
+/** Lets a procedure be started offline, even if the Procedures tab was never opened. */
+export function usePrefetchProcedureTemplates(): void {
+  usePrefetchQuery(templatesQuery);
 }
 
 export function cacheProcedure(queryClient: QueryClient, procedure: Procedure): void {

@@ -1,7 +1,7 @@
 import { useTranslation } from '@liasse/core';
 import { isAllowedInProcedure, planAddition, useEditProcedure } from '@liasse/features';
 import { useProcedures, useUpdateDocument, useUploadResults } from '@liasse/features';
-import type { UploadResult } from '@liasse/features';
+import { usePrefetchProcedureTemplates, type UploadResult } from '@liasse/features';
 import { showFlashMessage } from '@liasse/ui';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
@@ -13,6 +13,7 @@ export function ProceduresBackground(): null {
   const editProcedure = useEditProcedure();
   const updateDocument = useUpdateDocument();
   const appliedCount = useRef(0);
+  usePrefetchProcedureTemplates();
 
   const applyResult = useEffectEvent(({ batchId, document, target }: UploadResult) => {
     const procedure = procedures?.find(({ id }) => id === target?.procedureId);

@@ -6,12 +6,14 @@ import {
   MAX_BUNDLE_DOCUMENT_COUNT,
   useDocuments,
   useEditProcedure,
+  useQueuedUploads,
 } from '@liasse/features';
 import { ActionRow, Card, RowIconButton, Section, showFlashMessage } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { DocumentChooserSheet } from '../../documents/DocumentChooserSheet';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { useAppNavigation } from '../../navigation/types';
+import { QueuedUploadRow } from '../../intake/queue/QueuedUploadRow';
 import { AddToChecklistMenu } from '../AddToChecklistMenu';
 
 export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactElement | null {
@@ -27,6 +29,12 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
     const hasId = ({ id }: Document): boolean => id === docId;
     return procedure.documents.find(hasId) ?? library?.find(hasId) ?? [];
   });
+  const queuedExtras = useQueuedUploads().filter(
+    ({ recordId, payload: { target } }) =>
+      target?.procedureId === procedure.id &&
+      !target.requirement &&
+      !extraDocIds.includes(recordId),
+  );
   const includedIds = new Set([...orderedDocIds, ...extraDocIds]);
   const freeCount = MAX_BUNDLE_DOCUMENT_COUNT - includedIds.size;
   if (isClosed && extras.length === 0) return null;
@@ -66,6 +74,9 @@ export function ExtrasSection({ procedure }: { procedure: Procedure }): ReactEle
               )
             }
           />
+        ))}
+        {queuedExtras.map((upload) => (
+          <QueuedUploadRow key={upload.id} upload={upload} />
         ))}
         {!isClosed && freeCount > 0 && (
           <ActionRow
