@@ -6,6 +6,7 @@ import platform
 # From glibc's malloc.h.
 _M_TRIM_THRESHOLD = -1
 _M_MMAP_THRESHOLD = -3
+_M_ARENA_MAX = -8
 _SMALL_BUFFER_BYTES = 2_000_000
 # An A4 page at 200 dpi, with 4 bytes a pixel.
 _PAGE_BUFFER_BYTES = 16_000_000
@@ -24,5 +25,7 @@ def limit_retained_memory() -> None:
 def retain_page_buffers() -> None:
     """Reuse the buffers of decoded pages, until `limit_retained_memory` is called."""
     if _glibc:
+        # With an arena per thread, each would retain its own buffers, out of malloc_trim's reach.
+        _glibc.mallopt(_M_ARENA_MAX, 1)
         _glibc.mallopt(_M_MMAP_THRESHOLD, _PAGE_BUFFER_BYTES)
         _glibc.mallopt(_M_TRIM_THRESHOLD, 4 * _PAGE_BUFFER_BYTES)

@@ -35,8 +35,9 @@ class WorkerProfile:
 
 
 WORKER_PROFILES = {
+    # One build at a time, since a build may take four cores and all of a worker's memory.
     QueueName.BUNDLES: WorkerProfile(
-        thread_count=2, parser_count=2, parser_modules=("liasse.pdf.bundle.builder",)
+        thread_count=1, parser_count=1, parser_modules=("liasse.pdf.bundle.builder",)
     ),
     QueueName.PROCESSING: WorkerProfile(
         thread_count=2,

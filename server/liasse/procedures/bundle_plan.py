@@ -11,6 +11,7 @@ from liasse.procedures.evaluation import Evaluation
 from liasse.procedures.schemas import BundleOptions
 
 _EXTRAS_SECTION_TITLE = "Pièces complémentaires"
+_EXTRA_TITLE = "Pièce complémentaire"
 
 
 def plan_bundle(
@@ -34,9 +35,12 @@ def plan_bundle(
             BundleSource(
                 document_id=document.id,
                 section_title=section_title_by_doc_id.get(document.id, _EXTRAS_SECTION_TITLE),
-                title=_get_french_title(cipher, document),
+                title=_get_french_title(cipher, document)
+                or section_title_by_doc_id.get(document.id, _EXTRA_TITLE),
                 page_count=document.page_count or 0,
                 is_identity=document.id in identity_doc_ids,
+                # The bundle does not wait for the processing of an extra that was just uploaded.
+                is_normalized=document.has_thumbnail,
             )
             for document in documents
         ),
@@ -47,9 +51,8 @@ def plan_bundle(
     )
 
 
-def _get_french_title(cipher: Cipher, document: Document) -> str:
-    """Keep a title that the user wrote. A generated one may be in English, or a file name."""
-    title = cipher.decrypt_text(document.encrypted_title)
+def _get_french_title(cipher: Cipher, document: Document) -> str | None:
+    """Keep a title that the user wrote. Any other may be in English, or a camera's file name."""
     if DetectableField.TITLE in document.user_fields:
-        return title
-    return generate_title(cipher, document, Language.FR) or title
+        return cipher.decrypt_text(document.encrypted_title)
+    return generate_title(cipher, document, Language.FR)

@@ -2,7 +2,7 @@
 
 import time
 from collections.abc import Callable, Iterator, Mapping
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass, replace
 
 import structlog
@@ -21,9 +21,7 @@ from liasse.pdf.bundle.request import (
     BundleRequest,
     BundleTooLargeError,
     SourceUnusableError,
-    attribute_errors_to,
 )
-from liasse.pdf.derivation import derive_assets
 from liasse.pdf.errors import ParserFailedError
 from liasse.procedures.bundle_plan import plan_bundle
 from liasse.procedures.bundle_storage import store_bundle
@@ -39,12 +37,6 @@ _BUILD_TIMEOUT_SECONDS = 120
 _SINGLE_SOURCE_TIMEOUT_SECONDS = 30
 _PROGRESS_INTERVAL_SECONDS = 0.3
 _STARTED_PERCENT = 5
-# Twenty times the largest bundle. Refusing here keeps the worker's memory bounded.
-_MAX_INPUT_SIZE_BYTES = 1_000_000_000
-
-
-class _InputTooLargeError(Exception):
-    pass
 
 
 @dataclass(frozen=True)
@@ -108,56 +100,40 @@ def _start_attempt(services: Services, job_id: str) -> _Attempt | None:
 
 
 def _build_pdf(services: Services, attempt: _Attempt) -> Bundle:
-    contents: dict[str, bytes] = {}
     for source in attempt.request.sources:
-        contents[source.document_id] = _read_normalized_pdf(services, attempt, source.document_id)
-        if sum(map(len, contents.values())) > _MAX_INPUT_SIZE_BYTES:
-            raise _InputTooLargeError
+        if not attempt.documents_by_id[source.document_id].is_bundleable:
+            raise SourceUnusableError(source.document_id)
     report_progress = _create_progress_reporter(services, attempt)
 
-    def handle_progress(percent: int) -> None:
-        # The parser process has its own copy by now.
-        contents.clear()
-        report_progress(percent)
+    def stream_document(document_id: str) -> Iterator[bytes]:
+        try:
+            return attempt.store.stream_file(attempt.documents_by_id[document_id].normalized_key)
+        except ObjectNotFoundError as error:
+            raise SourceUnusableError(document_id) from error
 
     try:
         return services.parser_pool.run_function(
             build_bundle,
             attempt.request,
-            contents,
             timeout_seconds=_BUILD_TIMEOUT_SECONDS,
-            on_progress=handle_progress,
+            on_progress=report_progress,
+            read_input=stream_document,
         )
     except ParserFailedError:
         # A dead process names no document, so each is tried alone.
         for source in attempt.request.sources:
             report_progress(_STARTED_PERCENT)
-            content = _read_normalized_pdf(services, attempt, source.document_id)
-            with attribute_errors_to(source.document_id):
-                services.parser_pool.run_function(
-                    build_bundle,
-                    replace(
-                        attempt.request, sources=(source,), max_size_bytes=_MAX_INPUT_SIZE_BYTES
-                    ),
-                    {source.document_id: content},
-                    timeout_seconds=_SINGLE_SOURCE_TIMEOUT_SECONDS,
-                )
+            try:
+                with suppress(BundleTooLargeError):
+                    services.parser_pool.run_function(
+                        build_bundle,
+                        replace(attempt.request, sources=(source,)),
+                        timeout_seconds=_SINGLE_SOURCE_TIMEOUT_SECONDS,
+                        read_input=stream_document,
+                    )
+            except ParserFailedError as error:
+                raise SourceUnusableError(source.document_id) from error
         raise
-
-
-def _read_normalized_pdf(services: Services, attempt: _Attempt, document_id: str) -> bytes:
-    document = attempt.documents_by_id[document_id]
-    if not document.is_bundleable:
-        raise SourceUnusableError(document.id)
-    try:
-        content = attempt.store.read_file(document.normalized_key)
-    except ObjectNotFoundError as error:
-        raise SourceUnusableError(document.id) from error
-    if document.has_thumbnail:
-        return content
-    # An extra that was just uploaded has no rendition yet, and the bundle does not wait for it.
-    with attribute_errors_to(document.id):
-        return services.parser_pool.run_function(derive_assets, content).rendition or content
 
 
 def _create_progress_reporter(services: Services, attempt: _Attempt) -> Callable[[int], None]:
@@ -203,8 +179,6 @@ def _record_failure(job: BundleJob, error: Exception) -> None:
         case BundleTooLargeError():
             job.error_code = BundleErrorCode.BUNDLE_TOO_LARGE
             job.smallest_size_bytes = error.smallest_size_bytes
-        case _InputTooLargeError():
-            job.error_code = BundleErrorCode.BUNDLE_TOO_LARGE
         case ApiError(code=ErrorCode.QUOTA_STORAGE):
             job.error_code = BundleErrorCode.QUOTA_STORAGE
         case _:

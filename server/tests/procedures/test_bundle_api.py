@@ -62,6 +62,30 @@ def test_an_identity_document_among_the_extras_is_burnt(user, ready_rental, buil
     assert extract_texts(ready_rental.read_bundle())[3:] == [""]
 
 
+def test_the_cover_names_an_untyped_pick_after_its_requirement(user, ready_rental, build_bundle):
+    photo = user.add_document(file_name="IMG_2041.pdf")
+    ready_rental.update_requirement("employment", docIds=[photo["id"]])
+
+    build_bundle(ready_rental)
+
+    cover = extract_texts(ready_rental.read_bundle())[0]
+    assert "Justificatif d’activité Justificatif d’activité 4" in cover
+
+
+@pytest.mark.parametrize(
+    ("file_name", "expected_title"),
+    [("IMG_2041.pdf", "Pièce complémentaire"), ("Lettre du garant.pdf", "Lettre du garant")],
+)
+def test_the_cover_names_an_untyped_extra_after_its_file_only_if_a_person_named_it(
+    user, ready_rental, build_bundle, file_name, expected_title
+):
+    ready_rental.add_document(user.add_document(file_name=file_name)["id"])
+
+    build_bundle(ready_rental)
+
+    assert f"{expected_title} 4" in extract_texts(ready_rental.read_bundle())[0]
+
+
 def test_the_letter_opens_a_power_of_attorney(user, id_card, build_bundle):
     attorney = ProcedureClient(user, "power_of_attorney")
     attorney.update_procedure(form=COMPLETE_FORM)

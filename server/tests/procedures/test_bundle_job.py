@@ -76,8 +76,8 @@ def test_a_missing_file_fails_the_job_by_name(services, ready_rental, bill, buil
 
 
 def test_a_file_that_crashes_the_parser_fails_the_job_by_name(services, ready_rental, bill, job_id):
-    def crash_on_bill(_request, contents):
-        if bill["id"] in contents:
+    def crash_on_bill(request):
+        if bill["id"] in [source.document_id for source in request.sources]:
             raise ParserFailedError("parser exited with returncode=-11")
 
     run_bundle_job(intercept_parser(services, crash_on_bill), job_id)

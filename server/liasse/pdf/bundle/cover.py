@@ -106,8 +106,9 @@ def _draw_header(canvas: Canvas, request: BundleRequest) -> float:
         y -= 24
         draw_text(canvas, line, MARGIN, y, BODY_FONT, 17, MUTED_COLOR)
     # The cover has nothing to protect, so it states the watermark's text instead of bearing it.
-    for line in wrap_text(clean_text(request.watermark_text or ""), BODY_FONT, 11, TEXT_WIDTH):
-        y -= 22
+    watermark_lines = wrap_text(clean_text(request.watermark_text or ""), BODY_FONT, 11, TEXT_WIDTH)
+    for index, line in enumerate(watermark_lines):
+        y -= 15 if index else 22
         draw_text(canvas, line, MARGIN, y, BODY_FONT, 11, PRIMARY_COLOR)
     y -= 52
     draw_text(canvas, "SOMMAIRE", MARGIN, y, STRONG_FONT, 9.5, MUTED_COLOR)

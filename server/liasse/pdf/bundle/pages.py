@@ -1,6 +1,6 @@
 """Builds the page dictionaries of a bundle from source pages and images."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 
 from pypdf import PageObject
 from pypdf.generic import (
@@ -14,6 +14,7 @@ from pypdf.generic import (
 )
 
 from liasse.pdf.normalization.geometry import read_geometry
+from liasse.pdf.writing import create_writer, serialize_pdf
 
 # Only these keys draw a page. The others hold annotations, actions, thumbnails and metadata.
 _DRAWING_KEYS = ("/Contents", "/Resources", "/Group", "/UserUnit")
@@ -53,6 +54,13 @@ def create_image_page(image: PdfObject, width: float, height: float) -> PageObje
         f"{width:f} 0 0 {height:f} 0 0 cm /Image Do".encode(), {}
     )
     return page
+
+
+def serialize_pages(pages: Sequence[PageObject]) -> bytes:
+    writer = create_writer()
+    for page in pages:
+        writer.add_page(page)
+    return serialize_pdf(writer)
 
 
 def _create_page(media_box: ArrayObject) -> PageObject:

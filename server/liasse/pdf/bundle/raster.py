@@ -1,19 +1,20 @@
 """Renders pages to pixels: the only way to make a watermark inseparable from its page."""
 
+import ctypes
+import math
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from threading import Lock
 
 import pypdfium2 as pdfium
 from PIL import Image
 from pypdf import PageObject
 
-from liasse.pdf.bundle.pages import create_image_page
+from liasse.pdf.bundle.pages import create_image_page, serialize_pages
 from liasse.pdf.bundle.watermark import Watermark, apply_watermark
 from liasse.pdf.images.encoding import build_jpeg_xobject
 from liasse.pdf.images.pages import open_page_photo
 from liasse.pdf.normalization.geometry import read_geometry
-from liasse.pdf.writing import create_writer, serialize_pdf
 
 # pdfium is not thread-safe, even across documents.
 _PDFIUM_LOCK = Lock()
@@ -26,22 +27,21 @@ _MIN_PHOTO_SCALE_RATIO = 0.6
 
 @contextmanager
 def open_in_pdfium(pages: Sequence[PageObject]) -> Iterator[pdfium.PdfDocument]:
-    writer = create_writer()
-    for page in pages:
-        writer.add_page(page)
-    content = serialize_pdf(writer)
+    content = serialize_pages(pages)
     with _PDFIUM_LOCK, pdfium.PdfDocument(content) as document:
         yield document
 
 
-def render_pixels(page: PageObject, scale: float, *, is_transparent: bool = False) -> Image.Image:
-    fill_color, bitmap_format = (
-        ((0, 0, 0, 0), pdfium.raw.FPDFBitmap_BGRA)
-        if is_transparent
-        else ((255, 255, 255, 255), pdfium.raw.FPDFBitmap_BGR)
-    )
-    with open_in_pdfium([page]) as document:
-        bitmap = document[0].render(scale, fill_color=fill_color, force_bitmap_format=bitmap_format)
+@contextmanager
+def _open_page_in_pdfium(page: PageObject) -> Iterator[pdfium.PdfPage]:
+    # Left unreferenced, the page could be closed by a garbage collection in another thread.
+    with open_in_pdfium([page]) as document, closing(document[0]) as pdfium_page:
+        yield pdfium_page
+
+
+def render_pixels(page: PageObject, scale: float) -> Image.Image:
+    with _open_page_in_pdfium(page) as pdfium_page:
+        bitmap = pdfium_page.render(scale, force_bitmap_format=pdfium.raw.FPDFBitmap_BGR)
         # The pixels are in a buffer that Python owns, so `image` outlives the bitmap.
         image: Image.Image = bitmap.to_pil()
         bitmap.close()
@@ -71,8 +71,16 @@ def _draw_on_photo(
     """Keeps the photo's own pixels, which pdfium would spend most of its time resampling."""
     blank_page = PageObject.create_blank_page(None, *page_size)
     apply_watermark(blank_page, watermark)
-    layer = render_pixels(blank_page, scale, is_transparent=True)
-    pixels = Image.new("RGB", layer.size, "white")
+    size = math.ceil(page_size[0] * scale), math.ceil(page_size[1] * scale)
+    pixels = Image.new("RGB", size, "white")
     pixels.paste(photo, ((pixels.width - photo.width) // 2, (pixels.height - photo.height) // 2))
-    pixels.paste(layer, mask=layer)
-    return pixels
+    with _open_page_in_pdfium(blank_page) as pdfium_page:
+        bitmap = pdfium.PdfBitmap.new_native(*size, pdfium.raw.FPDFBitmap_BGRx, rev_byteorder=True)
+        ctypes.memmove(bitmap.buffer, pixels.tobytes("raw", "RGBX"), len(bitmap.buffer))
+        # `PdfPage.render` would clear the bitmap first.
+        pdfium.raw.FPDF_RenderPageBitmap(
+            bitmap, pdfium_page, 0, 0, *size, 0, pdfium.raw.FPDF_REVERSE_BYTE_ORDER
+        )
+        image: Image.Image = bitmap.to_pil()
+        bitmap.close()
+    return image

@@ -29,6 +29,8 @@ class BundleSource:
     title: str
     page_count: int
     is_identity: bool = False
+    # False for an original whose rendition has not been derived yet.
+    is_normalized: bool = True
 
 
 @dataclass(frozen=True)
@@ -56,7 +58,9 @@ class SourceUnusableError(Exception):
 
 
 class BundleTooLargeError(Exception):
-    def __init__(self, smallest_size_bytes: int) -> None:
+    """`smallest_size_bytes` is None where no `max_size_bytes` would be enough."""
+
+    def __init__(self, smallest_size_bytes: int | None) -> None:
         super().__init__(smallest_size_bytes)
         self.smallest_size_bytes = smallest_size_bytes
 

@@ -1,25 +1,24 @@
 """Chooses the mildest image reduction with which a bundle fits its size limit."""
 
 from bisect import bisect_left
-from collections import Counter
-from collections.abc import Callable, Iterable, Iterator, Sequence
-from concurrent.futures import ThreadPoolExecutor
+from collections import Counter, deque
+from collections.abc import Callable, Generator, Iterable, Sequence
+from concurrent.futures import Future
 from dataclasses import dataclass
-from functools import cache, partial
-from io import BytesIO
+from functools import partial
 from itertools import accumulate
 from statistics import fmean
-from typing import Any
 
 from pypdf import PdfWriter
 
+from liasse.pdf.bundle import limits
+from liasse.pdf.bundle.copying import SourceCopier
+from liasse.pdf.bundle.executor import BudgetedExecutor
 from liasse.pdf.bundle.images import Encoding, ReducibleImage
 from liasse.pdf.bundle.request import BundleTooLargeError, attribute_errors_to
-from liasse.pdf.normalization.objects import get_encoded_data
+from liasse.pdf.writing import serialize_pdf
 
-# Each thread takes about 40 MB for an A4 page at 300 dpi.
-_THREAD_COUNT = 3
-_SAMPLE_COUNT = _THREAD_COUNT
+_SAMPLE_COUNT = 3
 # Allows for the image dictionaries, whose length changes with their entries.
 _DICTIONARY_SLACK_BYTES = 64
 
@@ -45,101 +44,111 @@ _LEVELS = (
 )
 
 
-class _LimitedBuffer(BytesIO):
-    """Counts every byte written, but keeps none past `max_size`."""
-
-    def __init__(self, max_size: int) -> None:
-        super().__init__()
-        self.max_size = max_size
-        self.size = 0
-
-    def write(self, data: Any, /) -> int:
-        self.size += len(data)
-        return super().write(data) if self.size <= self.max_size else len(data)
-
-    def tell(self) -> int:
-        return self.size
-
-
 def write_within_limit(
     writer: PdfWriter,
-    find_images: Callable[[], Sequence[ReducibleImage]],
+    copier: SourceCopier,
+    executor: BudgetedExecutor,
     max_size_bytes: int,
     on_progress: Callable[[float], None],
 ) -> bytes:
     """`on_progress` receives the fraction of the excess size that is removed so far."""
-    output = _write_pdf(writer, max_size_bytes)
-    if output.size <= max_size_bytes:
-        return output.getvalue()
-    output.close()
-    images = find_images()
-    excess_bytes = output.size - max_size_bytes + _DICTIONARY_SLACK_BYTES * len(images)
-    if images:
-        _reduce_images(images, excess_bytes, on_progress)
-    output = _write_pdf(writer, max_size_bytes)
-    if output.size > max_size_bytes:
-        raise BundleTooLargeError(output.size)
-    return output.getvalue()
-
-
-def _write_pdf(writer: PdfWriter, max_size_bytes: int) -> _LimitedBuffer:
-    output = _LimitedBuffer(max_size_bytes)
-    writer.write_stream(output)
-    return output
+    content = serialize_pdf(writer)
+    size_bytes = len(content) + sum(i.original_size_bytes for i in copier.images if i.is_released)
+    if size_bytes > max_size_bytes and copier.images:
+        del content
+        slack_bytes = _DICTIONARY_SLACK_BYTES * len(copier.images)
+        _reduce_images(copier, executor, size_bytes, max_size_bytes - slack_bytes, on_progress)
+        content = serialize_pdf(writer)
+    if len(content) > max_size_bytes:
+        raise BundleTooLargeError(len(content))
+    return content
 
 
 def _reduce_images(
-    images: Sequence[ReducibleImage], excess_bytes: int, on_progress: Callable[[float], None]
+    copier: SourceCopier,
+    executor: BudgetedExecutor,
+    original_size_bytes: int,
+    target_size_bytes: int,
+    on_progress: Callable[[float], None],
 ) -> None:
-    """Reduce the largest images first, and leave the rest untouched once enough is saved.
+    """Reduce the largest images first, and restore the rest untouched once enough is saved.
 
     The estimate spares the passes at levels that are too mild. If it errs, the next level follows.
     """
-    images = sorted(images, key=lambda image: len(image.original.data), reverse=True)
-
-    # The cache spares encoding the samples again at the chosen level.
-    @cache
-    def encode_image(level: _Level, index: int) -> Encoding:
-        with attribute_errors_to(images[index].document_id):
-            return images[index].encode_pixels(level.max_dpi, level.quality)
-
-    executor = ThreadPoolExecutor(_THREAD_COUNT)
-
-    def encode_images(level: _Level, indexes: Iterable[int]) -> Iterator[Encoding]:
-        return executor.map(partial(encode_image, level), indexes)
-
+    images = copier.prepare_reduction()
+    excess_bytes = original_size_bytes - target_size_bytes
+    held_bytes = original_size_bytes - sum(image.size_bytes for image in images)
     saved_bytes = 0
+    for level in _LEVELS[_estimate_level_index(copier, executor, images, excess_bytes) :]:
+        encodings = _encode_images(executor, copier.read_originals(images), level)
+        for image, encoding in zip(images, encodings, strict=True):
+            was_released = image.is_released
+            saved_bytes += image.size_bytes - len(encoding.data)
+            held_bytes += len(encoding.data) - (0 if was_released else image.size_bytes)
+            image.apply_encoding(encoding)
+            if saved_bytes >= excess_bytes:
+                encodings.close()
+                for image, data, _ in copier.read_originals([i for i in images if i.is_released]):
+                    image.apply_encoding(Encoding(data, image.original_entries))
+                return
+            # The next level first shrinks the images that are held, which makes room.
+            if was_released and held_bytes > limits.MAX_BUNDLE_SIZE_BYTES:
+                encodings.close()
+                break
+            on_progress(saved_bytes / excess_bytes)
+    if any(image.is_released for image in images):
+        raise BundleTooLargeError(None)
+
+
+def _encode_images(
+    executor: BudgetedExecutor,
+    originals: Iterable[tuple[ReducibleImage, bytes, int]],
+    level: _Level,
+) -> Generator[Encoding, None, None]:
+    """Yield in the order of `originals`, so that the result does not depend on the threads."""
+
+    def encode_image(image: ReducibleImage, data: bytes) -> Encoding:
+        with attribute_errors_to(image.source.document_id):
+            return image.encode_pixels(data, level.max_dpi, level.quality)
+
+    tasks: deque[Future[Encoding]] = deque()
     try:
-        for level in _LEVELS[_estimate_level_index(images, excess_bytes, encode_images) :]:
-            encodings = encode_images(level, range(len(images)))
-            for image, encoding in zip(images, encodings, strict=True):
-                saved_bytes += len(get_encoded_data(image.stream)) - len(encoding.data)
-                image.apply_encoding(encoding)
-                if saved_bytes >= excess_bytes:
-                    return
-                on_progress(saved_bytes / excess_bytes)
+        for image, data, source_size_bytes in originals:
+            executor.wait_for_memory(source_size_bytes + image.encoding_memory_bytes)
+            tasks.append(
+                executor.submit_task(
+                    image.encoding_memory_bytes, partial(encode_image, image, data)
+                )
+            )
+            while tasks and tasks[0].done():
+                yield tasks.popleft().result()
+        while tasks:
+            yield tasks.popleft().result()
     finally:
-        executor.shutdown(cancel_futures=True)
+        for task in tasks:
+            task.cancel()
 
 
 def _estimate_level_index(
+    copier: SourceCopier,
+    executor: BudgetedExecutor,
     images: Sequence[ReducibleImage],
     excess_bytes: int,
-    encode_images: Callable[[_Level, Iterable[int]], Iterator[Encoding]],
 ) -> int:
     """Bisect the levels on a few images, each of which stands for an equal share of the bytes."""
-    offsets = list(accumulate(len(image.original.data) for image in images))
+    offsets = list(accumulate(image.original_size_bytes for image in images))
     total_bytes = offsets[-1]
     share_counts = Counter(
-        bisect_left(offsets, total_bytes * (number + 0.5) / _SAMPLE_COUNT)
+        images[bisect_left(offsets, total_bytes * (number + 0.5) / _SAMPLE_COUNT)]
         for number in range(_SAMPLE_COUNT)
     )
+    samples = [(image, data, 0) for image, data, _ in copier.read_originals(list(share_counts))]
 
     def is_sufficient(level: _Level) -> bool:
         size_ratios = [
-            len(encoding.data) / len(images[index].original.data)
-            for index, encoding in zip(
-                share_counts, encode_images(level, share_counts), strict=True
+            len(encoding.data) / image.original_size_bytes
+            for image, encoding in zip(
+                share_counts, _encode_images(executor, samples, level), strict=True
             )
         ]
         return total_bytes * (1 - fmean(size_ratios, share_counts.values())) >= excess_bytes

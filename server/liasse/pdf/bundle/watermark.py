@@ -25,6 +25,7 @@ from liasse.pdf.bundle.typography import (
 from liasse.pdf.normalization.content_streams import read_page_content
 from liasse.pdf.normalization.geometry import PageGeometry, read_geometry
 from liasse.pdf.normalization.objects import get_dictionary, get_encoded_data, get_entry
+from liasse.pdf.writing import create_writer
 
 _ANGLE_DEGREES = 30
 _FORM_EXTENT = 2 * PAGE_WIDTH
@@ -82,7 +83,8 @@ def draw_watermark(text: str, built_on: date, style: WatermarkStyle) -> Watermar
     canvas.save()
     resources = get_dictionary(PdfReader(output).pages[0], "/Resources")
     (form,) = get_dictionary(resources, "/XObject").values()
-    return Watermark(form, style.opacity)
+    # Unlike a reader, which parses on demand, a writer can be read by several threads.
+    return Watermark(form.clone(create_writer()), style.opacity)
 
 
 def apply_watermark(page: PageObject, watermark: Watermark) -> None:

@@ -45,7 +45,7 @@ def bundle_files(*files, identity_indexes=(), **options):
                 index in identity_indexes,
             )
         )
-    return build_bundle(create_request(sources, **options), contents).content
+    return build_bundle(create_request(sources, **options), contents.get).content
 
 
 def edit_pdf(content, edit):

@@ -21,7 +21,7 @@ from tests.pdf.fixtures.pdfs import create_text_pdf, encrypt_pdf
 
 def bundle_unprocessed(content, page_count=1, **options):
     source = BundleSource("suspect", "Pièces", "Titre", page_count, is_identity=True)
-    return build_bundle(create_request([source], **options), {"suspect": content}).content
+    return build_bundle(create_request([source], **options), lambda _: content).content
 
 
 def list_link_targets(reader, cover_page_count):
@@ -93,6 +93,14 @@ def test_has_one_bookmark_per_document():
     ]
 
 
+def test_a_bookmark_does_not_repeat_a_title_that_is_its_section():
+    request = create_request([BundleSource("tax", "Avis d’impôt", "Avis d’impôt", 1)])
+
+    bundle = build_bundle(request, lambda _: create_text_pdf("un"))
+
+    assert [item.title for item in read_pdf(bundle.content).outline] == ["Avis d’impôt"]
+
+
 def test_the_cover_gives_the_date_title_name_and_page_numbers():
     bundle = bundle_files(
         create_text_pdf("un", "deux"), create_text_pdf("trois"), has_cover_page=True
@@ -131,7 +139,7 @@ def test_the_cover_prints_a_name_as_text(typed_name, expected_name):
 def test_the_cover_lists_a_title_that_the_font_lacks_as_a_document():
     request = create_request([BundleSource("bill", "Pièces", "电费账单", 1)], has_cover_page=True)
 
-    bundle = build_bundle(request, {"bill": create_text_pdf("un")})
+    bundle = build_bundle(request, lambda _: create_text_pdf("un"))
 
     assert "Pièces Document 2" in extract_texts(bundle.content)[0]
 

@@ -51,7 +51,7 @@ def test_each_sample_is_bundled_alone(sample, tmp_path):
     check_bundle(bundle, [sample], tmp_path / "bundle.pdf", first_page_index=0)
 
 
-@pytest.mark.parametrize("max_size_bytes", [50_000_000, 4_000_000] if SAMPLES else [])
+@pytest.mark.parametrize("max_size_bytes", [50_000_000, 2_400_000] if SAMPLES else [])
 def test_all_samples_are_bundled_together(max_size_bytes, tmp_path):
     bundle = bundle_files(
         *map(read_sample, SAMPLES),
@@ -63,6 +63,7 @@ def test_all_samples_are_bundled_together(max_size_bytes, tmp_path):
         max_size_bytes=max_size_bytes,
     )
 
+    assert len(bundle) <= max_size_bytes
     reader = read_pdf(bundle)
     cover_page_count = reader.get_destination_page_number(reader.outline[0])
     check_bundle(bundle, SAMPLES, tmp_path / "bundle.pdf", cover_page_count)

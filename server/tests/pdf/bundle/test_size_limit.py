@@ -11,7 +11,7 @@ from tests.pdf.bundle.sources import (
     read_pdf,
 )
 from tests.pdf.fixtures.images import encode_image
-from tests.pdf.fixtures.pdfs import create_text_pdf
+from tests.pdf.fixtures.pdfs import create_jpeg_pdf, create_text_pdf
 from tests.pdf.fixtures.reading import render_pdf
 
 SCAN_SIDE_INCHES = 4
@@ -108,3 +108,12 @@ def test_reduction_leaves_a_small_image_untouched_when_a_large_one_saves_enough(
     bundle = bundle_files(small, scan, max_size_bytes=size - 10_000)
 
     assert read_pdf(bundle).pages[0].images[0].data == read_pdf(small).pages[0].images[0].data
+
+
+def test_reduction_keeps_an_image_that_no_page_draws(scan):
+    jpeg = encode_image(create_noisy_image((600, 600)), "JPEG", quality=95)
+    unused = create_jpeg_pdf(jpeg, (600, 600)).replace(b"/Photo Do", b"         ")
+
+    bundle = bundle_files(unused, scan, max_size_bytes=find_smallest_size(unused, scan))
+
+    assert jpeg in bundle
