@@ -43,6 +43,7 @@ export * from './layout/Screen';
 export * from './layout/Section';
 export * from './layout/Stack';
 export * from './layout/UniverseGrid';
+export * from './layout/useIsFirstFrame';
 export * from './lists/ActionRow';
 export * from './lists/CardList';
 export type { CardListSection } from './lists/cardListEntries';

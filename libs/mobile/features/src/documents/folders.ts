@@ -11,7 +11,10 @@ export function countDocumentsBy<Key>(
   getKey: (document: Document) => Key,
 ): Map<Key, number> {
   const counts = new Map<Key, number>();
-  documents.map(getKey).forEach((key) => counts.set(key, (counts.get(key) ?? 0) + 1));
+  for (const document of documents) {
+    const key = getKey(document);
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+  }
   return counts;
 }
 

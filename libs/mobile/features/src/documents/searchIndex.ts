@@ -58,7 +58,7 @@ export function createSearchTextGetter(
 
 /** Every word of `filters.searchText` must occur, in any order. Keeps the order of `documents`. */
 export function filterDocuments<Item extends Document>(
-  documents: readonly Item[],
+  documents: Item[],
   filters: DocumentFilters,
   getSearchText: SearchTextGetter,
 ): Item[] {
@@ -68,6 +68,7 @@ export function filterDocuments<Item extends Document>(
     .split(' ')
     .filter(Boolean)
     .map((term) => term.replace(/(\w{3})s$/, '$1'));
+  if (terms.length === 0 && (docType ?? folder ?? connectionId) === undefined) return documents;
   return documents.filter(
     (document) =>
       (docType === undefined || document.docType === docType) &&

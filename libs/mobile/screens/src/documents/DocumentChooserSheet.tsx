@@ -108,8 +108,7 @@ function ChooserList(props: ChooserListProps): ReactElement {
         onChangeText={(text) => setFilters({ searchText: text })}
       />
       <CardList
-        // A new search starts at the top.
-        key={searchText}
+        resetKey={searchText}
         sections={sections}
         getKey={getDocumentId}
         header={props.children}

@@ -1,5 +1,5 @@
 import type { ColorName } from '@liasse/design-tokens';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
@@ -16,7 +16,7 @@ export interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -34,4 +34,4 @@ export function Icon({
   ) : (
     <View aria-hidden>{glyph}</View>
   );
-}
+});

@@ -1,10 +1,13 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { heights } from '@liasse/design-tokens';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRefreshControl, type RefreshProps } from '../layout/refreshControl';
 import { useBottomClearance } from '../layout/Screen';
 import { SectionHeader } from '../layout/Section';
+import { useIsFirstFrame } from '../layout/useIsFirstFrame';
 import { createThemedStyles } from '../theme/theme';
 import { flattenSections, type CardListEntry, type CardListSection } from './cardListEntries';
 
@@ -16,6 +19,8 @@ export interface CardListProps<Item> extends RefreshProps {
   getKey: (item: Item) => string;
   /** Cells are recycled, so a row must not keep state that belongs to its item. */
   renderItem: (item: Item) => ReactElement;
+  /** When it changes, as on a new search, the list starts again from the top. */
+  resetKey?: string;
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown when no section has an item. */
@@ -29,6 +34,7 @@ export function CardList<Item>({
   sections,
   getKey,
   renderItem,
+  resetKey,
   header,
   footer,
   empty,
@@ -38,38 +44,49 @@ export function CardList<Item>({
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(refreshProps);
-  const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+  const listRef = useRef<CardListRef<Item>>(null);
+  const entries = useMemo(() => flattenSections(sections), [sections]);
+  // FlashList lays out every entry before it draws one, so a first frame gets only a screenful.
+  const screenfulCount = Math.ceil(useWindowDimensions().height / heights.row);
+  const isFirstFrame = useIsFirstFrame(entries.length > 0 ? resetKey : null);
 
-  function renderEntry({
-    item: entry,
-    index,
-  }: {
-    item: CardListEntry<Item>;
-    index: number;
-  }): ReactElement {
-    if (entry.type === 'header') {
-      const { title, count, tone, action } = entry.section;
+  useImperativeHandle(ref, () => listRef.current as CardListRef<Item>);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  // FlashList renders every mounted row again when this function changes.
+  const renderEntry = useCallback(
+    ({ item: entry, index }: ListRenderItemInfo<CardListEntry<Item>>): ReactElement => {
+      if (entry.type === 'header') {
+        const { title, count, tone, action } = entry.section;
+        return (
+          <View style={index > 0 && styles.section}>
+            {title ? (
+              <SectionHeader title={title} count={count} tone={tone} action={action} />
+            ) : null}
+          </View>
+        );
+      }
       return (
-        <View style={index > 0 && styles.section}>
-          {title ? <SectionHeader title={title} count={count} tone={tone} action={action} /> : null}
+        <View
+          style={[styles.cell, entry.isFirst && styles.firstCell, entry.isLast && styles.lastCell]}
+        >
+          {renderItem(entry.item)}
         </View>
       );
-    }
-    return (
-      <View
-        style={[styles.cell, entry.isFirst && styles.firstCell, entry.isLast && styles.lastCell]}
-      >
-        {renderItem(entry.item)}
-      </View>
-    );
+    },
+    [renderItem, styles],
+  );
+
+  function getEntryKey(entry: CardListEntry<Item>): string {
+    return entry.type === 'row' ? `${entry.section.key}/${getKey(entry.item)}` : entry.section.key;
   }
 
   return (
     <FlashList
-      ref={ref}
-      data={entries}
+      ref={listRef}
+      data={isFirstFrame ? entries.slice(0, screenfulCount) : entries}
       renderItem={renderEntry}
-      keyExtractor={(entry) => entry.key}
+      keyExtractor={getEntryKey}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={
         header ? (
@@ -88,7 +105,7 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onEndReached={isFirstFrame ? undefined : onEndReached}
     />
   );
 }

@@ -9,13 +9,7 @@ import {
   type Colors,
 } from '@liasse/design-tokens';
 import { createContext, useContext } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 const scales = { heights, motion, radius, spacing, typography };
 
@@ -45,14 +39,15 @@ export function createThemedStyles<
   };
 }
 
-const LARGE_FONT_SCALE = 1.5;
-const NARROW_WINDOW_WIDTH = 360;
+// Every row reads these, and `useWindowDimensions` would add a listener for each call.
+export const IsNarrowWindowContext = createContext(false);
+export const IsLargeTextContext = createContext(false);
 
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  return useContext(IsNarrowWindowContext);
 }
 
 /** True when the system text size calls for stacking what normally sits side by side. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return useContext(IsLargeTextContext);
 }

@@ -2,7 +2,7 @@ import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
 import { countDocumentsBy, DOC_TYPES, useConnections } from '@liasse/features';
 import { Chip, ChipRow, IconTile, Monogram, OptionSheet, type Option } from '@liasse/ui';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { DOC_TYPE_TILES } from '../typeIcons';
 import { OrderChip } from './OrderChip';
 import type { LibraryView } from './useLibraryView';
@@ -16,14 +16,6 @@ export function FilterChips({ documents, view }: FilterChipsProps): ReactElement
   const { filters, updateFilters } = view;
   const { t } = useTranslation();
   const connections = useConnections().data ?? [];
-  const typeCounts = useMemo(
-    () => countDocumentsBy(documents, ({ docType }) => docType),
-    [documents],
-  );
-  const connectionCounts = useMemo(
-    () => countDocumentsBy(documents, ({ connectionId }) => connectionId),
-    [documents],
-  );
 
   return (
     <ChipRow>
@@ -42,7 +34,7 @@ export function FilterChips({ documents, view }: FilterChipsProps): ReactElement
         allLabel={t('documents.filters.allTypes')}
         value={filters.docType}
         onChange={(docType) => updateFilters({ docType })}
-        counts={typeCounts}
+        getCounts={() => countDocumentsBy(documents, ({ docType }) => docType)}
         options={DOC_TYPES.map((docType) => ({
           value: docType,
           label: t(`documents.types.${docType}`),
@@ -55,7 +47,7 @@ export function FilterChips({ documents, view }: FilterChipsProps): ReactElement
           allLabel={t('documents.filters.allOrganizations')}
           value={filters.connectionId}
           onChange={(connectionId) => updateFilters({ connectionId })}
-          counts={connectionCounts}
+          getCounts={() => countDocumentsBy(documents, ({ connectionId }) => connectionId)}
           options={connections.map(({ id, orgName, monogram, universe }) => ({
             value: id,
             label: orgName,
@@ -73,18 +65,19 @@ interface FilterChipProps<Value> {
   allLabel: string;
   options: Option<Value>[];
   /** An option without a count has no document, and is not offered. */
-  counts: ReadonlyMap<Value | null, number>;
+  getCounts: () => ReadonlyMap<Value | null, number>;
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
 
 function FilterChip<Value>(props: FilterChipProps<Value>): ReactElement {
-  const { label, allLabel, options, counts, value, onChange } = props;
+  const { label, allLabel, options, getCounts, value, onChange } = props;
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const counts = isOpen ? getCounts() : undefined;
   const countedOptions = options.flatMap((option) => {
-    const count = counts.get(option.value);
+    const count = counts?.get(option.value);
     return count ? [{ ...option, description: t('documents.documentCount', { count }) }] : [];
   });
 

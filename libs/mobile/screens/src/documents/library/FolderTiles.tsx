@@ -2,8 +2,12 @@ import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
 import { listFolders } from '@liasse/features';
 import { ChipRow, createThemedStyles, IconTile, Section, Text, Touchable } from '@liasse/ui';
+import { useIsFirstFrame } from '@liasse/ui';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+
+/** Enough to fill a phone's width. */
+const FIRST_FRAME_TILE_COUNT = 4;
 
 interface FolderTilesProps {
   documents: Document[];
@@ -14,12 +18,13 @@ export function FolderTiles({ documents, onPress }: FolderTilesProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const folders = useMemo(() => listFolders(documents), [documents]);
+  const mountedFolders = useIsFirstFrame() ? folders.slice(0, FIRST_FRAME_TILE_COUNT) : folders;
 
   if (folders.length === 0) return null;
   return (
     <Section title={t('documents.folders')} count={folders.length}>
       <ChipRow>
-        {folders.map(({ name, documentCount }) => (
+        {mountedFolders.map(({ name, documentCount }) => (
           <Touchable key={name} onPress={() => onPress(name)} style={styles.tile}>
             <IconTile icon="folder" tone="primary" />
             <View style={styles.text}>

@@ -2,7 +2,7 @@ import { defineStorageKey, useFormatters, useStoredValue, useToday } from '@lias
 import { compareByDateAdded } from '@liasse/features';
 import type { DocumentFilters, LibraryDocument } from '@liasse/features';
 import type { CardListSection } from '@liasse/ui';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { useFilteredDocuments } from '../useFilteredDocuments';
 import { buildLibrarySections, type LibraryOrder } from './librarySections';
@@ -38,16 +38,26 @@ export function useLibraryView(documents: LibraryDocument[] | undefined): Librar
     [documents, order],
   );
   const matches = useFilteredDocuments(sortedDocuments, filters);
+  const buildSections = useCallback(
+    (items: LibraryDocument[] = []) => buildLibrarySections(items, order, today, formatters),
+    [order, today, formatters],
+  );
+  // Kept during a search, so that clearing it does not group the whole library again.
+  const allSections = useMemo(
+    () => buildSections(sortedDocuments),
+    [buildSections, sortedDocuments],
+  );
+  const isFiltered = Object.values(filters).some(Boolean);
   const sections = useMemo(
-    () => buildLibrarySections(matches, order, today, formatters),
-    [matches, order, today, formatters],
+    () => (isFiltered ? buildSections(matches) : allSections),
+    [isFiltered, buildSections, matches, allSections],
   );
 
   return {
     matches,
     sections,
     filters,
-    isFiltered: Object.values(filters).some(Boolean),
+    isFiltered,
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
     clearFilters: () => setFilters(NO_FILTERS),
     order,

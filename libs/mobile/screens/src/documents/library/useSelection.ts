@@ -23,7 +23,10 @@ export function useSelection(library: LibraryDocument[] | undefined): Selection 
   const playHaptic = useHaptics();
   const [selectedIds, setSelectedIds] = useState<string[]>();
   const ids = useMemo(() => new Set(selectedIds), [selectedIds]);
-  const documents = useMemo(() => library?.filter(({ id }) => ids.has(id)) ?? [], [library, ids]);
+  const documents = useMemo(
+    () => (library && ids.size > 0 ? library.filter(({ id }) => ids.has(id)) : []),
+    [library, ids],
+  );
   const isActive = selectedIds !== undefined;
   const endSelection = (): void => setSelectedIds(undefined);
   useAndroidBackPress(useIsFocused() && isActive, endSelection);
