@@ -24,25 +24,28 @@ function applyChanges(library: Library, changes: DocumentChanges): Library {
   return { items: [...unchangedItems, ...items].sort(compareByDocumentDate), revision, hasMore };
 }
 
-async function fetchNextPage(library: Library, signal: AbortSignal): Promise<Library> {
+/** Reads the library again after the request, so that a `patchLibrary` made meanwhile is kept. */
+async function fetchNextPage(getLibrary: () => Library, signal: AbortSignal): Promise<Library> {
+  const sinceRevision = getLibrary().revision;
   try {
-    const params = { sinceRevision: library.revision, limit: PAGE_SIZE };
-    return applyChanges(library, await listDocumentChanges(params, { signal }));
+    const changes = await listDocumentChanges({ sinceRevision, limit: PAGE_SIZE }, { signal });
+    return applyChanges(getLibrary(), changes);
   } catch (error) {
     // `conflict` means that the server was restored to a revision older than the cache's.
-    if (getErrorCode(error) !== 'conflict' || library.revision === 0) throw error;
-    return fetchNextPage(EMPTY_LIBRARY, signal);
+    if (getErrorCode(error) !== 'conflict' || sinceRevision === 0) throw error;
+    return fetchNextPage(() => EMPTY_LIBRARY, signal);
   }
 }
 
 export const libraryQuery = queryOptions({
   queryKey: LIBRARY_KEY,
   queryFn: async ({ client, signal }): Promise<Library> => {
-    let library = await fetchNextPage(client.getQueryData(LIBRARY_KEY) ?? EMPTY_LIBRARY, signal);
+    const getLibrary = (): Library => client.getQueryData(LIBRARY_KEY) ?? EMPTY_LIBRARY;
+    let library = await fetchNextPage(getLibrary, signal);
     while (library.hasMore) {
       // Shows the pages received so far. They stay stale, so an interrupted load resumes.
       client.setQueryData(LIBRARY_KEY, library, { updatedAt: 0 });
-      library = await fetchNextPage(library, signal);
+      library = await fetchNextPage(getLibrary, signal);
     }
     return library;
   },

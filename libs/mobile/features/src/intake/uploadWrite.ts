@@ -72,8 +72,9 @@ function omitEmptyFields(fields: Record<string, string | undefined>): Record<str
 
 export const uploadWrite: WriteOperation<UploadPayload> = {
   kind: 'document.upload',
-  topics: ['documents'],
-  batchTopics: ['account', 'procedures', 'connections'],
+  // `patchLibrary` shows each document, so nothing is refetched between the files of a batch.
+  topics: [],
+  batchTopics: ['documents', 'account', 'procedures', 'connections'],
   getLabel: ({ label }) => label,
   async sendWrite({ label, batchId, target, ...fields }, context) {
     const { recordId, files, signal, onProgress, services, transfers, queryClient } = context;
