@@ -1,6 +1,7 @@
 import { useTranslation } from '@liasse/core';
 import { useDocuments, useQueuedUploads } from '@liasse/features';
-import { IconButton, Screen, type TextFieldRef } from '@liasse/ui';
+import { IconButton, Screen, useAndroidBackPress, type TextFieldRef } from '@liasse/ui';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AddDocumentsMenu } from '../intake/AddDocumentsMenu';
 import type { TabScreenProps } from '../navigation/types';
@@ -76,6 +77,7 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
         />
       )}
       <LibraryList query={query} view={view} selection={selection} onAdd={openAddMenu} />
+      {selection.isActive && <BackPressHandler onPress={selection.endSelection} />}
       {selectionActions.sheets}
       <AddDocumentsMenu
         visible={isAdding}
@@ -84,4 +86,10 @@ export function DocumentsScreen({ route, navigation }: TabScreenProps<'Documents
       />
     </Screen>
   );
+}
+
+/** A component, because `useIsFocused` in the screen would render the list on every navigation. */
+function BackPressHandler({ onPress }: { onPress: () => void }): null {
+  useAndroidBackPress(useIsFocused(), onPress);
+  return null;
 }

@@ -49,6 +49,8 @@ export function CardList<Item>({
   // FlashList lays out every entry before it draws one, so a first frame gets only a screenful.
   const screenfulCount = Math.ceil(useWindowDimensions().height / heights.row);
   const isFirstFrame = useIsFirstFrame(entries.length > 0 ? resetKey : null);
+  // Laying out a short list costs less than a second pass.
+  const isTruncated = isFirstFrame && entries.length > 2 * screenfulCount;
 
   useImperativeHandle(ref, () => listRef.current as CardListRef<Item>);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
@@ -84,7 +86,7 @@ export function CardList<Item>({
   return (
     <FlashList
       ref={listRef}
-      data={isFirstFrame ? entries.slice(0, screenfulCount) : entries}
+      data={isTruncated ? entries.slice(0, screenfulCount) : entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={(entry) => entry.type}
@@ -105,7 +107,7 @@ export function CardList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
-      onEndReached={isFirstFrame ? undefined : onEndReached}
+      onEndReached={isTruncated ? undefined : onEndReached}
     />
   );
 }

@@ -3,7 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useId,
+  useLayoutEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,47 +11,49 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+type SetIsOnTop = (isOnTop: boolean) => void;
 /** Adds a sheet to the host's stack and returns the function that removes it. */
-type RegisterSheet = (sheetId: string) => () => void;
+type RegisterSheet = (setIsOnTop: SetIsOnTop) => () => void;
 
 const RegisterSheetContext = createContext<RegisterSheet | undefined>(undefined);
-const TopSheetIdContext = createContext<string | undefined>(undefined);
 
 /**
  * Draws its descendants' sheets above `children`; a later sibling, such as a lock screen, covers
  * them. Sheet content sees only the React contexts provided above its nearest host.
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
-  const registerSheet = useCallback<RegisterSheet>((sheetId) => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  const [stack, setStack] = useState<SetIsOnTop[]>([]);
+  const registerSheet = useCallback<RegisterSheet>((setIsOnTop) => {
+    setStack((setters) => [...setters, setIsOnTop]);
+    return () => setStack((setters) => setters.filter((setter) => setter !== setIsOnTop));
   }, []);
+
+  // A context would make React traverse every mounted screen each time a sheet opens or closes.
+  useLayoutEffect(() => {
+    const notifyTopSheet = stack.at(-1);
+    notifyTopSheet?.(true);
+    return () => notifyTopSheet?.(false);
+  }, [stack]);
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <TopSheetIdContext value={sheetIds.at(-1)}>
-        <View collapsable={false} style={styles.fill}>
-          <Portal.Host>
-            <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.fill}>
-              {children}
-            </View>
-          </Portal.Host>
-        </View>
-      </TopSheetIdContext>
+      <View collapsable={false} style={styles.fill}>
+        <Portal.Host>
+          <View collapsable={false} aria-hidden={stack.length > 0} style={styles.fill}>
+            {children}
+          </View>
+        </Portal.Host>
+      </View>
     </RegisterSheetContext>
   );
 }
 
 /** Keeps the calling sheet on its host's stack while `visible`; returns whether it is on top. */
 export function useSheetStack(visible: boolean): boolean {
-  const sheetId = useId();
+  const [isOnTop, setIsOnTop] = useState(false);
   const registerSheet = useContext(RegisterSheetContext);
-  useEffect(
-    () => (visible ? registerSheet?.(sheetId) : undefined),
-    [visible, registerSheet, sheetId],
-  );
-  return useContext(TopSheetIdContext) === sheetId;
+  useEffect(() => (visible ? registerSheet?.(setIsOnTop) : undefined), [visible, registerSheet]);
+  return isOnTop;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,7 +1,6 @@
 import { useTranslation } from '@liasse/core';
 import type { LibraryDocument } from '@liasse/features';
-import { showFlashMessage, useAndroidBackPress, useHaptics } from '@liasse/ui';
-import { useIsFocused } from '@react-navigation/native';
+import { showFlashMessage, useHaptics } from '@liasse/ui';
 import { useMemo, useState } from 'react';
 import { toggleId } from '../selection';
 
@@ -29,7 +28,6 @@ export function useSelection(library: LibraryDocument[] | undefined): Selection 
   );
   const isActive = selectedIds !== undefined;
   const endSelection = (): void => setSelectedIds(undefined);
-  useAndroidBackPress(useIsFocused() && isActive, endSelection);
 
   function selectIds(newIds: string[]): void {
     if (newIds.length > MAX_SELECTION_COUNT) {

@@ -1,11 +1,11 @@
 import { usePlatform, useTranslation } from '@liasse/core';
 import { createShareCode } from '@liasse/features';
 import { Card, SwitchRow } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FormTextField, useFormField } from '../../shared/form';
 import type { ShareFieldsProps } from './types';
 
-export function CodeFields({ control }: ShareFieldsProps): ReactElement {
+export const CodeFields = memo(function CodeFields({ control }: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { cryptography } = usePlatform();
   const hasCode = useFormField({ control, name: 'hasCode' });
@@ -42,4 +42,4 @@ export function CodeFields({ control }: ShareFieldsProps): ReactElement {
       />
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useFormatters, useTranslation } from '@liasse/core';
 import { useDocument } from '@liasse/features';
 import { ActionRow, Card, DocumentThumbnail, Field, ListRow, RowIconButton } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DocumentChooserSheet } from '../../documents/DocumentChooserSheet';
 import { DocumentRow } from '../../documents/DocumentRow';
@@ -11,7 +11,9 @@ import { getDocumentSizeText } from '../sharesViewModel';
 import { useDocumentsById } from '../useDocumentsById';
 import type { ShareFieldsProps } from './types';
 
-export function DocumentsField({ control }: ShareFieldsProps): ReactElement {
+export const DocumentsField = memo(function DocumentsField({
+  control,
+}: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const navigation = useAppNavigation();
@@ -65,7 +67,7 @@ export function DocumentsField({ control }: ShareFieldsProps): ReactElement {
       />
     </Field>
   );
-}
+});
 
 interface UncachedRowProps {
   documentId: string;

@@ -1,14 +1,16 @@
 import { useTranslation } from '@liasse/core';
 import { formatShareRecipient, useShareOptions } from '@liasse/features';
 import { OptionSheet, Section, SegmentedControl, Stack, Text } from '@liasse/ui';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FormEmailField, FormTextField, useFormField } from '../../shared/form';
 import type { ShareFieldsProps } from './types';
 
 const MODES = ['link', 'contact'] as const;
 const CHANNELS = ['email', 'sms'] as const;
 
-export function RecipientFields({ control }: ShareFieldsProps): ReactElement {
+export const RecipientFields = memo(function RecipientFields({
+  control,
+}: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();
   const mode = useFormField({ control, name: 'mode' });
 
@@ -30,7 +32,7 @@ export function RecipientFields({ control }: ShareFieldsProps): ReactElement {
       {mode.value === 'contact' && <ContactFields control={control} />}
     </>
   );
-}
+});
 
 function ContactFields({ control }: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,14 @@
 import { useCurrentTime, useFormatters, useTranslation } from '@liasse/core';
 import { getShareDayRange, getShareExpiryTime, SHARE_VALIDITIES } from '@liasse/features';
 import { Field, Section, SegmentedControl, Stack } from '@liasse/ui';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDateField, useFormField } from '../../shared/form';
 import type { ShareFieldsProps } from './types';
 
-export function ValidityFields({ control }: ShareFieldsProps): ReactElement {
+export const ValidityFields = memo(function ValidityFields({
+  control,
+}: ShareFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const currentTime = useCurrentTime();
@@ -50,4 +52,4 @@ export function ValidityFields({ control }: ShareFieldsProps): ReactElement {
       </Stack>
     </Section>
   );
-}
+});
