@@ -1,6 +1,6 @@
 import { failWithNetworkError, startSignedInRuntime, StubError } from '@liasse/core/testing';
 import { createTestChanges, createTestDocument } from '../testing';
-import { libraryQuery } from './library';
+import { libraryQuery, patchLibrary } from './library';
 
 const bill = createTestDocument({ id: 'bill', issuedAt: '2027-01-04' });
 const notice = createTestDocument({ id: 'notice', issuedAt: '2026-07-28' });
@@ -15,6 +15,7 @@ async function startLibrary(responses: Record<number, unknown>) {
   });
   const { queryClient } = runtime.account.getValue()!;
   return {
+    queryClient,
     syncLibrary: () => queryClient.fetchQuery({ ...libraryQuery, staleTime: 0, retry: false }),
     getCachedLibrary: () => queryClient.getQueryData(libraryQuery.queryKey),
   };
@@ -70,4 +71,17 @@ test('a conflict replaces the cache with the documents from revision 0', async (
   responses[0] = createTestChanges([notice], { revision: 3 });
 
   expect(await syncLibrary()).toEqual({ items: [notice], revision: 3, hasMore: false });
+});
+
+test('a document patched in during a refresh stays in the library', async () => {
+  const { syncLibrary, queryClient } = await startLibrary({
+    0: createTestChanges([notice], { revision: 1 }),
+    1: createTestChanges([], { revision: 1 }),
+  });
+  await syncLibrary();
+
+  const refresh = syncLibrary();
+  patchLibrary(queryClient, { items: [bill] });
+
+  expect((await refresh).items).toEqual([bill, notice]);
 });
