@@ -1,7 +1,6 @@
 """Base classes and field types of the API's request and response bodies."""
 
 import re
-import unicodedata
 from datetime import UTC, date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -18,12 +17,12 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 from liasse.errors import ErrorCode
+from liasse.text import normalize_line, remove_invisible_characters
 
 ItemT = TypeVar("ItemT")
 
 MAX_LINE_LENGTH = 200
 
-_SEPARATOR_RUN = re.compile(r"[\s\x00-\x1f\x7f]+")
 _MIN_YEAR = 1900
 _MAX_YEAR = 2200
 
@@ -48,21 +47,24 @@ class ErrorResponse(ApiModel):
     details: dict[str, Any]
 
 
-def normalize_line(text: str) -> str:
-    """Compose accents, and collapse whitespace and control characters to single spaces."""
-    return _SEPARATOR_RUN.sub(" ", unicodedata.normalize("NFC", text)).strip()
-
-
 def _normalize_raw_line(value: object) -> object:
     return normalize_line(value) if isinstance(value, str) else value
 
 
 def _normalize_email(value: str) -> str:
-    address = validate_email(value.strip(), check_deliverability=False).normalized.lower()
+    text = remove_invisible_characters(value).strip()
+    address = validate_email(text, check_deliverability=False).normalized.lower()
     # Mail software decodes an RFC 2047 word, which would then name other recipients.
     if "=?" in address:
         raise ValueError('address must not contain "=?"')
     return address
+
+
+def _check_date_format(value: object) -> object:
+    """Pydantic would read a number, such as 20260104, as a Unix time."""
+    if not re.match(r"\d{4}-\d\d-\d\d", str(value)):
+        raise ValueError("date must have the format YYYY-MM-DD")
+    return value
 
 
 def _check_year(value: date) -> date:
@@ -83,5 +85,5 @@ RequiredLine = Annotated[
     str, Field(min_length=1, max_length=MAX_LINE_LENGTH), BeforeValidator(_normalize_raw_line)
 ]
 EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(_normalize_email)]
-CalendarDate = Annotated[date, AfterValidator(_check_year)]
+CalendarDate = Annotated[date, BeforeValidator(_check_date_format), AfterValidator(_check_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]

@@ -32,7 +32,8 @@ class MessageRecorder:
         """Newest first."""
         paths = sorted(self._directory.glob("*.json"), reverse=True)
         messages = [RecordedMessage.model_validate_json(path.read_bytes()) for path in paths]
-        return [message for message in messages if recipient in (None, message.recipient)]
+        address = recipient and recipient.strip().lower()
+        return [message for message in messages if address in (None, message.recipient)]
 
     def _record_message(self, message: RecordedMessage) -> None:
         path = self._directory / f"{time.time_ns()}.json"

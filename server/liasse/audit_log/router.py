@@ -14,11 +14,11 @@ router = APIRouter(tags=["audit_log"], responses=AUTHENTICATION_ERRORS)
 def list_activity(
     transaction: CurrentTransaction,
     user: CurrentUser,
-    cursor: Annotated[str | None, Query(pattern=r"^[0-9]{1,18}$")] = None,
+    cursor: Annotated[str | None, Query(pattern=r"^[0-9]{0,18}$")] = None,
     limit: Annotated[int, Query(ge=1, le=200)] = 50,
 ) -> ActivityPage:
     """Newest first."""
-    before_id = None if cursor is None else int(cursor)
+    before_id = int(cursor) if cursor else None
     entries = service.list_entries(transaction, user, before_id, limit + 1)
     next_cursor = entries[limit - 1].id if len(entries) > limit else None
     return ActivityPage(items=entries[:limit], next_cursor=next_cursor)

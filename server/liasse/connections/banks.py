@@ -8,7 +8,8 @@ from liasse.connections.connectors.interface import RemoteBankAccount
 from liasse.connections.models import BankMonitor, Connection
 from liasse.database.transaction import Transaction
 from liasse.events.bus import Topic
-from liasse.schemas import MAX_LINE_LENGTH, normalize_line
+from liasse.schemas import MAX_LINE_LENGTH
+from liasse.text import normalize_line
 
 
 def mask_iban(iban: str) -> str:

@@ -89,7 +89,7 @@ def _find_orientation(image: Image.Image, ink: Image.Image, deadline: float) -> 
     counts: dict[int, int] = {}
     for angle in (0, 90):
         sample = _sample_bands(rotate_image(image, angle), ink.rotate(angle, expand=True))
-        counts[angle], counts[angle + 180] = _read_both_ways_up(sample, deadline)
+        counts[angle], counts[angle + 180] = _score_both_orientations(sample, deadline)
         if max(counts.values()) >= _MIN_LEGIBLE_CHARACTER_COUNT:
             break
     return max(counts, key=lambda angle: counts[angle])
@@ -112,7 +112,7 @@ def _sample_bands(image: Image.Image, ink: Image.Image) -> Image.Image:
     return sample
 
 
-def _read_both_ways_up(sample: Image.Image, deadline: float) -> tuple[int, int]:
+def _score_both_orientations(sample: Image.Image, deadline: float) -> tuple[int, int]:
     """Return the legible character counts of `sample` upright and upside down, from one call."""
     probe = Image.new("L", (sample.width, 2 * sample.height))
     probe.paste(sample)

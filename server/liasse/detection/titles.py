@@ -2,7 +2,6 @@
 
 import re
 from datetime import date
-from typing import Literal
 
 from babel.dates import format_date
 
@@ -15,8 +14,7 @@ from liasse.detection.rules.titles import (
     UNDATED_KINDS,
     YEARLY_KINDS,
 )
-
-Language = Literal["fr", "en"]
+from liasse.languages import Language
 
 _EXTENSION = re.compile(r"\.(pdf|jpe?g|png|hei[cf]|webp|tiff?)\b")
 _UUID = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")

@@ -24,7 +24,8 @@ from liasse.errors import ApiError, ErrorCode
 from liasse.events.bus import Topic
 from liasse.pdf.inspection import Inspection, inspect_file
 from liasse.pdf.media_types import detect_media_type
-from liasse.schemas import MAX_LINE_LENGTH, normalize_line
+from liasse.schemas import MAX_LINE_LENGTH
+from liasse.text import normalize_line
 
 MAX_FILE_SIZE_BYTES = 50_000_000
 

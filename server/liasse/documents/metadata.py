@@ -98,7 +98,7 @@ def generate_title(cipher: Cipher, document: Document, language: Language) -> st
         period_month=document.period_month,
         issuer=cipher.decrypt_optional_text(document.encrypted_issuer),
     )
-    return build_title(description, language.value)
+    return build_title(description, language)
 
 
 def _write_values(cipher: Cipher, document: Document, values: dict[str, Any]) -> None:

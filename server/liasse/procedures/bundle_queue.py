@@ -36,8 +36,9 @@ def request_bundle(
     evaluation = evaluate_procedure(transaction, user, procedure)
     cipher = transaction.get_cipher(user)
     if procedure.closed_at or not evaluation.is_ready:
-        message = f"The procedure's state is {evaluation.state}."
-        raise ApiError(ErrorCode.PROCEDURE_NOT_READY, message)
+        missing_names = evaluation.list_missing_inputs()
+        message = f"state is {evaluation.state}; missing: {', '.join(missing_names) or 'nothing'}."
+        raise ApiError(ErrorCode.PROCEDURE_NOT_READY, message, {"missing": missing_names})
     if evaluation.job and evaluation.job.state in ACTIVE_JOB_STATES:
         return serialize_procedure(cipher, evaluation)
     check_document_count(len(evaluation.checklist.bundle_doc_ids))

@@ -95,7 +95,7 @@ class Checklist:
                 doc_ids.append(match.nearest_doc_id)
         return list(dict.fromkeys(doc_ids))
 
-    def find_first_to_lapse(self) -> RequirementMatch | None:
+    def find_limiting_match(self) -> RequirementMatch | None:
         """Return the bundled requirement with the earliest `valid_until`."""
         dated = (match for match in self.matches if match.doc_ids and match.valid_until)
         return min(dated, key=lambda match: match.valid_until or date.max, default=None)

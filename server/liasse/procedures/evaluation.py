@@ -13,13 +13,13 @@ from liasse.database.transaction import Transaction
 from liasse.documents.models import Document
 from liasse.documents.taxonomy import DocType
 from liasse.encryption.cipher import Cipher
-from liasse.procedures.checklist import Candidate, Checklist, Choices
+from liasse.procedures.candidate_query import load_candidates
+from liasse.procedures.checklist import Candidate, Checklist, Choices, RequirementStatus
 from liasse.procedures.matching import match_template
 from liasse.procedures.models import BundleJob, Procedure
 from liasse.procedures.rules import RequirementCode, Template
 from liasse.procedures.schedule import find_tasks
 from liasse.procedures.schemas import BundleOptions, PowerOfAttorneyForm, ProcedureState
-from liasse.procedures.shortlist import load_candidates
 from liasse.procedures.templates import TEMPLATES
 from liasse.tasks.models import Task, TaskKind
 
@@ -98,15 +98,25 @@ class Evaluation:
             return ProcedureState.BUNDLED
         return ProcedureState.READY if self.is_ready else ProcedureState.DRAFT
 
+    def list_missing_inputs(self) -> list[str]:
+        """Return the codes of the missing required requirements, then "form" if it is missing."""
+        required_codes = {rule.code for rule in self.template.requirements if rule.is_required}
+        codes = [
+            match.code.value
+            for match in self.checklist.matches
+            if match.code in required_codes and match.status is RequirementStatus.MISSING
+        ]
+        return [*codes, "form"] if self.is_form_missing else codes
+
     def create_manifest(self, options: BundleOptions) -> BundleManifest:
-        first_to_lapse = self.checklist.find_first_to_lapse()
+        limiting_match = self.checklist.find_limiting_match()
         return BundleManifest(
             doc_ids=self.checklist.bundle_doc_ids,
             identity_doc_ids=self.identity_doc_ids,
             form=self.form,
             options=options,
-            valid_until=first_to_lapse.valid_until if first_to_lapse else None,
-            limiting_requirement_code=first_to_lapse.code if first_to_lapse else None,
+            valid_until=limiting_match.valid_until if limiting_match else None,
+            limiting_requirement_code=limiting_match.code if limiting_match else None,
         )
 
 

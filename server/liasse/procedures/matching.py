@@ -20,7 +20,7 @@ from liasse.procedures.rules import PeriodUnit, Requirement, Series, Template
 
 PASSPORT_VALIDITY_YEARS = 10
 LONGEST_ID_VALIDITY_YEARS = 15
-_LAPSE_REASONS = (MissingReason.MAX_AGE_EXCEEDED, MissingReason.EXPIRED)
+_EXPIRY_REASONS = (MissingReason.MAX_AGE_EXCEEDED, MissingReason.EXPIRED)
 
 
 def match_template(
@@ -33,13 +33,13 @@ def match_template(
     reference_date = max(today, appointment_date or today)
     allowed = {
         candidate.id: candidate
-        for candidate in sorted(candidates, key=_get_recency, reverse=True)
+        for candidate in sorted(candidates, key=_get_recency_key, reverse=True)
         if not is_forbidden(template, candidate.kind.doc_type, is_bundle=candidate.is_bundle)
     }
     matches = []
     for requirement in template.requirements:
         match = _match_requirement(requirement, allowed, choices, reference_date)
-        if reference_date > today and match.reason in _LAPSE_REASONS:
+        if reference_date > today and match.reason in _EXPIRY_REASONS:
             is_usable_today = bool(_match_requirement(requirement, allowed, choices, today).doc_ids)
             match = replace(match, is_too_old_at_appointment=is_usable_today)
         matches.append(match)
@@ -85,9 +85,9 @@ def _match_requirement(
     if requirement.series:
         return _match_series(requirement, requirement.series, accepted, reference_date)
     for candidate in accepted:
-        if not _find_defect(requirement, candidate, reference_date):
-            return _build_matched(requirement, [candidate], age_limited=[candidate])
-    return _build_missing(requirement, _find_nearest(accepted), reference_date)
+        if not _find_missing_reason(requirement, candidate, reference_date):
+            return _build_matched_result(requirement, [candidate], age_limited=[candidate])
+    return _build_missing_result(requirement, _find_nearest_candidate(accepted), reference_date)
 
 
 def _match_pick(
@@ -95,29 +95,30 @@ def _match_pick(
 ) -> RequirementMatch:
     age_limited = picked[:1] if requirement.series else picked
     for candidate in picked:
-        if _find_file_defect(candidate) or (
-            candidate in age_limited and _find_defect(requirement, candidate, reference_date)
+        if _find_file_reason(candidate) or (
+            candidate in age_limited
+            and _find_missing_reason(requirement, candidate, reference_date)
         ):
-            return _build_missing(requirement, candidate, reference_date)
-    return _build_matched(requirement, picked, age_limited)
+            return _build_missing_result(requirement, candidate, reference_date)
+    return _build_matched_result(requirement, picked, age_limited)
 
 
 def _match_series(
     requirement: Requirement, series: Series, accepted: Sequence[Candidate], reference_date: date
 ) -> RequirementMatch:
-    readable = [candidate for candidate in accepted if not _find_file_defect(candidate)]
+    readable = [candidate for candidate in accepted if not _find_file_reason(candidate)]
     # The latest period ends the series, so that a reissued old pay slip does not shift it back.
     newest = max(
         (candidate for candidate in readable if candidate.issued_at),
         key=lambda candidate: _get_period_name(candidate, series.unit) or "",
         default=None,
     )
-    if newest is None or _find_defect(requirement, newest, reference_date):
-        unreadable = [candidate for candidate in accepted if _find_file_defect(candidate)]
+    if newest is None or _find_missing_reason(requirement, newest, reference_date):
+        unreadable = [candidate for candidate in accepted if _find_file_reason(candidate)]
         undated = [candidate for candidate in readable if not candidate.issued_at]
         failing = [*unreadable, *undated, *([newest] if newest else [])]
-        nearest = _find_nearest(sorted(failing, key=_get_recency, reverse=True))
-        return _build_missing(requirement, nearest, reference_date)
+        nearest = _find_nearest_candidate(sorted(failing, key=_get_recency_key, reverse=True))
+        return _build_missing_result(requirement, nearest, reference_date)
 
     members_by_period: dict[str | None, list[Candidate]] = {}
     for candidate in readable:
@@ -125,7 +126,7 @@ def _match_series(
     names = _list_period_names(_get_period_name(newest, series.unit) or "", series)
     members = [member for name in reversed(names) for member in members_by_period.get(name, [])]
     match = replace(
-        _build_matched(requirement, members, age_limited=[newest]),
+        _build_matched_result(requirement, members, age_limited=[newest]),
         periods=tuple(
             Period(name, tuple(member.id for member in members_by_period.get(name, [])))
             for name in names
@@ -143,15 +144,17 @@ def _match_series(
             if name
             else candidate.created_at > newest.created_at
         )
-        if could_complete and (defect := _find_defect(requirement, candidate, date.min)):
-            reason, nearest = defect, candidate
+        if could_complete and (
+            candidate_reason := _find_missing_reason(requirement, candidate, date.min)
+        ):
+            reason, nearest = candidate_reason, candidate
             break
     return replace(
         match, status=RequirementStatus.MISSING, reason=reason, nearest_doc_id=nearest.id
     )
 
 
-def _find_nearest(failing: Sequence[Candidate]) -> Candidate:
+def _find_nearest_candidate(failing: Sequence[Candidate]) -> Candidate:
     """Prefer the document that the user just added: it is being read, or lacks only its date."""
     newest = failing[0]
     for candidate in failing:
@@ -163,17 +166,17 @@ def _find_nearest(failing: Sequence[Candidate]) -> Candidate:
     return newest
 
 
-def _find_file_defect(candidate: Candidate) -> MissingReason | None:
+def _find_file_reason(candidate: Candidate) -> MissingReason | None:
     if candidate.is_processing:
         return MissingReason.PROCESSING
     return None if candidate.is_bundleable else MissingReason.NOT_BUNDLEABLE
 
 
-def _find_defect(
+def _find_missing_reason(
     requirement: Requirement, candidate: Candidate, reference_date: date
 ) -> MissingReason | None:
-    if file_defect := _find_file_defect(candidate):
-        return file_defect
+    if file_reason := _find_file_reason(candidate):
+        return file_reason
     has_age_limit = requirement.max_age_months is not None
     if has_age_limit and not candidate.issued_at:
         return MissingReason.ISSUE_DATE_MISSING
@@ -208,7 +211,7 @@ def _add_months(start: date, month_count: int) -> date:
     return end
 
 
-def _build_matched(
+def _build_matched_result(
     requirement: Requirement, members: Sequence[Candidate], age_limited: Sequence[Candidate]
 ) -> RequirementMatch:
     limits = (_compute_valid_until(requirement, candidate) for candidate in age_limited)
@@ -226,19 +229,19 @@ def _build_matched(
     )
 
 
-def _build_missing(
+def _build_missing_result(
     requirement: Requirement, nearest: Candidate, reference_date: date
 ) -> RequirementMatch:
     return RequirementMatch(
         requirement.code,
         RequirementStatus.MISSING,
-        _find_defect(requirement, nearest, reference_date),
+        _find_missing_reason(requirement, nearest, reference_date),
         nearest_doc_id=nearest.id,
         valid_until=_compute_valid_until(requirement, nearest),
     )
 
 
-def _get_recency(candidate: Candidate) -> tuple[date, datetime, str]:
+def _get_recency_key(candidate: Candidate) -> tuple[date, datetime, str]:
     return (candidate.issued_at or date.min, candidate.created_at, candidate.id)
 
 

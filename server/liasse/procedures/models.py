@@ -72,7 +72,7 @@ class BundleJob(Base):
 
 ACTIVE_JOB_STATES = (BundleJobState.QUEUED, BundleJobState.RUNNING)
 
-# Lets the shortlist find the few unusable documents of a large safe.
+# Lets the candidate query find the few unusable documents of a large safe.
 Index(
     "ix_documents_usability",
     Document.user_id,

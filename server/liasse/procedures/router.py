@@ -6,7 +6,7 @@ from liasse.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser, LockedU
 from liasse.database.ownership import get_owned_record
 from liasse.errors import ErrorCode
 from liasse.pdf.media_types import MediaType
-from liasse.procedures import bundle_queue, schemas, service
+from liasse.procedures import bundle_queue, queries, schemas, service
 from liasse.procedures.models import Procedure
 from liasse.web.dependencies import CurrentTransaction
 from liasse.web.downloads import BINARY_RESPONSE
@@ -23,7 +23,7 @@ _EDIT_ERRORS = describe_errors(
 def list_procedure_templates(
     transaction: CurrentTransaction, user: CurrentUser
 ) -> schemas.ProcedureTemplatePage:
-    return service.list_templates(transaction, user)
+    return queries.list_templates(transaction, user)
 
 
 @router.get("/procedures")
@@ -33,7 +33,7 @@ def list_procedures(
     is_closed: Annotated[bool | None, Query(alias="isClosed")] = None,
 ) -> schemas.ProcedurePage:
     """Open procedures, the most urgent first; then closed ones, the latest closed first."""
-    return service.list_procedures(transaction, user, is_closed)
+    return queries.list_procedures(transaction, user, is_closed)
 
 
 @router.post("/procedures", status_code=201, responses=describe_errors(ErrorCode.CONFLICT))
@@ -41,7 +41,7 @@ def create_procedure(
     transaction: CurrentTransaction, user: LockedUser, body: schemas.ProcedureCreation
 ) -> schemas.Procedure:
     procedure = service.create_procedure(transaction, user, body)
-    return service.describe_procedure(transaction, user, procedure)
+    return queries.describe_procedure(transaction, user, procedure)
 
 
 @router.get("/procedures/{procedure_id}", responses=NOT_FOUND_ERRORS)
@@ -49,7 +49,7 @@ def get_procedure(
     transaction: CurrentTransaction, user: CurrentUser, procedure_id: str
 ) -> schemas.Procedure:
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
-    return service.describe_procedure(transaction, user, procedure)
+    return queries.describe_procedure(transaction, user, procedure)
 
 
 @router.patch("/procedures/{procedure_id}", responses=_EDIT_ERRORS)
@@ -62,7 +62,7 @@ def update_procedure(
     """A closed procedure takes only `label` and `isClosed`; any other edit is a `conflict`."""
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
     service.update_procedure(transaction, user, procedure, body)
-    return service.describe_procedure(transaction, user, procedure)
+    return queries.describe_procedure(transaction, user, procedure)
 
 
 @router.delete("/procedures/{procedure_id}", status_code=204, responses=NOT_FOUND_ERRORS)
@@ -81,8 +81,8 @@ def update_requirement(
     body: schemas.RequirementChoice,
 ) -> schemas.Procedure:
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
-    service.choose_for_requirement(transaction, user, procedure, code, body)
-    return service.describe_procedure(transaction, user, procedure)
+    service.update_requirement(transaction, user, procedure, code, body)
+    return queries.describe_procedure(transaction, user, procedure)
 
 
 @router.post("/procedures/{procedure_id}/documents", responses=_EDIT_ERRORS)
@@ -95,7 +95,7 @@ def add_procedure_document(
     """Appends the document as an extra, unless the procedure already includes it."""
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
     service.add_document(transaction, user, procedure, body.doc_id)
-    return service.describe_procedure(transaction, user, procedure)
+    return queries.describe_procedure(transaction, user, procedure)
 
 
 @router.get(
@@ -111,7 +111,7 @@ def get_procedure_letter(
 ) -> Response:
     """The power of attorney letter alone, as a PDF dated today."""
     procedure = get_owned_record(transaction, user, Procedure, procedure_id)
-    return Response(service.build_letter(transaction, user, procedure), media_type=MediaType.PDF)
+    return Response(queries.build_letter(transaction, user, procedure), media_type=MediaType.PDF)
 
 
 @router.post(

@@ -11,7 +11,8 @@ from liasse.pdf.bundle.request import PostalItemKind
 from liasse.procedures.checklist import MissingReason, RequirementStatus
 from liasse.procedures.models import BundleErrorCode, BundleJobState
 from liasse.procedures.rules import NoteCode, PeriodUnit, RequirementCode, StepCode, TemplateCode
-from liasse.schemas import ApiModel, Instant, Line, Page, RecordId, normalize_line
+from liasse.schemas import ApiModel, Instant, Line, Page, RecordId
+from liasse.text import normalize_line
 
 MAX_BUNDLE_DOCUMENT_COUNT = 100
 MAX_SHORT_LENGTH = 100

@@ -27,7 +27,7 @@ def _list_all_kinds(doc_type: DocType) -> tuple[DocumentKind, ...]:
     return (DocumentKind(doc_type), *_list_kinds(*subtypes))
 
 
-def _cite_sheet(number: str) -> TemplateSource:
+def _build_sheet_source(number: str) -> TemplateSource:
     return TemplateSource(
         f"Service Public, fiche {number}",
         f"https://www.service-public.gouv.fr/particuliers/vosdroits/{number}",
@@ -93,7 +93,11 @@ _ID_CARD_RENEWAL = Template(
     ),
     steps=_TOWN_HALL_STEPS,
     notes=(NoteCode.TAX_NOTICE_NOT_PROOF_OF_ADDRESS,),
-    sources=(_cite_sheet("F21089"), _cite_sheet("F14807"), _cite_sheet("F35005")),
+    sources=(
+        _build_sheet_source("F21089"),
+        _build_sheet_source("F14807"),
+        _build_sheet_source("F35005"),
+    ),
     checked_at=date(2027, 1, 11),
 )
 
@@ -118,7 +122,7 @@ _PASSPORT_RENEWAL = Template(
     ),
     steps=(StepCode.BUY_FISCAL_STAMP, *_TOWN_HALL_STEPS),
     notes=(NoteCode.TAX_NOTICE_NOT_PROOF_OF_ADDRESS,),
-    sources=(_cite_sheet("F21091"), _cite_sheet("F14807")),
+    sources=(_build_sheet_source("F21091"), _build_sheet_source("F14807")),
     checked_at=date(2027, 1, 11),
 )
 
@@ -162,7 +166,7 @@ _RENTAL_FILE = Template(
     forbidden_types=(DocType.BANK_STATEMENT,),
     default_watermark_text="Réservé à ma candidature locative",
     sources=(
-        _cite_sheet("F1169"),
+        _build_sheet_source("F1169"),
         TemplateSource(
             "Décret n° 2015-1437 du 5 novembre 2015",
             "https://www.legifrance.gouv.fr/loda/id/JORFTEXT000031444493",

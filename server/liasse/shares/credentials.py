@@ -9,12 +9,13 @@ import unicodedata
 from liasse.auth.passwords import hash_secret, verify_secret
 from liasse.services import Services
 from liasse.shares.models import Share
+from liasse.text import remove_invisible_characters
 
 MAX_FAILED_CODE_COUNT = 5
 
 _LINK_ID_SIZE_BYTES = 16
 _CODE = re.compile(r"[0-9]{4,8}")
-_CODE_SEPARATORS = re.compile(r"[\s.\-\u200b-\u200f\u202a-\u202e]")
+_CODE_SEPARATORS = re.compile(r"[\s.\-]")
 
 
 def create_link_id() -> str:
@@ -34,7 +35,9 @@ def build_share_url(services: Services, link_id: str) -> str:
 
 
 def normalize_code(text: str) -> str:
-    code = _CODE_SEPARATORS.sub("", unicodedata.normalize("NFKC", text))
+    code = _CODE_SEPARATORS.sub(
+        "", unicodedata.normalize("NFKC", remove_invisible_characters(text))
+    )
     if not _CODE.fullmatch(code):
         raise ValueError("code must have 4 to 8 digits")
     return code

@@ -1,8 +1,9 @@
 import re
 import unicodedata
 
-# Contact apps wrap a copied number in invisible direction marks.
-_SEPARATORS = re.compile(r"[\s()./\-\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212]")
+from liasse.text import remove_invisible_characters
+
+_SEPARATORS = re.compile(r"[\s()./\-\u2010-\u2015\u2212]")
 _E164_NUMBER = re.compile(r"\+[1-9][0-9]{7,14}")
 _FRENCH_NUMBER = re.compile(r"(?:\+?330?|0)?([1-9][0-9]{8})")
 # Overseas mobiles are dialled like any French number, but have their own country code.
@@ -20,7 +21,7 @@ _COUNTRY_CODE_BY_PREFIX = {
 
 def normalize_phone_number(text: str) -> str:
     """Return the E.164 form of a mobile number. One with no country code is taken as French."""
-    number = unicodedata.normalize("NFKC", text).replace("(0)", "")
+    number = unicodedata.normalize("NFKC", remove_invisible_characters(text)).replace("(0)", "")
     number = re.sub(r"^00", "+", _SEPARATORS.sub("", number))
     if match := _FRENCH_NUMBER.fullmatch(number):
         digits = match[1]

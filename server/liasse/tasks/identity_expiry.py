@@ -14,7 +14,7 @@ from liasse.events.bus import Topic
 from liasse.procedures.rules import TemplateCode
 from liasse.tasks.models import Task, TaskKind
 
-_LEAD = relativedelta(months=6)
+_LEAD_TIME = relativedelta(months=6)
 _TIME_OF_DAY = time(9)
 _TEMPLATE_BY_SUBTYPE: dict[Subtype | None, TemplateCode] = {
     Subtype.ID_CARD: TemplateCode.ID_CARD_RENEWAL,
@@ -52,7 +52,7 @@ def update_expiry_reminder(transaction: Transaction, user: User, document: Docum
 
 
 def _schedule_task(transaction: Transaction, task: Task, due_at: datetime) -> None:
-    task.due_at, task.remind_at = due_at, due_at - _LEAD
+    task.due_at, task.remind_at = due_at, due_at - _LEAD_TIME
     task.snoozed_until, task.done = None, False
     # The app sends a reminder that is already past on the morning after `created_at`.
     task.created_at = transaction.now

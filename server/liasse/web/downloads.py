@@ -18,7 +18,8 @@ BINARY_RESPONSE: dict[int | str, dict[str, Any]] = {
 
 def build_file_name(title: str, extension: str) -> str:
     """Return a name for `title` that is valid on every common file system."""
-    stem = _RESERVED_CHARACTERS.sub("-", title.removesuffix(extension))
+    stem = title[: -len(extension)] if extension and title.lower().endswith(extension) else title
+    stem = _RESERVED_CHARACTERS.sub("-", stem)
     stem = stem.encode()[:_MAX_STEM_SIZE_BYTES].decode(errors="ignore").strip(" .")
     return _WINDOWS_DEVICE_NAME.sub(r"\1_", stem or "document") + extension
 

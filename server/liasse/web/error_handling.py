@@ -48,6 +48,17 @@ def create_error_response(error: ApiError) -> Response:
     )
 
 
+def _get_field_name(failure: dict[str, Any]) -> str:
+    """Empty for the body as a whole. The location of a syntax error is an offset."""
+    return "" if failure["type"] == "json_invalid" else ".".join(map(str, failure["loc"][1:]))
+
+
+def _describe_failure(failure: dict[str, Any]) -> str:
+    if name := _get_field_name(failure):
+        return f"{name}: {failure['msg'].removeprefix('Value error, ')}"
+    return "The body must be a JSON object, with Content-Type: application/json."
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> Response:
@@ -56,9 +67,9 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:
         # The rejected input is left out: it may be a password.
-        failures = [(".".join(map(str, item["loc"][1:])), item) for item in error.errors()]
-        fields = [{"name": name, "reason": failure["type"]} for name, failure in failures]
-        message = "; ".join(f"{name or 'body'}: {failure['msg']}" for name, failure in failures)
+        failures = error.errors()
+        fields = [{"name": _get_field_name(item), "reason": item["type"]} for item in failures]
+        message = "; ".join(map(_describe_failure, failures))
         return create_error_response(
             ApiError(ErrorCode.VALIDATION_FAILED, message, {"fields": fields})
         )

@@ -68,3 +68,9 @@ def test_password_that_changes_during_the_sign_in_is_refused(user, sign_in, monk
     monkeypatch.setattr(service, "check_password", change_password_during_check)
 
     assert get_error(sign_in(user.email)) == (401, "invalid_credentials")
+
+
+def test_invisible_marks_around_a_pasted_address_are_ignored(client, user):
+    login = {"email": f"\u202a{user.email}\u200b\u202c", "password": PASSWORD}
+
+    assert client.post("/auth/login", json=login).status_code == 200

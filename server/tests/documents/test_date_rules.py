@@ -62,3 +62,10 @@ def test_edit_is_checked_against_the_stored_issue_date(user):
     response = user.patch(f"/documents/{document['id']}", json={"expiresAt": "2020-05-03"})
 
     assert get_refused_fields(response) == [{"name": "expiresAt", "reason": "expiry_before_issue"}]
+
+
+@pytest.mark.parametrize("text", ["04/01/2026", "20260104", "86400"])
+def test_date_in_another_format_is_refused_with_the_expected_one(user, text):
+    response = user.upload_file(issuedAt=text)
+
+    assert response.json()["message"] == "issuedAt: date must have the format YYYY-MM-DD"

@@ -80,6 +80,20 @@ def test_empty_fields_count_as_omitted(user):
     assert user.upload_file(issuedAt="", docType="", title="").status_code == 201
 
 
+def test_whitespace_around_a_field_is_ignored(user):
+    assert user.upload_file(issuedAt=" 2026-01-04\n", title=" ").json()["issuedAt"] == "2026-01-04"
+
+
+def test_spaces_in_a_file_password_are_kept(user):
+    content = create_text_pdf(password=" secret ")
+
+    assert user.upload_file(content, password=" secret ").status_code == 201
+
+
+def test_file_name_does_not_repeat_the_extension_of_a_title(user):
+    assert user.upload_file(title="Bail.PDF").json()["fileName"] == "Bail.pdf"
+
+
 def test_subtype_implies_its_type(user):
     assert user.upload_file(subtype="passport").json()["docType"] == "id_document"
 

@@ -29,6 +29,12 @@ def test_a_draft_cannot_be_bundled(rental):
     assert get_error(rental.request_bundle()) == (409, "procedure_not_ready")
 
 
+def test_a_refused_build_names_what_is_missing(user):
+    response = ProcedureClient(user, "power_of_attorney").request_bundle()
+
+    assert response.json()["details"] == {"missing": ["identity", "form"]}
+
+
 def test_a_build_stores_one_document_and_makes_the_procedure_bundled(
     user, ready_rental, build_bundle
 ):

@@ -15,7 +15,7 @@ from liasse.procedures import bundle_run
 from liasse.procedures.bundle_queue import LOST_JOB_DELAY, MAX_ATTEMPT_COUNT, requeue_lost_jobs
 from liasse.procedures.bundle_run import run_bundle_job
 from liasse.procedures.models import Procedure
-from liasse.procedures.service import describe_procedure
+from liasse.procedures.queries import describe_procedure
 from tests.pdf.fixtures.pdfs import create_dynamic_xfa_pdf
 from tests.procedures.scenarios import add_bill
 

@@ -2,7 +2,7 @@ from dev.seed.accounts import Login, create_account
 from liasse.accounts.models import User
 from liasse.database.transaction import begin_transaction
 from liasse.languages import Language
-from liasse.procedures.service import list_procedures
+from liasse.procedures.queries import list_procedures
 
 
 def test_the_demo_account_has_a_draft_a_ready_and_a_closed_procedure(services):

@@ -71,6 +71,14 @@ def test_fifth_wrong_code_revokes_the_share(share, submit_code, reload_share):
     assert reload_share(share)["revocationReason"] == "wrong_codes"
 
 
+def test_wrong_code_counts_after_an_unlock_too(share, submit_code, reload_share):
+    submit_code(share, "0482")
+
+    submit_code(share, "1111")
+
+    assert reload_share(share)["failedCodeTries"] == 1
+
+
 def test_exactly_five_of_fifty_concurrent_wrong_codes_count(share, submit_code, reload_share):
     responses = run_concurrently(lambda code: submit_code(share, str(code)), range(1000, 1050))
 

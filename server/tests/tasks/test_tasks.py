@@ -15,6 +15,10 @@ def list_titles(user):
     return [task["title"] for task in user.get("/tasks").json()["items"]]
 
 
+def test_task_names_its_owner(user):
+    assert user.post("/tasks", json={"title": "Call"}).json()["userId"] == user.id
+
+
 def test_reminder_defaults_to_3_days_before(user):
     assert create_task(user, dueAt="2030-01-16T09:00:00Z")["remindAt"] == "2030-01-13T09:00:00Z"
 

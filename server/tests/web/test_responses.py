@@ -33,6 +33,13 @@ def test_unknown_route_has_the_error_body(client):
     assert client.get("/unknown").json().keys() == {"code", "message", "details"}
 
 
+@pytest.mark.parametrize("content_type", ["application/json", "application/x-www-form-urlencoded"])
+def test_body_that_is_not_json_is_refused_with_its_cause(client, content_type):
+    response = client.post("/auth/login", content="a=b", headers={"Content-Type": content_type})
+
+    assert response.json()["message"].startswith("The body must be a JSON object")
+
+
 def test_oversized_json_body_is_refused(client):
     response = client.post("/auth/login", json={"email": "a" * 1_000_000})
 

@@ -22,7 +22,7 @@ from liasse.database.transaction import Transaction
 from liasse.documents.models import Document
 from liasse.documents.serialization import EXTENSION_BY_MEDIA_TYPE, serialize_document
 from liasse.languages import Language
-from liasse.procedures.service import list_procedures
+from liasse.procedures.queries import list_procedures
 from liasse.shares.serialization import serialize_shares
 from liasse.shares.service import list_shares
 from liasse.tasks.models import Task

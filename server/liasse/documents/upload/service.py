@@ -21,9 +21,11 @@ def build_incoming_file(transaction: Transaction, parts: list[Part]) -> Incoming
     file_parts = [part for part in parts if part.name == "file"]
     source = DocumentSource(fields.source)
     max_file_count = MAX_SCAN_PAGE_COUNT if source is DocumentSource.SCAN else 1
-    if not 1 <= len(file_parts) <= max_file_count:
-        message = f"source={source} takes 1 to {max_file_count} files, not {len(file_parts)}."
-        raise InvalidFieldError("file", "too_many_parts" if file_parts else "missing", message)
+    if not file_parts:
+        raise InvalidFieldError("file", "missing", "The body has no part named file.")
+    if len(file_parts) > max_file_count:
+        message = f"{len(file_parts)} file parts exceed {max_file_count} for source={source}."
+        raise InvalidFieldError("file", "too_many_parts", message)
     check_file_size(sum(part.size_bytes for part in file_parts))
     contents = [part.read_content() for part in file_parts]
     if fields.sha256:
@@ -42,6 +44,7 @@ def build_incoming_file(transaction: Transaction, parts: list[Part]) -> Incoming
 
 def _parse_fields(parts: list[Part]) -> UploadFields:
     values = {part.name: decode_text(part.read_content()) for part in parts}
+    values = {name: text if name == "password" else text.strip() for name, text in values.items()}
     try:
         return UploadFields.model_validate({name: text for name, text in values.items() if text})
     except ValidationError as error:

@@ -69,7 +69,7 @@ def unlock_share(
     visit: CurrentVisit,
     code: Annotated[str, Form()] = "",
 ) -> Response:
-    if visit.is_code_required:
+    if visit.share.code_hash:
         try:
             code = normalize_code(code)
         except ValueError:

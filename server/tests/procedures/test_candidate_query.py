@@ -8,9 +8,9 @@ from sqlalchemy import insert
 from liasse.database.transaction import begin_transaction
 from liasse.documents.models import Document
 from liasse.documents.taxonomy import DOC_TYPE_BY_SUBTYPE, DocType
+from liasse.procedures.candidate_query import load_candidates
 from liasse.procedures.checklist import Choices
 from liasse.procedures.matching import match_template
-from liasse.procedures.shortlist import load_candidates
 from liasse.procedures.templates import TEMPLATES
 from tests.procedures.candidates import TODAY
 from tests.procedures.scenarios import ProcedureClient
@@ -56,35 +56,35 @@ def insert_random_documents(services, user_id, document_count, seed, **columns):
     return [row["id"] for row in rows]
 
 
-def load_shortlist(services, user, chosen_doc_ids=()):
+def query_candidates(services, user, chosen_doc_ids=()):
     with begin_transaction(services) as transaction:
         transaction.now = datetime.combine(TODAY, time(12), UTC)
         return load_candidates(transaction, user.id, TEMPLATES.keys(), chosen_doc_ids)
 
 
 def match_all_templates(candidates):
-    return [match_template(each, candidates, Choices(), TODAY) for each in TEMPLATES.values()]
+    return [match_template(item, candidates, Choices(), TODAY) for item in TEMPLATES.values()]
 
 
 @pytest.mark.parametrize(("seed", "document_count"), [(0, 60), (1, 400), (2, 3000), (5, 3000)])
-def test_the_shortlist_matches_as_the_whole_safe_does(services, user, seed, document_count):
+def test_the_candidates_match_as_the_whole_safe_does(services, user, seed, document_count):
     all_ids = insert_random_documents(services, user.id, document_count, seed)
 
-    shortlist = load_shortlist(services, user)
+    candidates = query_candidates(services, user)
 
-    whole_safe = load_shortlist(services, user, chosen_doc_ids=all_ids)
-    assert len(shortlist) < len(whole_safe)
-    assert match_all_templates(shortlist) == match_all_templates(whole_safe)
+    all_documents = query_candidates(services, user, chosen_doc_ids=all_ids)
+    assert len(candidates) < len(all_documents)
+    assert match_all_templates(candidates) == match_all_templates(all_documents)
 
 
 @pytest.mark.parametrize("doc_type", [DocType.BANK_STATEMENT, DocType.TAX])
 def test_a_dense_series_matches_as_in_the_whole_safe(services, user, doc_type):
     all_ids = insert_random_documents(services, user.id, 200, 1, doc_type=doc_type, subtype=None)
 
-    shortlist = load_shortlist(services, user)
+    candidates = query_candidates(services, user)
 
-    whole_safe = load_shortlist(services, user, chosen_doc_ids=all_ids)
-    assert match_all_templates(shortlist) == match_all_templates(whole_safe)
+    all_documents = query_candidates(services, user, chosen_doc_ids=all_ids)
+    assert match_all_templates(candidates) == match_all_templates(all_documents)
 
 
 def test_an_undated_pay_slip_of_a_large_safe_stays_in_its_series(services, user):
@@ -97,7 +97,7 @@ def test_an_undated_pay_slip_of_a_large_safe_stays_in_its_series(services, user)
     insert_random_documents(services, user.id, 5, 0, **undated, period_month="2019-05")
     insert_random_documents(services, user.id, 120, 0, **pay_slip)
 
-    assert november_id in {candidate.id for candidate in load_shortlist(services, user)}
+    assert november_id in {candidate.id for candidate in query_candidates(services, user)}
 
 
 def test_the_query_count_does_not_grow_with_the_procedures(user, engine, ready_rental):
