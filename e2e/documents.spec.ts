@@ -2,8 +2,13 @@ import type { Connection, Document, DocumentPage } from '@liasse/api-client';
 import { readFile } from 'node:fs/promises';
 
 import { enterPin, expect, test } from './support';
-import { getDocumentRow, getPreviewPages, openDocument } from './support/documents';
-import { openDocumentsTab, pressViewerMenuItem } from './support/documents';
+import {
+  getDocumentRow,
+  getPreviewPages,
+  openDocument,
+  openDocumentsTab,
+  pressViewerMenuItem,
+} from './support/documents';
 
 const BILL_TITLE = 'Facture d’électricité';
 const NOTICE_TITLE = 'Avis d’impôt';

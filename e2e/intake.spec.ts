@@ -10,8 +10,14 @@ import {
   waitForHeading,
   type AccountApi,
 } from './support';
-import { createMixedFiles, openAddMenu, pickThroughMenu, scanThroughMenu } from './support/upload';
-import { submitUploadForm, throttleUploads } from './support/upload';
+import {
+  createMixedFiles,
+  openAddMenu,
+  pickThroughMenu,
+  scanThroughMenu,
+  submitUploadForm,
+  throttleUploads,
+} from './support/upload';
 
 async function listDocuments(api: AccountApi) {
   return (await api.getJson<{ items: Document[] }>('/documents')).items;

@@ -2,8 +2,13 @@ import type { Document, DocumentChanges } from '@liasse/api-client';
 import type { Page } from '@playwright/test';
 
 import { API_ORIGIN, expect, getExactButton, test } from '../support';
-import { getDocumentRow, getPreviewPages, openDocument } from '../support/documents';
-import { openDocumentsTab, pressViewerMenuItem } from '../support/documents';
+import {
+  getDocumentRow,
+  getPreviewPages,
+  openDocument,
+  openDocumentsTab,
+  pressViewerMenuItem,
+} from '../support/documents';
 
 const CHANGES_URL = `${API_ORIGIN}/document-changes*`;
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error' } };

@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { API_ORIGIN, enterPin, expect, getButton, test, waitForHeading } from '../support';
-import { createMixedFiles, openAddMenu, pickThroughMenu, scanThroughMenu } from '../support/upload';
-import { submitUploadForm, throttleUploads } from '../support/upload';
+import {
+  createMixedFiles,
+  openAddMenu,
+  pickThroughMenu,
+  scanThroughMenu,
+  submitUploadForm,
+  throttleUploads,
+} from '../support/upload';
 
 function pressButton(page: Page, name: string) {
   return getButton(page, name).last().click();

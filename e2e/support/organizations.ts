@@ -12,7 +12,7 @@ export interface TestConnection {
   consentRequest: { authorizationUrl: string } | null;
 }
 
-export async function waitForSync(api: AccountApi, connectionId: string): Promise<TestConnection> {
+async function waitForSync(api: AccountApi, connectionId: string): Promise<TestConnection> {
   const getConnection = (): Promise<TestConnection> => api.getJson(`/connections/${connectionId}`);
   await expect.poll(getConnection, { timeout: 60_000 }).toMatchObject({ isSyncing: false });
   return getConnection();

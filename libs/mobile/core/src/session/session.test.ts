@@ -1,6 +1,12 @@
 import { getAccount } from '@liasse/api-client';
-import { failWithNetworkError, startSignedInRuntime, StubError, TEST_ACCOUNT } from '../testing';
-import { startTestRuntime, type RecordedRequest } from '../testing';
+import {
+  failWithNetworkError,
+  startSignedInRuntime,
+  startTestRuntime,
+  StubError,
+  TEST_ACCOUNT,
+  type RecordedRequest,
+} from '../testing';
 
 const UNAUTHORIZED = new StubError(401, 'unauthorized');
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };

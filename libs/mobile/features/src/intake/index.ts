@@ -5,4 +5,5 @@ export * from './scanPages';
 export * from './uploadBatch';
 export * from './uploadRemedy';
 export * from './uploadWrite';
+export * from './usePickedFiles';
 export * from './useScanReview';

@@ -1,5 +1,4 @@
-import type { Document, ProcedureRequirement } from '@liasse/api-client';
-import type { RequirementChoice } from '@liasse/api-client';
+import type { Document, ProcedureRequirement, RequirementChoice } from '@liasse/api-client';
 import type { DocumentKind } from '../documents/documentTypes';
 import type { DocumentEdit } from '../documents/queuedChanges';
 import type { UploadPreset } from '../intake/uploadWrite';

@@ -1,5 +1,5 @@
 import { createTestProcedure, createTestRequirement, createTestWordingContext } from '../testing';
-import { describeDeadline, describeProcedure, listRequirementsLapsingBy } from './schedule';
+import { describeDeadline, describeProcedure, listRequirementsExpiringBy } from './schedule';
 
 const context = createTestWordingContext();
 
@@ -32,7 +32,7 @@ test.each([
   ['2027-04-04', 0],
   ['2027-04-05', 1],
 ])('a bill good until 4 April lapses by %s for %i requirement', (date, expectedCount) => {
-  expect(listRequirementsLapsingBy(createTestProcedure(), date)).toHaveLength(expectedCount);
+  expect(listRequirementsExpiringBy(createTestProcedure(), date)).toHaveLength(expectedCount);
 });
 
 test('a bill that is already too old is not blamed on the appointment', () => {
@@ -40,7 +40,7 @@ test('a bill that is already too old is not blamed on the appointment', () => {
     createTestRequirement({ reason: 'max_age_exceeded', validUntil: '2026-11-04' }),
   ];
 
-  expect(listRequirementsLapsingBy(createTestProcedure({ requirements }), '2027-03-01')).toEqual(
+  expect(listRequirementsExpiringBy(createTestProcedure({ requirements }), '2027-03-01')).toEqual(
     [],
   );
 });

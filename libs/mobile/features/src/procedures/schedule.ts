@@ -59,7 +59,7 @@ function describeSchedule(procedure: Procedure, context: WordingContext): string
 }
 
 /** The requirements whose document counts today but will not on `date`. */
-export function listRequirementsLapsingBy(
+export function listRequirementsExpiringBy(
   { requirements }: Procedure,
   date: CalendarDate,
 ): ProcedureRequirement[] {

@@ -1,6 +1,11 @@
 import { getParisDate } from '@liasse/core';
-import type { Clock, Formatters, Notifications, ScheduledNotification } from '@liasse/core';
-import type { TFunction } from '@liasse/core';
+import type {
+  Clock,
+  Formatters,
+  Notifications,
+  ScheduledNotification,
+  TFunction,
+} from '@liasse/core';
 import { getReminderTimes } from './reminderTimes';
 import type { ListedTask } from './taskOverlay';
 import { describeTaskDate } from './taskWording';

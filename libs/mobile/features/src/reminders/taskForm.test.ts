@@ -1,6 +1,12 @@
 import { createTestTask, getJanuaryInstant } from '../testing';
-import { createTaskFormSchema, EMPTY_TASK_FORM, getTaskChanges } from './taskForm';
-import { toTaskFields, toTaskFormValues, type TaskFormValues } from './taskForm';
+import {
+  createTaskFormSchema,
+  EMPTY_TASK_FORM,
+  getTaskChanges,
+  toTaskFields,
+  toTaskFormValues,
+  type TaskFormValues,
+} from './taskForm';
 
 const VALUES = { ...EMPTY_TASK_FORM, title: 'Call the agency', date: '2027-01-16' };
 const PAST_REMINDER = { reminder: 'custom', reminderDate: '2027-01-10' } as const;

@@ -1,5 +1,10 @@
-import type { BuiltBundle, BundleJob, Procedure } from '@liasse/api-client';
-import type { ProcedureRequirement, ProcedureTemplate } from '@liasse/api-client';
+import type {
+  BuiltBundle,
+  BundleJob,
+  Procedure,
+  ProcedureRequirement,
+  ProcedureTemplate,
+} from '@liasse/api-client';
 import { createFormatters, createI18n, getParisDate, type Language } from '@liasse/core';
 import { TEST_TIME } from '@liasse/core/testing';
 import type { WordingContext } from '../procedures/wording';

@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { failWithNetworkError, fillField, pressButton, renderWithRuntime } from '../testing';
-import { startSignedInRuntime, startTestRuntime, StubError, type ApiStubs } from '../testing';
+import {
+  failWithNetworkError,
+  fillField,
+  pressButton,
+  renderWithRuntime,
+  startSignedInRuntime,
+  startTestRuntime,
+  StubError,
+  type ApiStubs,
+} from '../testing';
 import { AuthNavigator } from './AuthNavigator';
 
 async function renderAuth(stubs: ApiStubs = {}) {

@@ -1,7 +1,13 @@
 import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { getDeletionImpact, getProcedureTitle, useActiveShares } from '@liasse/features';
-import { useDeleteDocument, useProcedures, useShares } from '@liasse/features';
+import {
+  getDeletionImpact,
+  getProcedureTitle,
+  useActiveShares,
+  useDeleteDocument,
+  useProcedures,
+  useShares,
+} from '@liasse/features';
 import { ConfirmSheet, Notice, showFlashMessage } from '@liasse/ui';
 import type { ReactElement } from 'react';
 

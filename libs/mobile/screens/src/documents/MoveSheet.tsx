@@ -1,9 +1,23 @@
 import type { Document } from '@liasse/api-client';
 import { useTranslation } from '@liasse/core';
-import { listFolders, MAX_DOCUMENT_NAME_LENGTH, resolveFolderName } from '@liasse/features';
-import { useConnections, useDocuments, useUpdateDocument } from '@liasse/features';
-import { ActionRow, Card, ListRow, Monogram, Section, Sheet } from '@liasse/ui';
-import { showFlashMessage, TextPromptSheet } from '@liasse/ui';
+import {
+  listFolders,
+  MAX_DOCUMENT_NAME_LENGTH,
+  resolveFolderName,
+  useConnections,
+  useDocuments,
+  useUpdateDocument,
+} from '@liasse/features';
+import {
+  ActionRow,
+  Card,
+  ListRow,
+  Monogram,
+  Section,
+  Sheet,
+  showFlashMessage,
+  TextPromptSheet,
+} from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 
 type Destination = Pick<Document, 'folder'> | Pick<Document, 'connectionId'>;

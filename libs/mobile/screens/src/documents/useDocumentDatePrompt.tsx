@@ -1,8 +1,18 @@
 import type { Document } from '@liasse/api-client';
-import { parseCalendarDate, toCalendarDate, useFormatters, useToday } from '@liasse/core';
-import { useTranslation, type CalendarDate } from '@liasse/core';
-import { extendIdCardExpiry, getLatestIssueDate, needsIdCardQuestion } from '@liasse/features';
-import { useUpdateDocument } from '@liasse/features';
+import {
+  parseCalendarDate,
+  toCalendarDate,
+  useFormatters,
+  useToday,
+  useTranslation,
+  type CalendarDate,
+} from '@liasse/core';
+import {
+  extendIdCardExpiry,
+  getLatestIssueDate,
+  needsIdCardQuestion,
+  useUpdateDocument,
+} from '@liasse/features';
 import { Card, ListRow, Sheet, Text } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { DateTimeSheet, type DateTimeSheetProps } from '../shared/DateTimeSheet';

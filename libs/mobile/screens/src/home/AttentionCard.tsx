@@ -10,12 +10,12 @@ import { getConnectionNotice } from '../organizations/statusViewModel';
 export function AttentionCard({ connections }: { connections: Connection[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const stalledConnections = connections.filter(needsAttention);
-  if (stalledConnections.length === 0) return null;
+  const failingConnections = connections.filter(needsAttention);
+  if (failingConnections.length === 0) return null;
 
   return (
     <Card>
-      {stalledConnections.map((connection) => {
+      {failingConnections.map((connection) => {
         const notice = getConnectionNotice(connection, t);
         return (
           <ListRow

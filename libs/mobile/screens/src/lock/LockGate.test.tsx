@@ -1,7 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { enterPin, fillField, pressButton, renderWithRuntime, TEST_PIN } from '../testing';
-import { startSignedInRuntime, startTestRuntime, StubError, type ApiStubs } from '../testing';
+import {
+  enterPin,
+  fillField,
+  pressButton,
+  renderWithRuntime,
+  startSignedInRuntime,
+  startTestRuntime,
+  StubError,
+  TEST_PIN,
+  type ApiStubs,
+} from '../testing';
 import { LockGate } from './LockGate';
 
 const gatedContent = (

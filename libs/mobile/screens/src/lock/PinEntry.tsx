@@ -1,6 +1,15 @@
 import { PIN_LENGTH, useErrorMessage, useTranslation } from '@liasse/core';
-import { Heading, Keypad, Logo, PinDots, Stack, Text, useAnnouncement } from '@liasse/ui';
-import { MAX_PINNED_FONT_SCALE, type IconAction } from '@liasse/ui';
+import {
+  Heading,
+  Keypad,
+  Logo,
+  MAX_PINNED_FONT_SCALE,
+  PinDots,
+  Stack,
+  Text,
+  useAnnouncement,
+  type IconAction,
+} from '@liasse/ui';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 

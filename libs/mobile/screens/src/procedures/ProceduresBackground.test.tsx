@@ -1,7 +1,11 @@
 import type { Document, Procedure } from '@liasse/api-client';
 import { uploadWrite, type ChecklistTarget } from '@liasse/features';
-import { acceptUpload, createTestFile } from '@liasse/features/testing';
-import { createTestProcedure, createTestRequirement } from '@liasse/features/testing';
+import {
+  acceptUpload,
+  createTestFile,
+  createTestProcedure,
+  createTestRequirement,
+} from '@liasse/features/testing';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../testing';
 import { ProceduresBackground } from './ProceduresBackground';

@@ -1,7 +1,14 @@
 import { useTranslation } from '@liasse/core';
-import { isAllowedInProcedure, planAddition, useEditProcedure } from '@liasse/features';
-import { useProcedures, useUpdateDocument, useUploadResults } from '@liasse/features';
-import { usePrefetchProcedureTemplates, type UploadResult } from '@liasse/features';
+import {
+  isAllowedInProcedure,
+  planAddition,
+  useEditProcedure,
+  usePrefetchProcedureTemplates,
+  useProcedures,
+  useUpdateDocument,
+  useUploadResults,
+  type UploadResult,
+} from '@liasse/features';
 import { showFlashMessage } from '@liasse/ui';
 import { useEffect, useEffectEvent, useRef } from 'react';
 

@@ -1,5 +1,10 @@
-import { describeNextReminder, getOpenTasks, useTasks } from '@liasse/features';
-import { useTaskWordingContext, type ListedTask } from '@liasse/features';
+import {
+  describeNextReminder,
+  getOpenTasks,
+  useTasks,
+  useTaskWordingContext,
+  type ListedTask,
+} from '@liasse/features';
 import { ActionRow, Card, DateBadge, ListRow, Section } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { useOrganizationNames } from '../documents/useOrganizationNames';

@@ -1,5 +1,11 @@
-import { describeTaskDate, describeTaskDelay, describeTaskSnooze } from '@liasse/features';
-import { isRenewalDue, type ListedTask, type TaskWordingContext } from '@liasse/features';
+import {
+  describeTaskDate,
+  describeTaskDelay,
+  describeTaskSnooze,
+  isRenewalDue,
+  type ListedTask,
+  type TaskWordingContext,
+} from '@liasse/features';
 import { Checkbox, ListRow, RowIconButton, Text } from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { QueuedIcon } from '../shared/QueuedIcon';

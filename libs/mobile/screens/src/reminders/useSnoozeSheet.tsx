@@ -1,6 +1,12 @@
 import { usePlatform } from '@liasse/core';
-import { capitalizeText, describeTaskSnooze, formatTaskInstant } from '@liasse/features';
-import { getMorningTime, getSnoozePresets, useTaskWordingContext } from '@liasse/features';
+import {
+  capitalizeText,
+  describeTaskSnooze,
+  formatTaskInstant,
+  getMorningTime,
+  getSnoozePresets,
+  useTaskWordingContext,
+} from '@liasse/features';
 import type { ListedTask, SnoozePreset } from '@liasse/features';
 import { MenuSheet, type IconName } from '@liasse/ui';
 import { addDays } from 'date-fns/addDays';

@@ -1,5 +1,11 @@
-import { parseCalendarDate, toCalendarDate, useFormatters, useToday } from '@liasse/core';
-import { useTranslation, type CalendarDate } from '@liasse/core';
+import {
+  parseCalendarDate,
+  toCalendarDate,
+  useFormatters,
+  useToday,
+  useTranslation,
+  type CalendarDate,
+} from '@liasse/core';
 import { SelectField, type FieldProps } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';

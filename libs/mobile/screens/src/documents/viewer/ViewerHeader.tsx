@@ -1,8 +1,26 @@
 import { useFormatters, useTranslation } from '@liasse/core';
-import { capitalizeText, createConfirmationEdit, getConfirmableFields } from '@liasse/features';
-import { hasOpenIdCardQuestion, useRefusedDate, type LibraryDocument } from '@liasse/features';
-import { Button, Chip, ChipRow, createThemedStyles, Heading, Icon, Notice } from '@liasse/ui';
-import { Stack, Text, useHaptics, useIsLargeText, type Action } from '@liasse/ui';
+import {
+  capitalizeText,
+  createConfirmationEdit,
+  getConfirmableFields,
+  hasOpenIdCardQuestion,
+  useRefusedDate,
+  type LibraryDocument,
+} from '@liasse/features';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  createThemedStyles,
+  Heading,
+  Icon,
+  Notice,
+  Stack,
+  Text,
+  useHaptics,
+  useIsLargeText,
+  type Action,
+} from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { FIELD_ICONS } from './fieldIcons';

@@ -1,7 +1,11 @@
 import type { Document } from '@liasse/api-client';
 import { useToday, useTranslation } from '@liasse/core';
-import { getLatestPeriodMonth, MAX_DOCUMENT_NAME_LENGTH } from '@liasse/features';
-import { useUpdateDocument, type DocumentEdit } from '@liasse/features';
+import {
+  getLatestPeriodMonth,
+  MAX_DOCUMENT_NAME_LENGTH,
+  useUpdateDocument,
+  type DocumentEdit,
+} from '@liasse/features';
 import { TextPromptSheet } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { DocumentTypeSheet } from '../DocumentTypeSheet';

@@ -1,8 +1,22 @@
 import { useTranslation } from '@liasse/core';
-import { MAX_DOCUMENT_NAME_LENGTH, useConnections, useDocuments } from '@liasse/features';
-import { listFolders, resolveFolderName, type UploadDestination } from '@liasse/features';
-import { ActionRow, Card, ListRow, Monogram, Section, SelectField, Sheet } from '@liasse/ui';
-import { TextPromptSheet } from '@liasse/ui';
+import {
+  listFolders,
+  MAX_DOCUMENT_NAME_LENGTH,
+  resolveFolderName,
+  useConnections,
+  useDocuments,
+  type UploadDestination,
+} from '@liasse/features';
+import {
+  ActionRow,
+  Card,
+  ListRow,
+  Monogram,
+  Section,
+  SelectField,
+  Sheet,
+  TextPromptSheet,
+} from '@liasse/ui';
 import { useMemo, useState, type ReactElement } from 'react';
 
 interface DestinationFieldProps {

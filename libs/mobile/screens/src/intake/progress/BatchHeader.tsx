@@ -1,7 +1,15 @@
 import { useTranslation } from '@liasse/core';
 import type { BatchSummary } from '@liasse/features';
-import { createThemedStyles, Heading, IconTile, ProgressRing, Text } from '@liasse/ui';
-import { useAnnouncement, type IconName, type Tone } from '@liasse/ui';
+import {
+  createThemedStyles,
+  Heading,
+  IconTile,
+  ProgressRing,
+  Text,
+  useAnnouncement,
+  type IconName,
+  type Tone,
+} from '@liasse/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

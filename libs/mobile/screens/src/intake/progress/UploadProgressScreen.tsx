@@ -1,6 +1,11 @@
 import { useIsOnline, useTranslation } from '@liasse/core';
-import { getBatchItems, summarizeBatch, useQueuedUploads } from '@liasse/features';
-import { useUploadResults, type BatchItem } from '@liasse/features';
+import {
+  getBatchItems,
+  summarizeBatch,
+  useQueuedUploads,
+  useUploadResults,
+  type BatchItem,
+} from '@liasse/features';
 import { Button, CardList, Screen, useHaptics } from '@liasse/ui';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';

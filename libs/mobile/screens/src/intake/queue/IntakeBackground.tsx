@@ -1,6 +1,12 @@
 import { useTranslation } from '@liasse/core';
-import { useAccount, useQueuedUploads, useRetryQuotaRefusals } from '@liasse/features';
-import { useUploadResults, type QueuedUpload, type UploadResult } from '@liasse/features';
+import {
+  useAccount,
+  useQueuedUploads,
+  useRetryQuotaRefusals,
+  useUploadResults,
+  type QueuedUpload,
+  type UploadResult,
+} from '@liasse/features';
 import { showFlashMessage } from '@liasse/ui';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';

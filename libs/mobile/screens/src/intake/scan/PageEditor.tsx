@@ -1,7 +1,13 @@
 import { useTranslation } from '@liasse/core';
 import type { ScanAction, ScanDraft, ScanPage } from '@liasse/features';
-import { Card, createThemedStyles, hideFlashMessage, IconButton } from '@liasse/ui';
-import { showFlashMessage, useAnnouncement } from '@liasse/ui';
+import {
+  Card,
+  createThemedStyles,
+  hideFlashMessage,
+  IconButton,
+  showFlashMessage,
+  useAnnouncement,
+} from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Toolbar } from '../../documents/Toolbar';

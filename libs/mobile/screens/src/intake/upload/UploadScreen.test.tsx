@@ -1,5 +1,4 @@
-import { createTestChanges, createTestDocument } from '@liasse/features/testing';
-import { createTestFile } from '@liasse/features/testing';
+import { createTestChanges, createTestDocument, createTestFile } from '@liasse/features/testing';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../testing';
 import { renderIntake } from '../../testing/renderIntake';

@@ -1,9 +1,16 @@
-import { usePlatform, useTranslation, type PickedFile } from '@liasse/core';
-import { checkPickedFile, useQueueFiles } from '@liasse/features';
-import type { CheckedFile, UploadMetadata } from '@liasse/features';
-import { ActionRow, Button, Card, EmptyState, ListRow, PaperStack, Screen } from '@liasse/ui';
-import { Spinner } from '@liasse/ui';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from '@liasse/core';
+import { usePickedFiles, useQueueFiles, type UploadMetadata } from '@liasse/features';
+import {
+  ActionRow,
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  PaperStack,
+  Screen,
+  Spinner,
+} from '@liasse/ui';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
 import { ErrorNotice } from '../../shared/ErrorNotice';
@@ -15,18 +22,11 @@ import { FileRow } from './FileRow';
 export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): ReactElement {
   const { batchId, preset = {} } = route.params;
   const { t } = useTranslation();
-  const { filePicker, fileStore } = usePlatform();
-  const [files, setFiles] = useState<CheckedFile[]>([]);
+  const { files, addFiles, removeFile } = usePickedFiles();
   const [metadata, setMetadata] = useState<UploadMetadata>(preset);
   const queueFiles = useQueueFiles(batchId);
-  const allPickedFiles = useRef<PickedFile[]>([]);
   const picker = useInitialCapture({
-    async capture() {
-      const pickedFiles = await filePicker.pickFiles({ allowsMultiple: true });
-      allPickedFiles.current.push(...pickedFiles);
-      setFiles((previousFiles) => [...previousFiles, ...pickedFiles.map(checkPickedFile)]);
-      return pickedFiles;
-    },
+    capture: addFiles,
     isCancelled: (pickedFiles) => pickedFiles.length === 0,
   });
   const acceptedCount = files.filter((file) => 'file' in file).length;
@@ -36,16 +36,6 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
     message: t('intake.upload.discardMessage'),
     cancelLabel: t('intake.upload.keepFiles'),
   });
-
-  // The copies that were not queued are deleted when the screen closes.
-  useEffect(() => {
-    const pickedFiles = allPickedFiles.current;
-    return () => {
-      for (const picked of pickedFiles) {
-        if (picked.status === 'copied') void fileStore.deleteTemporaryFile(picked.file);
-      }
-    };
-  }, [fileStore]);
 
   function submitFiles(): void {
     queueFiles.mutate(
@@ -89,11 +79,7 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>): Reac
         <>
           <Card>
             {files.map((file, index) => (
-              <FileRow
-                key={index}
-                file={file}
-                onRemove={() => setFiles(files.filter((otherFile) => otherFile !== file))}
-              />
+              <FileRow key={index} file={file} onRemove={() => removeFile(file)} />
             ))}
             {isPicking ? (
               <ListRow

@@ -4,7 +4,7 @@ import {
   DEFAULT_DEADLINE_TIME,
   getLocalDate,
   getRequirementTitle,
-  listRequirementsLapsingBy,
+  listRequirementsExpiringBy,
   toLocalInstant,
   useWordingContext,
 } from '@liasse/features';
@@ -88,15 +88,17 @@ export function AppointmentForm({ procedure, onSave }: ScheduleFormProps): React
 function ValidityNotice(props: { procedure: Procedure; date: CalendarDate }): ReactElement | null {
   const { procedure, date } = props;
   const { t, formatDate } = useWordingContext();
-  const lapsing = listRequirementsLapsingBy(procedure, date);
+  const expiringRequirements = listRequirementsExpiringBy(procedure, date);
 
-  if (lapsing.length > 0) {
+  if (expiringRequirements.length > 0) {
     return (
       <Notice
         tone="warning"
         icon="clock-alert"
         title={t('procedures.schedule.tooOldTitle', { date: formatDate(date, 'long') })}
-        message={lapsing.map((requirement) => getRequirementTitle(requirement, t)).join('\n')}
+        message={expiringRequirements
+          .map((requirement) => getRequirementTitle(requirement, t))
+          .join('\n')}
       />
     );
   }

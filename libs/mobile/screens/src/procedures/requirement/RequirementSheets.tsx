@@ -1,5 +1,9 @@
-import type { Document, Procedure, ProcedureRequirement } from '@liasse/api-client';
-import type { RequirementChoice } from '@liasse/api-client';
+import type {
+  Document,
+  Procedure,
+  ProcedureRequirement,
+  RequirementChoice,
+} from '@liasse/api-client';
 import {
   describeAddition,
   describeRequirement,

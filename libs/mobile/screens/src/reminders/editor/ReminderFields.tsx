@@ -1,5 +1,10 @@
-import { describeReminderTimes, DEFAULT_HOUR, REMINDER_CHOICES } from '@liasse/features';
-import { toTaskFields, useTaskWordingContext } from '@liasse/features';
+import {
+  DEFAULT_HOUR,
+  describeReminderTimes,
+  REMINDER_CHOICES,
+  toTaskFields,
+  useTaskWordingContext,
+} from '@liasse/features';
 import type { ReminderChoice, TaskFormValues } from '@liasse/features';
 import { OptionSheet, SelectField } from '@liasse/ui';
 import { useState, type ReactElement } from 'react';

@@ -1,6 +1,12 @@
 import { usePlatform, useTranslation } from '@liasse/core';
-import { createTaskFormSchema, EMPTY_TASK_FORM, getTaskChanges } from '@liasse/features';
-import { toTaskFields, toTaskFormValues, useEditTask } from '@liasse/features';
+import {
+  createTaskFormSchema,
+  EMPTY_TASK_FORM,
+  getTaskChanges,
+  toTaskFields,
+  toTaskFormValues,
+  useEditTask,
+} from '@liasse/features';
 import type { ListedTask, TaskFormValues } from '@liasse/features';
 import { Button, Screen, Stack } from '@liasse/ui';
 import { useRef, useState, type ReactElement } from 'react';

@@ -1,8 +1,24 @@
-import { capitalizeText, describeReminderTimes, describeTaskDelay } from '@liasse/features';
-import { describeTaskSnooze, hasDueTime, joinDetails } from '@liasse/features';
-import { useTaskWordingContext, type ListedTask } from '@liasse/features';
-import { ActionRow, Button, Card, ListRow, Notice, Screen, Stack } from '@liasse/ui';
-import { StatusPill, useHaptics } from '@liasse/ui';
+import {
+  capitalizeText,
+  describeReminderTimes,
+  describeTaskDelay,
+  describeTaskSnooze,
+  hasDueTime,
+  joinDetails,
+  useTaskWordingContext,
+  type ListedTask,
+} from '@liasse/features';
+import {
+  ActionRow,
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  Screen,
+  Stack,
+  StatusPill,
+  useHaptics,
+} from '@liasse/ui';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/types';
 import { ConnectionStrip } from '../../shared/ConnectionStrip';
