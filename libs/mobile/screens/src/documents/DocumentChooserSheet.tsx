@@ -108,7 +108,8 @@ function ChooserList(props: ChooserListProps): ReactElement {
         onChangeText={(text) => setFilters({ searchText: text })}
       />
       <CardList
-        resetKey={searchText}
+        // A new search starts at the top.
+        key={searchText}
         sections={sections}
         getKey={getDocumentId}
         header={props.children}

@@ -1,16 +1,14 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/**
- * True from the first render with `contentKey` until the next frame, so that off-screen content can
- * wait. A null `contentKey` means that there is no content yet.
- */
-export function useIsFirstFrame(contentKey: string | null = ''): boolean {
-  const [drawnKey, setDrawnKey] = useState<string | null>(null);
+/** True until the first frame with content has been drawn, so that off-screen content can wait. */
+export function useIsFirstFrame(hasContent = true): boolean {
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
 
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => startTransition(() => setDrawnKey(contentKey)));
+    if (!hasContent) return undefined;
+    const frameId = requestAnimationFrame(() => startTransition(() => setIsFirstFrame(false)));
     return () => cancelAnimationFrame(frameId);
-  }, [contentKey]);
+  }, [hasContent]);
 
-  return drawnKey !== contentKey;
+  return isFirstFrame;
 }

@@ -1,7 +1,6 @@
 import { heights } from '@liasse/design-tokens';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useRefreshControl, type RefreshProps } from '../layout/refreshControl';
@@ -19,8 +18,6 @@ export interface CardListProps<Item> extends RefreshProps {
   getKey: (item: Item) => string;
   /** Cells are recycled, so a row must not keep state that belongs to its item. */
   renderItem: (item: Item) => ReactElement;
-  /** When it changes, as on a new search, the list starts again from the top. */
-  resetKey?: string;
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown when no section has an item. */
@@ -34,7 +31,6 @@ export function CardList<Item>({
   sections,
   getKey,
   renderItem,
-  resetKey,
   header,
   footer,
   empty,
@@ -44,16 +40,12 @@ export function CardList<Item>({
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(refreshProps);
-  const listRef = useRef<CardListRef<Item>>(null);
   const entries = useMemo(() => flattenSections(sections), [sections]);
   // FlashList lays out every entry before it draws one, so a first frame gets only a screenful.
   const screenfulCount = Math.ceil(useWindowDimensions().height / heights.row);
-  const isFirstFrame = useIsFirstFrame(entries.length > 0 ? resetKey : null);
+  const isFirstFrame = useIsFirstFrame(entries.length > 0);
   // Laying out a short list costs less than a second pass.
   const isTruncated = isFirstFrame && entries.length > 2 * screenfulCount;
-
-  useImperativeHandle(ref, () => listRef.current as CardListRef<Item>);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
   // FlashList renders every mounted row again when this function changes.
   const renderEntry = useCallback(
@@ -85,7 +77,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
-      ref={listRef}
+      ref={ref}
       data={isTruncated ? entries.slice(0, screenfulCount) : entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}

@@ -5,7 +5,7 @@ import { CardList, ListState, Notice, PaperStack, StatusPill } from '@liasse/ui'
 import type { CardListRef, EmptyStateProps } from '@liasse/ui';
 import { useScrollToTop } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { QueuedUploads } from '../../intake/QueuedUploads';
 import { useAppNavigation } from '../../navigation/types';
 import { useListState } from '../../shared/QueryState';
@@ -36,6 +36,9 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
   const listRef = useRef<CardListRef<LibraryDocument>>(null);
 
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.filters, view.order]);
 
   const noResults: EmptyStateProps = {
     icon: 'search-x',
@@ -83,7 +86,6 @@ export function LibraryList({ query, view, selection, onAdd }: LibraryListProps)
     <CardList
       ref={listRef}
       sections={view.sections}
-      resetKey={JSON.stringify([view.filters, view.order])}
       getKey={getDocumentId}
       renderItem={renderDocument}
       refreshing={isRefreshing}
