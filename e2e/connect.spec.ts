@@ -137,7 +137,7 @@ test('rejected credentials are fixed with Reconnect', async ({ page, t, signIn }
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await page.getByRole('button', { name: 'EDF needs attention' }).click();
+  await page.getByRole('button', { name: 'Check EDF' }).click();
   await page.getByRole('button', { name: 'Reconnect' }).click();
   await submitCredentials(page, t, 'empty');
   await waitUntilConnected(page, t, 'EDF');

@@ -45,7 +45,7 @@ it('leads to a connection that needs action', async () => {
     createTestConnection({ state: 'needs_action', lastError: 'credentials_rejected' }),
   ]);
 
-  await pressButton(/EDF needs attention/);
+  await pressButton(/Check EDF/);
 
   expect(getCurrentRoute()?.params).toEqual({ connectionId: 'connection-1' });
 });

@@ -12,7 +12,7 @@ export const home = {
     message: 'Bills and pay slips arrive on their own.',
     action: 'Connect your first organization',
   },
-  attention: '{{name}} needs attention',
+  attention: 'Check {{name}}',
   storage: {
     label: 'Storage',
     usage: '{{used}} of {{limit}}',

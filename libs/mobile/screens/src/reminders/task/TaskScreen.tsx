@@ -93,7 +93,7 @@ function TaskView({ task }: { task: ListedTask }): ReactElement {
       <Card>
         <ListRow
           icon="calendar"
-          subtitle={t('reminders.task.date')}
+          subtitle={dueAt && t('reminders.task.date')}
           title={
             dueAt
               ? joinDetails([formatDate(dueAt, 'long'), hasDueTime(task) && formatTime(dueAt)])
@@ -102,7 +102,7 @@ function TaskView({ task }: { task: ListedTask }): ReactElement {
         />
         <ListRow
           icon={reminderTimes ? 'bell' : 'bell-off'}
-          subtitle={t('reminders.task.reminder')}
+          subtitle={reminderTimes && t('reminders.task.reminder')}
           title={capitalizeText(reminderTimes ?? t('reminders.task.noReminder'))}
         />
       </Card>
