@@ -22,13 +22,14 @@ async function renderBlockingWebView(): Promise<WebViewProps> {
 }
 
 test.each([
-  [true, false],
-  [undefined, false],
-  [false, true],
-])('with isTopFrame %s, a blocked URL loads: %s', async (isTopFrame, expected) => {
+  [true, 'https://other.test', false],
+  [undefined, 'https://other.test', false],
+  [false, 'https://other.test', true],
+  [false, 'bank://confirm', false],
+])('with isTopFrame %s, the blocked URL %s loads: %s', async (isTopFrame, url, expected) => {
   const props = await renderBlockingWebView();
 
-  const request = { url: 'liasse://consent', isTopFrame } as NavigationRequest;
+  const request = { url, isTopFrame } as NavigationRequest;
 
   expect(props.onShouldStartLoadWithRequest?.(request)).toBe(expected);
 });

@@ -10,7 +10,7 @@ export interface PdfViewProps {
 
 export interface WebViewProps {
   url: string;
-  /** Called before each top-level navigation; returning false blocks it. */
+  /** Called before each top-level navigation or app link; returning false blocks it. */
   onNavigationRequest: (url: string) => boolean;
   /** Reports the URL of the page that is now displayed. */
   onLoad: (url: string) => void;
