@@ -145,7 +145,7 @@ test('viewer', async ({ page, t, api, signIn, captureScreen }) => {
   await getTopButton(page, t('common.close')).click();
 
   await getTopButton(page, t('documents.actions.addToProcedure')).click();
-  await expect(getTopButton(page, t('procedures.templates.rental_file'))).toBeVisible();
+  await expect(page.getByText(t('procedures.addTo.included'))).toBeVisible();
   await captureScreen('add-to-procedure');
   await getTopButton(page, t('common.close')).click();
 

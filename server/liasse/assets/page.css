@@ -149,6 +149,7 @@ input[aria-invalid='true'] {
 
 .button {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 8px;

@@ -7,7 +7,7 @@ import { NewPinEntry } from './NewPinEntry';
 
 export function ChangePinScreen(): ReactElement {
   const { t } = useTranslation();
-  const back = useBackAction();
+  const back = useBackAction(t('settings.shortTitle'));
   const [isVerified, setIsVerified] = useState(false);
 
   function closeScreen(): void {
@@ -16,7 +16,7 @@ export function ChangePinScreen(): ReactElement {
   }
 
   return (
-    <Screen back={back} barTitle={t('lock.changePin')}>
+    <Screen back={back}>
       {isVerified ? (
         <NewPinEntry title={t('lock.chooseNewPin')} onSaved={closeScreen} />
       ) : (

@@ -28,5 +28,5 @@ export function LegalLinks(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  link: { flexShrink: 1, minHeight: 44, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  link: { flexShrink: 1, minHeight: 44, justifyContent: 'center', padding: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
-import { createThemedStyles } from '../theme/theme';
+import { createThemedStyles, useIsLargeText } from '../theme/theme';
 
 export interface HeroCardProps {
   title: string;
@@ -15,9 +15,10 @@ export interface HeroCardProps {
 
 export function HeroCard({ title, subtitle, leading, onPress }: HeroCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => onPress()} style={styles.card}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <Text weight="semibold" color="onBrand">
           {title}

@@ -16,6 +16,7 @@ import { toneColors, type Tone } from '../theme/tones';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Doubled at large text sizes, where a line holds fewer words. */
   titleLines?: number;
   strikethrough?: boolean;
   /** A string, or strings mixed with nested `Text` elements. */
@@ -106,6 +107,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 function RowContent(props: ListRowProps): ReactElement {
   const {
     title,
+    titleLines,
     subtitle,
     subtitleTone = 'neutral',
     icon,
@@ -117,8 +119,8 @@ function RowContent(props: ListRowProps): ReactElement {
   } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  // A long word then needs the row's full width.
-  const isTextFullWidth = useIsNarrowWindow() && isLargeText;
+  // Between `leading` and the chevron, a long word would not fit on one line.
+  const isLeadingStacked = useIsNarrowWindow() && isLargeText && Boolean(leading);
   const valueText = value ? (
     <Text
       variant="caption"
@@ -131,13 +133,13 @@ function RowContent(props: ListRowProps): ReactElement {
   ) : null;
   return (
     <>
-      {!isTextFullWidth && (leading ?? (icon && !isLargeText && <IconTile icon={icon} />))}
+      {!isLeadingStacked && (leading ?? (icon && !isLargeText && <IconTile icon={icon} />))}
       <View style={styles.text}>
-        {isTextFullWidth && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
+        {isLeadingStacked && <View style={styles.stackedLeading}>{leading}</View>}
         <Text
           weight="medium"
           color={props.titleColor}
-          numberOfLines={props.titleLines}
+          numberOfLines={titleLines && isLargeText ? titleLines * 2 : titleLines}
           style={props.strikethrough && styles.strikethrough}
         >
           {title}
@@ -156,7 +158,7 @@ function RowContent(props: ListRowProps): ReactElement {
       {props.statusIcon}
       {selected !== undefined && selectionRole === 'switch' && <SwitchTrack value={selected} />}
       {selected !== undefined && selectionRole !== 'switch' && <CheckMark checked={selected} />}
-      {props.chevron && !isTextFullWidth && (
+      {props.chevron && !isLeadingStacked && (
         <Icon name="chevron-right" size={18} color="textMuted" />
       )}
     </>

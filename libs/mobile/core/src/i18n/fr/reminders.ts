@@ -18,7 +18,7 @@ export const reminders: typeof en = {
   late_one: '{{count}} jour de retard',
   late_other: '{{count}} jours de retard',
   snoozedUntil: 'Rappel reporté : {{date}}',
-  dayAndTime: '{{day}} à {{time}}',
+  dayAndTime: '{{day}} à {{time}}',
   thenSeparator: ', puis ',
   add: 'Ajouter un rappel',
   markDone: 'Marquer comme terminé',
