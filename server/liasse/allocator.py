@@ -19,6 +19,11 @@ def limit_retained_memory() -> None:
     if _glibc:
         _glibc.mallopt(_M_MMAP_THRESHOLD, _SMALL_BUFFER_BYTES)
         _glibc.mallopt(_M_TRIM_THRESHOLD, _SMALL_BUFFER_BYTES)
+    release_free_memory()
+
+
+def release_free_memory() -> None:
+    if _glibc:
         _glibc.malloc_trim(0)
 
 

@@ -11,6 +11,7 @@ from statistics import fmean
 
 from pypdf import PdfWriter
 
+from liasse.allocator import release_free_memory
 from liasse.pdf.bundle import limits
 from liasse.pdf.bundle.copying import SourceCopier
 from liasse.pdf.bundle.executor import BudgetedExecutor
@@ -76,6 +77,7 @@ def _reduce_images(
     The estimate spares the passes at levels that are too mild. If it errs, the next level follows.
     """
     images = copier.prepare_reduction()
+    release_free_memory()
     excess_bytes = original_size_bytes - target_size_bytes
     held_bytes = original_size_bytes - sum(image.size_bytes for image in images)
     saved_bytes = 0
