@@ -43,6 +43,8 @@ _LEVELS = (
     _Level(110, 60),
     _Level(110, 45),
 )
+# Spares encoding the samples again at the chosen level.
+_EncodingCache = dict[tuple[ReducibleImage, _Level], Encoding]
 
 
 def write_within_limit(
@@ -81,8 +83,9 @@ def _reduce_images(
     excess_bytes = original_size_bytes - target_size_bytes
     held_bytes = original_size_bytes - sum(image.size_bytes for image in images)
     saved_bytes = 0
-    for level in _LEVELS[_estimate_level_index(copier, executor, images, excess_bytes) :]:
-        encodings = _encode_images(executor, copier.read_originals(images), level)
+    cache: _EncodingCache = {}
+    for level in _LEVELS[_estimate_level_index(copier, executor, images, excess_bytes, cache) :]:
+        encodings = _encode_images(executor, copier.read_originals(images), level, cache)
         for image, encoding in zip(images, encodings, strict=True):
             was_released = image.is_released
             saved_bytes += image.size_bytes - len(encoding.data)
@@ -106,12 +109,14 @@ def _encode_images(
     executor: BudgetedExecutor,
     originals: Iterable[tuple[ReducibleImage, bytes, int]],
     level: _Level,
+    cache: _EncodingCache,
 ) -> Generator[Encoding, None, None]:
     """Yield in the order of `originals`, so that the result does not depend on the threads."""
 
     def encode_image(image: ReducibleImage, data: bytes) -> Encoding:
         with attribute_errors_to(image.source.document_id):
-            return image.encode_pixels(data, level.max_dpi, level.quality)
+            cached = cache.get((image, level))
+            return cached or image.encode_pixels(data, level.max_dpi, level.quality)
 
     tasks: deque[Future[Encoding]] = deque()
     try:
@@ -136,6 +141,7 @@ def _estimate_level_index(
     executor: BudgetedExecutor,
     images: Sequence[ReducibleImage],
     excess_bytes: int,
+    cache: _EncodingCache,
 ) -> int:
     """Bisect the levels on a few images, each of which stands for an equal share of the bytes."""
     offsets = list(accumulate(image.original_size_bytes for image in images))
@@ -147,12 +153,11 @@ def _estimate_level_index(
     samples = [(image, data, 0) for image, data, _ in copier.read_originals(list(share_counts))]
 
     def is_sufficient(level: _Level) -> bool:
-        size_ratios = [
-            len(encoding.data) / image.original_size_bytes
-            for image, encoding in zip(
-                share_counts, _encode_images(executor, samples, level), strict=True
-            )
-        ]
+        size_ratios = []
+        encodings = _encode_images(executor, samples, level, cache)
+        for image, encoding in zip(share_counts, encodings, strict=True):
+            cache[image, level] = encoding
+            size_ratios.append(len(encoding.data) / image.original_size_bytes)
         return total_bytes * (1 - fmean(size_ratios, share_counts.values())) >= excess_bytes
 
     return bisect_left(_LEVELS, True, hi=len(_LEVELS) - 1, key=is_sufficient)
