@@ -9,6 +9,7 @@ import { SectionHeader } from '../layout/Section';
 import { useIsFirstFrame } from '../layout/useIsFirstFrame';
 import { createThemedStyles } from '../theme/theme';
 import { flattenSections, type CardListEntry, type CardListSection } from './cardListEntries';
+import { ListCell } from './ListCell';
 
 export type CardListRef<Item> = FlashListRef<CardListEntry<Item>>;
 
@@ -80,6 +81,7 @@ export function CardList<Item>({
       ref={ref}
       data={isTruncated ? entries.slice(0, screenfulCount) : entries}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       keyExtractor={getEntryKey}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={
