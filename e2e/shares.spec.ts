@@ -88,6 +88,7 @@ test(
   async ({ page, recipientPage, shareForOneDay, advanceClocks }) => {
     await recipientPage.goto(await shareForOneDay());
     await submitShareCode(recipientPage, '4821');
+    await expect(page.getByText('1 view', { exact: true })).toBeVisible();
 
     await advanceClocks(DAY_SECONDS);
     await recipientPage.reload();

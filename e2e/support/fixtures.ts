@@ -75,6 +75,8 @@ export const test = base.extend<TestOptions & Fixtures>({
       offsetSeconds += seconds;
       await devApi.setClockOffset(offsetSeconds);
       await device.advanceClock(seconds);
+      // The jump fires no timer, and screens also read the clock on return to the foreground.
+      await device.suspendApp(0);
     });
     await devApi.setClockOffset(0);
   },
